@@ -1,0 +1,3 @@
+module querent
+
+go 1.26.0

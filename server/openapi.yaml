@@ -1,0 +1,278 @@
+openapi: 3.0.3
+info:
+  title: Querent API
+  version: 1.0.0
+  description: |
+    The contract between the Querent app and its server. The Go handler interfaces and the app's
+    types are generated from this file, and the server validates every request against it.
+
+    Errors are RFC 9457 problem documents with a stable `code`. An operation can set
+    `x-max-body-bytes` (default 65536) and `x-timeout-seconds` (default 30).
+
+paths:
+  # ---- Operations ----
+
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Report that the process is serving requests.
+      responses:
+        "200":
+          description: The process is alive.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Health" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  # ---- Search ----
+
+  /search:
+    post:
+      operationId: search
+      summary: Rank pages for a query and compose a cited overview.
+      x-max-body-bytes: 14680064
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SearchRequest" }
+      responses:
+        "200":
+          description: One page of results.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SearchResponse" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /suggestions:
+    post:
+      operationId: suggest
+      summary: Complete a partial query from titles, headings and questions in the index.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SuggestionsRequest" }
+      responses:
+        "200":
+          description: Up to 8 completions, best first. Empty for fewer than 2 characters.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SuggestionsResponse" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  # ---- Stored images ----
+
+  # ---- Accounts, history and flags ----
+
+  # ---- AI Mode ----
+
+  # ---- Feed ----
+
+  # ---- Lens ----
+
+  # ---- Translation ----
+
+  # ---- Songs ----
+
+  # ---- Voice ----
+
+components:
+  responses:
+    Problem:
+      description: The request failed.
+      content:
+        application/problem+json:
+          schema: { $ref: "#/components/schemas/Problem" }
+
+  schemas:
+    # ---- Common ----
+
+    Problem:
+      type: object
+      required: [title, status, code, detail]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code:
+          type: string
+          description: Stable identifier of the cause, such as `invalid_request` or `rate_limited`.
+        detail: { type: string }
+        field:
+          type: string
+          description: The request field that caused the error.
+
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+
+    Region:
+      type: string
+      description: ISO 3166-1 alpha-2 code or UN M.49 area code.
+      pattern: "^([A-Za-z]{2}|[0-9]{3})$"
+
+    Language:
+      type: string
+      description: BCP 47 language tag.
+      maxLength: 35
+      pattern: "^[A-Za-z]{2,3}(-[A-Za-z0-9]{1,8})*$"
+
+    InputType:
+      type: string
+      enum: [text, voice, image, video, hum]
+
+    # ---- Search ----
+
+    SearchRequest:
+      type: object
+      required: [query, inputType, region, language]
+      properties:
+        query:
+          type: string
+          description: 1 to 2,000 characters after trimming.
+        inputType: { $ref: "#/components/schemas/InputType" }
+        imageBase64:
+          type: string
+          description: A photo of at most 10 MB.
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+        entryId:
+          type: string
+          format: uuid
+          description: Idempotency key of the history entry.
+        offset:
+          type: integer
+          minimum: 0
+          maximum: 200
+          description: The `nextOffset` of the previous page.
+
+    SearchResponse:
+      type: object
+      required: [results]
+      properties:
+        overview: { $ref: "#/components/schemas/Overview" }
+        results:
+          type: array
+          items: { $ref: "#/components/schemas/ResultItem" }
+        nextOffset:
+          type: integer
+          description: Present when another page of results exists.
+        correction:
+          type: string
+          description: A respelled query to offer. The results are always for the query as typed.
+        indexSummary: { $ref: "#/components/schemas/IndexSummary" }
+
+    IndexSummary:
+      type: object
+      description: What this server has indexed. Present when a search has no results.
+      required: [pageCount, sites, exampleQueries]
+      properties:
+        pageCount: { type: integer }
+        sites:
+          type: array
+          description: Names of the largest sites.
+          items: { type: string }
+        exampleQueries:
+          type: array
+          items: { type: string }
+
+    Overview:
+      type: object
+      required: [id, query, text, citations, generatedAt]
+      properties:
+        id: { type: string }
+        query: { type: string }
+        text:
+          type: string
+          description: |
+            Plain text. Each sentence is followed by a space and `[n]`, a 1-based index into
+            `citations`. Steps are separate lines that start with `1. `, `2. ` and so on.
+        citations:
+          type: array
+          minItems: 1
+          description: The `snippet` of a citation is the quoted passage.
+          items: { $ref: "#/components/schemas/ResultItem" }
+        generatedAt: { type: string, format: date-time }
+
+    ResultItem:
+      type: object
+      required: [id, title, url, snippet, source, spamScore, isVerifiedBusiness]
+      properties:
+        id: { type: string }
+        title: { type: string }
+        url: { type: string }
+        snippet: { type: string }
+        snippetMatches:
+          type: array
+          description: The parts of `snippet` that match the query.
+          items: { $ref: "#/components/schemas/TextRange" }
+        source:
+          type: string
+          description: The site's name, or its host when it has none.
+        spamScore: { type: number, format: double, minimum: 0, maximum: 1 }
+        isVerifiedBusiness: { type: boolean }
+        phone:
+          type: string
+          description: The server sends it only for a verified business.
+        business: { $ref: "#/components/schemas/Business" }
+        iconUrl:
+          type: string
+          description: Path of the site icon, relative to the API address.
+        imageUrl:
+          type: string
+          description: Path of the page's thumbnail, relative to the API address.
+        publishedAt: { type: string, format: date-time }
+
+    Business:
+      type: object
+      required: [name, hasPhone]
+      properties:
+        name: { type: string }
+        category: { type: string }
+        address: { type: string }
+        hasPhone:
+          type: boolean
+          description: True when the listing has a number, also when that number is withheld.
+
+    TextRange:
+      type: object
+      description: A half-open range of UTF-16 code units.
+      required: [start, end]
+      properties:
+        start: { type: integer }
+        end: { type: integer }
+
+    SuggestionsRequest:
+      type: object
+      required: [query, region, language]
+      properties:
+        query: { type: string, maxLength: 2000 }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+
+    SuggestionsResponse:
+      type: object
+      required: [suggestions]
+      properties:
+        suggestions:
+          type: array
+          maxItems: 8
+          items: { type: string }
+
+    # ---- Accounts, history and flags ----
+
+    # ---- AI Mode ----
+
+    # ---- Feed ----
+
+    # ---- Lens ----
+
+    # ---- Translation ----
+
+    # ---- Homework ----
+
+    # ---- Songs ----
+
+    # ---- Voice ----
