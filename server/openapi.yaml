@@ -7,7 +7,8 @@ info:
     types are generated from this file, and the server validates every request against it.
 
     Errors are RFC 9457 problem documents with a stable `code`. An operation can set
-    `x-max-body-bytes` (default 65536) and `x-timeout-seconds` (default 30).
+    `x-max-body-bytes` (default 65536), `x-timeout-seconds` (default 30), `x-rate-limit-exempt`, and
+    `x-compute-intensive`, which refuses the request with 503 when the server is at capacity.
 
 paths:
   # ---- Operations ----
@@ -16,9 +17,23 @@ paths:
     get:
       operationId: getHealth
       summary: Report that the process is serving requests.
+      x-rate-limit-exempt: true
       responses:
         "200":
           description: The process is alive.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Health" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report that the process can reach its database.
+      x-rate-limit-exempt: true
+      responses:
+        "200":
+          description: The process can take traffic.
           content:
             application/json:
               schema: { $ref: "#/components/schemas/Health" }

@@ -1,0 +1,66 @@
+// Package app wires the server's packages together for the production binary, the dev entry
+// point, tests and benchmarks.
+package app
+
+import (
+	"context"
+	"net/http"
+	"runtime"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"querent/internal/config"
+	"querent/internal/database"
+	"querent/internal/httpapi"
+	"querent/internal/runner"
+)
+
+// Overrides are the dependencies that the dev entry point and tests replace. Production passes none.
+type Overrides struct{}
+
+// App holds the services of one process.
+type App struct {
+	Config  config.Config
+	Pool    *pgxpool.Pool
+	Runner  *runner.Runner
+	Metrics *httpapi.Metrics
+}
+
+// New connects to the database and builds the services. Every command calls it, so services load
+// large data on first use.
+func New(ctx context.Context, settings config.Config, overrides Overrides) (*App, error) {
+	pool, err := database.Connect(ctx, settings.DatabaseURL)
+	if err != nil {
+		return nil, err
+	}
+	app := &App{Config: settings, Pool: pool, Runner: runner.New(runtime.GOMAXPROCS(0)), Metrics: httpapi.NewMetrics()}
+	if err := app.buildServices(ctx, overrides); err != nil {
+		pool.Close()
+		return nil, err
+	}
+	return app, nil
+}
+
+func (a *App) buildServices(ctx context.Context, _ Overrides) error {
+	if err := database.CheckMigrated(ctx, a.Pool); err != nil {
+		return err
+	}
+	return nil
+}
+
+// NewHandler returns the handler of the API.
+func (a *App) NewHandler() (http.Handler, error) {
+	server := &httpapi.Server{
+		Pool: a.Pool,
+	}
+	return httpapi.NewHandler(server, httpapi.Options{
+		RateLimitPerMinute: a.Config.RateLimitPerMinute,
+		TrustedProxyCIDRs:  a.Config.TrustedProxyCIDRs,
+		Metrics:            a.Metrics,
+	})
+}
+
+// Close releases the database connections.
+func (a *App) Close() {
+	a.Pool.Close()
+}

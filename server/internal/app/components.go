@@ -1,0 +1,17 @@
+package app
+
+// Component is an optional dependency of the server.
+type Component struct {
+	// Name says what the component provides, such as "song search".
+	Name string
+	// FeatureKeys are the feature flags that are off without the component.
+	FeatureKeys []string
+	IsAvailable bool
+	// Requirement tells the operator how to enable the component.
+	Requirement string
+}
+
+// ListComponents returns the optional dependencies with their availability.
+func (a *App) ListComponents() []Component {
+	return []Component{}
+}

@@ -1,0 +1,12 @@
+package app
+
+import (
+	"context"
+
+	"querent/internal/jobs"
+)
+
+// RunWorker runs the background jobs until ctx is done.
+func (a *App) RunWorker(ctx context.Context) error {
+	return jobs.RunWorker(ctx, a.Config.RedisURL, []jobs.Job{})
+}

@@ -1,0 +1,57 @@
+// Package httpapi serves the API of openapi.yaml. A handler converts its request, calls one
+// service and converts the result; the middleware has validated the request by then.
+package httpapi
+
+//go:generate go tool oapi-codegen -config oapi-codegen.yaml ../../openapi.yaml
+
+import (
+	"net/http"
+	"net/netip"
+	"runtime"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"querent/internal/apperror"
+)
+
+// Server holds the services that the handlers call.
+type Server struct {
+	Pool *pgxpool.Pool
+}
+
+var _ StrictServerInterface = (*Server)(nil)
+
+// Options configures the middleware.
+type Options struct {
+	RateLimitPerMinute int
+	TrustedProxyCIDRs  []netip.Prefix
+	Metrics            *Metrics
+}
+
+// NewHandler returns the handler of the whole API.
+func NewHandler(server *Server, options Options) (http.Handler, error) {
+	operations, err := loadOperations()
+	if err != nil {
+		return nil, err
+	}
+	mux := http.NewServeMux()
+	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
+		writeProblem(w, r, apperror.New(apperror.NotFound, "not_found", "no operation has this method and path"))
+	})
+	strictHandler := NewStrictHandlerWithOptions(server, nil, StrictHTTPServerOptions{
+		RequestErrorHandlerFunc:  writeDecodingProblem,
+		ResponseErrorHandlerFunc: writeProblem,
+	})
+	HandlerWithOptions(strictHandler, StdHTTPServerOptions{
+		BaseRouter:       mux,
+		ErrorHandlerFunc: writeDecodingProblem,
+		// The last middleware runs first.
+		Middlewares: []MiddlewareFunc{
+			limitConcurrency(operations, max(1, runtime.GOMAXPROCS(0)/2)),
+			validateRequest(operations),
+			limitDuration(operations),
+			limitRate(operations, options.RateLimitPerMinute),
+		},
+	})
+	return identifyClient(options.TrustedProxyCIDRs, observeRequests(options.Metrics, mux)), nil
+}
