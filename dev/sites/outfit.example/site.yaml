@@ -1,0 +1,3 @@
+name: Outfit
+tagline: Well-made goods for every day.
+color: "#a21caf"

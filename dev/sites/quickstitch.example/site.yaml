@@ -1,0 +1,3 @@
+name: Quick Stitch
+tagline: Clothing and luggage repairs by the station.
+color: "#475569"

@@ -1,0 +1,3 @@
+name: Zipper Deals
+tagline: Best zipper fix deals.
+color: "#b91c1c"
