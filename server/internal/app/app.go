@@ -9,9 +9,11 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"querent/internal/chat"
 	"querent/internal/config"
 	"querent/internal/database"
 	"querent/internal/httpapi"
+	"querent/internal/imagegen"
 	"querent/internal/runner"
 )
 
@@ -24,6 +26,10 @@ type App struct {
 	Pool    *pgxpool.Pool
 	Runner  *runner.Runner
 	Metrics *httpapi.Metrics
+
+	// Chat and ImageGenerator are nil when their server is not configured.
+	Chat           *chat.Client
+	ImageGenerator *imagegen.Client
 }
 
 // New connects to the database and builds the services. Every command calls it, so services load
@@ -45,6 +51,8 @@ func (a *App) buildServices(ctx context.Context, _ Overrides) error {
 	if err := database.CheckMigrated(ctx, a.Pool); err != nil {
 		return err
 	}
+	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
+	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
 	return nil
 }
 

@@ -13,5 +13,8 @@ type Component struct {
 
 // ListComponents returns the optional dependencies with their availability.
 func (a *App) ListComponents() []Component {
-	return []Component{}
+	return []Component{
+		{Name: "generated answers", IsAvailable: a.Chat != nil, Requirement: "set CHAT_URL and CHAT_MODEL"},
+		{Name: "image creation", FeatureKeys: []string{"image_create"}, IsAvailable: a.ImageGenerator != nil, Requirement: "set IMAGE_GENERATION_URL"},
+	}
 }
