@@ -86,6 +86,29 @@ paths:
 
   # ---- Lens ----
 
+  /lens:
+    post:
+      operationId: analyzePhoto
+      summary: Search with a photo, identify its subject, translate its text or solve its problem.
+      description: |
+        A bad image is refused with `image_too_large`, `image_dimensions_too_large`,
+        `unsupported_image` or `corrupt_image`. The photo is not stored.
+      x-feature: lens
+      x-compute-intensive: true
+      x-max-body-bytes: 10551296
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: "#/components/schemas/LensRequest" }
+      responses:
+        "200":
+          description: The result of the requested mode.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/LensResult" }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- Translation ----
 
   # ---- Songs ----
@@ -239,6 +262,8 @@ components:
           type: string
           description: Path of the page's thumbnail, relative to the API address.
         publishedAt: { type: string, format: date-time }
+        matchType: { $ref: "#/components/schemas/MatchType" }
+        offer: { $ref: "#/components/schemas/Offer" }
 
     Business:
       type: object
@@ -283,6 +308,107 @@ components:
     # ---- Feed ----
 
     # ---- Lens ----
+
+    LensMode:
+      type: string
+      enum: [search, translate, homework, shop, identify]
+
+    LensRequest:
+      type: object
+      required: [mode, region, language]
+      properties:
+        image:
+          type: string
+          format: binary
+          description: A JPEG, PNG, WebP or GIF file of at most 10 MB.
+        text:
+          type: string
+          maxLength: 5000
+          description: Typed or corrected input that replaces `image` in `translate` and `homework`.
+        mode: { $ref: "#/components/schemas/LensMode" }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+        addedWords:
+          type: string
+          maxLength: 2000
+          description: A colour reranks the matches, a task searches the web, and other words filter.
+        targetLanguage: { $ref: "#/components/schemas/Language" }
+        sourceLanguage: { $ref: "#/components/schemas/Language" }
+
+    LensResult:
+      type: object
+      required: [captureId, labels, matches]
+      properties:
+        captureId: { type: string }
+        labels:
+          type: array
+          description: The names of `predictions`.
+          items: { type: string }
+        predictions:
+          type: array
+          description: What the photo may show, most probable first. Empty when nothing is probable.
+          items: { $ref: "#/components/schemas/LensPrediction" }
+        isConfident:
+          type: boolean
+          description: True when the first prediction may be presented as the subject.
+        matches:
+          type: array
+          description: Best first within each `matchType`; source pages are oldest first.
+          items: { $ref: "#/components/schemas/ResultItem" }
+        barcodes:
+          type: array
+          items: { $ref: "#/components/schemas/Barcode" }
+        webQuery:
+          type: string
+          description: The query from which `links` and `overview` come.
+        links:
+          type: array
+          description: Web results for the subject, a task or an unsolved problem.
+          items: { $ref: "#/components/schemas/ResultItem" }
+        overview: { $ref: "#/components/schemas/Overview" }
+        recognizedText:
+          type: string
+          description: The text in the photo.
+        # Translate mode.
+
+        # Homework mode.
+
+    LensPrediction:
+      type: object
+      required: [name, confidence]
+      properties:
+        name: { type: string }
+        scientificName: { type: string }
+        confidence: { type: number, format: double, minimum: 0, maximum: 1 }
+
+    Barcode:
+      type: object
+      required: [kind, text]
+      properties:
+        kind:
+          type: string
+          enum: [product, qr, other]
+        text: { type: string }
+
+    MatchType:
+      type: string
+      description: Set on the matches of a LensResult.
+      enum: [visual, shopping, source]
+
+    Offer:
+      type: object
+      description: Set on a match that is a product.
+      properties:
+        price:
+          type: string
+          description: A decimal number with a point, such as `64.00`.
+        currency:
+          type: string
+          description: ISO 4217 code.
+        availability:
+          type: string
+          enum: [in_stock, out_of_stock, preorder]
+        isBarcodeMatch: { type: boolean }
 
     # ---- Translation ----
 

@@ -14,6 +14,7 @@ import (
 	"querent/internal/database"
 	"querent/internal/httpapi"
 	"querent/internal/imagegen"
+	"querent/internal/lens"
 	"querent/internal/runner"
 )
 
@@ -30,6 +31,8 @@ type App struct {
 	// Chat and ImageGenerator are nil when their server is not configured.
 	Chat           *chat.Client
 	ImageGenerator *imagegen.Client
+
+	Lens *lens.Service
 }
 
 // New connects to the database and builds the services. Every command calls it, so services load
@@ -53,6 +56,7 @@ func (a *App) buildServices(ctx context.Context, _ Overrides) error {
 	}
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
+	a.buildLens()
 	return nil
 }
 
@@ -60,6 +64,8 @@ func (a *App) buildServices(ctx context.Context, _ Overrides) error {
 func (a *App) NewHandler() (http.Handler, error) {
 	server := &httpapi.Server{
 		Pool: a.Pool,
+
+		Lens: a.Lens,
 	}
 	return httpapi.NewHandler(server, httpapi.Options{
 		RateLimitPerMinute: a.Config.RateLimitPerMinute,

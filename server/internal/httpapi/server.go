@@ -12,11 +12,14 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"querent/internal/apperror"
+	"querent/internal/lens"
 )
 
 // Server holds the services that the handlers call.
 type Server struct {
 	Pool *pgxpool.Pool
+
+	Lens *lens.Service
 }
 
 var _ StrictServerInterface = (*Server)(nil)

@@ -1,0 +1,72 @@
+// Package lens answers requests that carry a photo. Each mode has its own file.
+package lens
+
+import (
+	"context"
+	"image"
+	"strings"
+
+	"querent/internal/apperror"
+	"querent/internal/photo"
+)
+
+// Mode selects what Analyze does with a photo.
+type Mode string
+
+// The modes of the Lens tab.
+const (
+	ModeSearch    Mode = "search"
+	ModeTranslate Mode = "translate"
+	ModeHomework  Mode = "homework"
+	ModeShop      Mode = "shop"
+	ModeIdentify  Mode = "identify"
+)
+
+// Request is one capture. Text, when set, replaces Image in the modes that read text.
+type Request struct {
+	Mode           Mode
+	Image          []byte
+	Text           string
+	AddedWords     string
+	Language       string
+	TargetLanguage string
+	SourceLanguage string
+}
+
+// Result holds the fields that the requested mode fills.
+type Result struct {
+	RecognizedText string
+
+	// Translate mode.
+
+	// Homework mode.
+}
+
+// Service runs the modes.
+type Service struct {
+	// Search, Shop and Identify modes.
+
+	// Translate mode.
+
+	// Homework mode.
+}
+
+// Analyze runs the mode of request.
+func (s *Service) Analyze(ctx context.Context, request Request) (Result, error) {
+	request.Text, request.AddedWords = strings.TrimSpace(request.Text), strings.TrimSpace(request.AddedWords)
+	switch request.Mode {
+	case ModeSearch, ModeShop, ModeIdentify:
+		return s.searchVisually(ctx, request)
+
+	default:
+		return Result{}, apperror.NewInvalidField("mode", "%q is not supported", request.Mode)
+	}
+}
+
+// decodePhoto returns the upright photo of r with a long edge of at most maxEdge.
+func (r Request) decodePhoto(maxEdge int) (*image.NRGBA, error) {
+	if len(r.Image) == 0 {
+		return nil, apperror.NewInvalidField("image", "is required and must not be empty")
+	}
+	return photo.Decode(r.Image, maxEdge)
+}
