@@ -78,6 +78,28 @@ paths:
 
   # ---- Stored images ----
 
+  /images/{id}:
+    get:
+      operationId: getImage
+      summary: Get a thumbnail, site icon, product picture or song cover.
+      x-rate-limit-exempt: true
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema: { type: string, pattern: "^[0-9a-f]{32}$" }
+      responses:
+        "200":
+          description: A JPEG or PNG file. The content of an id never changes.
+          headers:
+            Cache-Control:
+              required: true
+              schema: { type: string }
+          content:
+            image/*:
+              schema: { type: string, format: binary }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- Accounts, history and flags ----
 
   # ---- AI Mode ----
