@@ -12,14 +12,19 @@ import (
 	"querent/internal/chat"
 	"querent/internal/config"
 	"querent/internal/database"
+	"querent/internal/fetch"
 	"querent/internal/httpapi"
 	"querent/internal/imagegen"
+	"querent/internal/imagestore"
 	"querent/internal/lens"
 	"querent/internal/runner"
 )
 
 // Overrides are the dependencies that the dev entry point and tests replace. Production passes none.
-type Overrides struct{}
+type Overrides struct {
+	// WrapDial routes made-up hosts to a loopback listener. See fetch.Options.
+	WrapDial func(guarded fetch.DialFunc) fetch.DialFunc
+}
 
 // App holds the services of one process.
 type App struct {
@@ -27,6 +32,9 @@ type App struct {
 	Pool    *pgxpool.Pool
 	Runner  *runner.Runner
 	Metrics *httpapi.Metrics
+
+	Fetcher *fetch.Fetcher
+	Images  *imagestore.Store
 
 	// Chat and ImageGenerator are nil when their server is not configured.
 	Chat           *chat.Client
@@ -50,10 +58,12 @@ func New(ctx context.Context, settings config.Config, overrides Overrides) (*App
 	return app, nil
 }
 
-func (a *App) buildServices(ctx context.Context, _ Overrides) error {
+func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	if err := database.CheckMigrated(ctx, a.Pool); err != nil {
 		return err
 	}
+	a.Fetcher = fetch.New(fetch.Options{AllowedCIDRs: a.Config.CrawlAllowedCIDRs, WrapDial: overrides.WrapDial})
+	a.Images = imagestore.New(a.Pool)
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
 	a.buildLens()
@@ -65,7 +75,8 @@ func (a *App) NewHandler() (http.Handler, error) {
 	server := &httpapi.Server{
 		Pool: a.Pool,
 
-		Lens: a.Lens,
+		Lens:   a.Lens,
+		Images: a.Images,
 	}
 	return httpapi.NewHandler(server, httpapi.Options{
 		RateLimitPerMinute: a.Config.RateLimitPerMinute,

@@ -2,11 +2,14 @@ package app
 
 import (
 	"context"
+	"time"
 
 	"querent/internal/jobs"
 )
 
 // RunWorker runs the background jobs until ctx is done.
 func (a *App) RunWorker(ctx context.Context) error {
-	return jobs.RunWorker(ctx, a.Config.RedisURL, []jobs.Job{})
+	return jobs.RunWorker(ctx, a.Config.RedisURL, []jobs.Job{
+		{Name: "images:cleanup", Interval: time.Hour, Run: a.Images.RemoveUnreferenced},
+	})
 }

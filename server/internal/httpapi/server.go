@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"querent/internal/apperror"
+	"querent/internal/imagestore"
 	"querent/internal/lens"
 )
 
@@ -19,7 +20,8 @@ import (
 type Server struct {
 	Pool *pgxpool.Pool
 
-	Lens *lens.Service
+	Lens   *lens.Service
+	Images *imagestore.Store
 }
 
 var _ StrictServerInterface = (*Server)(nil)
