@@ -223,6 +223,7 @@ components:
           type: string
           description: A respelled query to offer. The results are always for the query as typed.
         indexSummary: { $ref: "#/components/schemas/IndexSummary" }
+        solution: { $ref: "#/components/schemas/Solution" }
 
     IndexSummary:
       type: object
@@ -435,6 +436,59 @@ components:
     # ---- Translation ----
 
     # ---- Homework ----
+
+    Solution:
+      type: object
+      description: The solver's response to one problem. All text is in the request's language.
+      required: [status, problem, steps]
+      properties:
+        status:
+          type: string
+          enum: [solved, undefined, too_large, out_of_reach]
+          x-enum-varnames: [SolutionSolved, SolutionUndefined, SolutionTooLarge, SolutionOutOfReach]
+          description: |
+            `solved` includes equations with no solution or infinitely many. `undefined` is a
+            division by zero or an even root of a negative number.
+        problem:
+          type: string
+          description: The problem as the solver read it, typeset with Unicode.
+        steps:
+          type: array
+          items: { $ref: "#/components/schemas/SolutionStep" }
+        answer:
+          type: string
+          description: Present when `status` is `solved`. It has passed the solver's check.
+        approximation:
+          type: string
+          description: The decimal value of a fraction or root, starting with `=` or `≈`.
+        explanation:
+          type: string
+          description: Why there is no answer. Present unless `status` is `solved`.
+        isInterpreted:
+          type: boolean
+          description: |
+            True for a problem in prose. The first steps are the interpretation, and the check
+            covers only the calculation.
+
+    SolutionStep:
+      type: object
+      required: [rule, math]
+      properties:
+        rule: { type: string }
+        math:
+          type: string
+          description: The result of the rule, one line per equation. It may be empty.
+
+    QuizItem:
+      type: object
+      required: [question, options, correctIndex, explanation]
+      properties:
+        question: { type: string }
+        options:
+          type: array
+          items: { type: string }
+        correctIndex: { type: integer }
+        explanation: { type: string }
 
     # ---- Songs ----
 
