@@ -60,7 +60,7 @@ func runServer(ctx context.Context, options options) error {
 }
 
 // startSites returns once address accepts connections.
-func startSites(ctx context.Context, address string, catalog *fixtures.Catalog) (stop func() error, err error) {
+func startSites(ctx context.Context, address string, catalog *fixtures.Catalog) (stop func(), err error) {
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {
 		return nil, fmt.Errorf("serve the fixture sites (set DEV_SITES_PORT to a free port): %w", err)
@@ -68,5 +68,5 @@ func startSites(ctx context.Context, address string, catalog *fixtures.Catalog) 
 	server := &http.Server{Handler: catalog, ReadHeaderTimeout: sitesReadHeaderTimeout}
 	go func() { slog.Debug("fixture sites stopped", "cause", server.Serve(listener)) }()
 	slog.InfoContext(ctx, "serving fixture sites", "address", address)
-	return server.Close, nil
+	return func() { server.Close() }, nil
 }
