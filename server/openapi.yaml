@@ -10,6 +10,10 @@ info:
     `x-max-body-bytes` (default 65536), `x-timeout-seconds` (default 30), `x-rate-limit-exempt`, and
     `x-compute-intensive`, which refuses the request with 503 when the server is at capacity.
 
+    `security: [{ bearerAuth: [] }]` requires a session token, and `[{ bearerAuth: [] }, {}]` accepts
+    one; an invalid token gives 401 in both cases. `x-feature` names the flag that gates an operation
+    by the request's `region` and `language`, with 403 `feature_not_allowed` or `feature_not_configured`.
+
 paths:
   # ---- Operations ----
 
@@ -46,6 +50,9 @@ paths:
       operationId: search
       summary: Rank pages for a query and compose a cited overview.
       x-max-body-bytes: 14680064
+      security: [{ bearerAuth: [] }, {}]
+      parameters:
+        - $ref: "#/components/parameters/ClientTime"
       requestBody:
         required: true
         content:
@@ -102,6 +109,158 @@ paths:
 
   # ---- Accounts, history and flags ----
 
+  /flags:
+    get:
+      operationId: listFlags
+      summary: List the feature flags and what this server has configured.
+      responses:
+        "200":
+          description: Every flag.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/FlagsResponse" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /auth/token:
+    post:
+      operationId: createSession
+      summary: Exchange an authorization code for a session token.
+      description: |
+        The app gets the code from the HTML pages at `GET /auth/authorize`, which take the OAuth 2.0
+        parameters `response_type=code`, `client_id=querent`, `redirect_uri=querent://auth`, `state`,
+        `code_challenge` and `code_challenge_method=S256`, and optionally `ui_locales` and `theme`
+        (`light` or `dark`). A code is single-use; an unusable one gives 400 `invalid_grant`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/SessionRequest" }
+      responses:
+        "200":
+          description: The new session.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Session" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /auth/session:
+    delete:
+      operationId: deleteSession
+      summary: Sign out by revoking the request's token.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "204": { description: The token is revoked. }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /me:
+    get:
+      operationId: getUser
+      summary: Return the signed-in user.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+        default: { $ref: "#/components/responses/Problem" }
+    patch:
+      operationId: updateUser
+      summary: Change the fields that the request contains.
+      security: [{ bearerAuth: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/UserUpdate" }
+      responses:
+        "200":
+          description: The updated user.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/User" }
+        default: { $ref: "#/components/responses/Problem" }
+    delete:
+      operationId: deleteUser
+      summary: Delete the account with all its data and sessions.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "204": { description: No row refers to the user. }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /me/export:
+    get:
+      operationId: exportUserData
+      summary: Return everything that the server stores about the user.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "200":
+          description: The user's data.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/UserExport" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /history:
+    get:
+      operationId: listHistory
+      summary: List the user's searches, newest first.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/ClientTime"
+        - { name: cursor, in: query, schema: { type: string, maxLength: 200 } }
+      responses:
+        "200":
+          description: Up to 200 entries.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/HistoryPage" }
+        default: { $ref: "#/components/responses/Problem" }
+    delete:
+      operationId: deleteHistory
+      summary: Delete the searches and the AI Mode messages in a time range.
+      description: Both bounds are inclusive. A request that may be replayed must send `until`.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/ClientTime"
+        - name: since
+          in: query
+          description: Defaults to the beginning of the history.
+          schema: { type: string, format: date-time }
+        - name: until
+          in: query
+          description: Defaults to now.
+          schema: { type: string, format: date-time }
+      responses:
+        "204": { description: The rows are deleted. }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /history/{id}:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    put:
+      operationId: putHistoryEntry
+      summary: Record a search that `POST /search` did not run, such as a song or Lens search.
+      description: Writes nothing when `saveHistory` is off or the id was used before.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/ClientTime"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/HistoryEntryRequest" }
+      responses:
+        "204": { description: The request is processed. }
+        default: { $ref: "#/components/responses/Problem" }
+    delete:
+      operationId: deleteHistoryEntry
+      summary: Delete one search.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "204": { description: The user has no entry with this id. }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- AI Mode ----
 
   # ---- Feed ----
@@ -138,6 +297,18 @@ paths:
   # ---- Voice ----
 
 components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    ClientTime:
+      name: X-Client-Time
+      in: header
+      description: |
+        The device's clock at the moment of sending. With it, every history time in the request and
+        the response is in the device's clock, and the server corrects for the difference.
+      schema: { type: string, format: date-time }
+
   responses:
     Problem:
       description: The request failed.
@@ -202,6 +373,10 @@ components:
           type: string
           format: uuid
           description: Idempotency key of the history entry.
+        createdAt:
+          type: string
+          format: date-time
+          description: When the user submitted a search that was queued. Defaults to now.
         offset:
           type: integer
           minimum: 0
@@ -325,6 +500,127 @@ components:
           items: { type: string }
 
     # ---- Accounts, history and flags ----
+
+    FeatureKey:
+      type: string
+      enum: [ai_mode, regenerate, image_create, photo_transform, lens, translate, homework, identify, song, voice, live, feed]
+
+    FeatureFlag:
+      type: object
+      description: In each list `*` allows all. A language matches its variants, so `en` allows `en-GB`.
+      required: [key, allowedRegions, allowedLanguages, isConfigured]
+      properties:
+        key: { $ref: "#/components/schemas/FeatureKey" }
+        allowedRegions:
+          type: array
+          items: { type: string }
+        allowedLanguages:
+          type: array
+          items: { type: string }
+        isConfigured:
+          type: boolean
+          description: False when the server lacks a component that the feature needs.
+        configuredLanguages:
+          type: array
+          description: Present when the feature's component supports only these languages.
+          items: { type: string }
+
+    FlagsResponse:
+      type: object
+      required: [flags, isSignInConfigured]
+      properties:
+        flags:
+          type: array
+          items: { $ref: "#/components/schemas/FeatureFlag" }
+        isSignInConfigured: { type: boolean }
+
+    SessionRequest:
+      type: object
+      description: A new account takes `region`, `language` and `saveHistory`; an existing one keeps its own.
+      required: [code, codeVerifier, redirectUri, region, language]
+      properties:
+        code: { type: string, maxLength: 200 }
+        codeVerifier: { type: string, pattern: "^[A-Za-z0-9._~-]{43,128}$" }
+        redirectUri: { type: string, maxLength: 2000 }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+        saveHistory:
+          type: boolean
+          description: Defaults to true.
+          x-go-type-skip-optional-pointer: false
+
+    Session:
+      type: object
+      required: [token, expiresAt, user]
+      properties:
+        token: { type: string }
+        expiresAt: { type: string, format: date-time }
+        user: { $ref: "#/components/schemas/User" }
+
+    User:
+      type: object
+      required: [id, email, displayName, region, language, saveHistory, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+        avatarUrl: { type: string }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+        saveHistory: { type: boolean }
+        createdAt: { type: string, format: date-time }
+
+    UserUpdate:
+      type: object
+      properties:
+        displayName: { type: string, maxLength: 80, pattern: "\\S" }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+        saveHistory: { type: boolean, x-go-type-skip-optional-pointer: false }
+
+    UserExport:
+      type: object
+      required: [exportedAt, user, data]
+      properties:
+        exportedAt: { type: string, format: date-time }
+        user: { $ref: "#/components/schemas/User" }
+        data:
+          type: object
+          description: One property per kind of data, such as `history`.
+          additionalProperties: true
+
+    SearchEntry:
+      type: object
+      required: [id, query, inputType, createdAt, deviceOnly]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        query: { type: string }
+        inputType: { $ref: "#/components/schemas/InputType" }
+        createdAt: { type: string, format: date-time }
+        deviceOnly: { type: boolean }
+
+    HistoryEntryRequest:
+      type: object
+      required: [query, inputType]
+      properties:
+        query:
+          type: string
+          description: 1 to 2,000 characters after trimming.
+        inputType: { $ref: "#/components/schemas/InputType" }
+        createdAt:
+          type: string
+          format: date-time
+          description: Defaults to now.
+
+    HistoryPage:
+      type: object
+      required: [entries]
+      properties:
+        entries:
+          type: array
+          items: { $ref: "#/components/schemas/SearchEntry" }
+        nextCursor: { type: string }
 
     # ---- AI Mode ----
 

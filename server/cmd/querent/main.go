@@ -33,6 +33,7 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newServeCommand(),
 		newWorkerCommand(),
+		newFlagCommand(),
 	)
 	return root
 }

@@ -9,21 +9,28 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"querent/internal/account"
 	"querent/internal/chat"
 	"querent/internal/config"
 	"querent/internal/database"
 	"querent/internal/fetch"
+	"querent/internal/history"
 	"querent/internal/httpapi"
 	"querent/internal/imagegen"
 	"querent/internal/imagestore"
 	"querent/internal/lens"
 	"querent/internal/runner"
+	"querent/internal/signin"
 )
 
 // Overrides are the dependencies that the dev entry point and tests replace. Production passes none.
 type Overrides struct {
 	// WrapDial routes made-up hosts to a loopback listener. See fetch.Options.
 	WrapDial func(guarded fetch.DialFunc) fetch.DialFunc
+	// Mailer replaces the SMTP client.
+	Mailer signin.Mailer
+	// IsExtraRedirectURI allows sign-in redirect URIs besides the app's own.
+	IsExtraRedirectURI func(redirectURI string) bool
 }
 
 // App holds the services of one process.
@@ -32,6 +39,10 @@ type App struct {
 	Pool    *pgxpool.Pool
 	Runner  *runner.Runner
 	Metrics *httpapi.Metrics
+
+	Accounts *account.Service
+	SignIn   *signin.Service
+	History  *history.Service
 
 	Fetcher *fetch.Fetcher
 	Images  *imagestore.Store
@@ -67,13 +78,18 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
 	a.buildLens()
-	return nil
+	return a.buildAccountServices(overrides)
 }
 
 // NewHandler returns the handler of the API.
 func (a *App) NewHandler() (http.Handler, error) {
 	server := &httpapi.Server{
 		Pool: a.Pool,
+
+		Accounts: a.Accounts,
+		SignIn:   a.SignIn,
+		History:  a.History,
+		Features: a.NewFeatureService(),
 
 		Lens:   a.Lens,
 		Images: a.Images,

@@ -7,6 +7,8 @@ type Component struct {
 	// FeatureKeys are the feature flags that are off without the component.
 	FeatureKeys []string
 	IsAvailable bool
+	// Languages, when set, are the only languages in which the component's features work.
+	Languages []string
 	// Requirement tells the operator how to enable the component.
 	Requirement string
 }
@@ -14,6 +16,7 @@ type Component struct {
 // ListComponents returns the optional dependencies with their availability.
 func (a *App) ListComponents() []Component {
 	return []Component{
+		{Name: "sign-in", IsAvailable: a.SignIn.IsConfigured(), Requirement: "set SMTP_URL and MAIL_FROM"},
 		{Name: "generated answers", IsAvailable: a.Chat != nil, Requirement: "set CHAT_URL and CHAT_MODEL"},
 		{Name: "image creation", FeatureKeys: []string{"image_create"}, IsAvailable: a.ImageGenerator != nil, Requirement: "set IMAGE_GENERATION_URL"},
 	}

@@ -23,6 +23,7 @@ type operation struct {
 	timeout            time.Duration
 	isComputeIntensive bool
 	isRateLimitExempt  bool
+	featureKey         string
 }
 
 // operationTable maps an http.Request.Pattern, such as "POST /search", to its operation.
@@ -43,6 +44,7 @@ func loadOperations() (operationTable, error) {
 				timeout:            time.Duration(getExtension[float64](extensions, "x-timeout-seconds", defaultTimeoutSeconds)) * time.Second,
 				isComputeIntensive: getExtension(extensions, "x-compute-intensive", false),
 				isRateLimitExempt:  getExtension(extensions, "x-rate-limit-exempt", false),
+				featureKey:         getExtension(extensions, "x-feature", ""),
 			}
 		}
 	}

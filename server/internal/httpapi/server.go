@@ -11,14 +11,23 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"querent/internal/account"
 	"querent/internal/apperror"
+	"querent/internal/feature"
+	"querent/internal/history"
 	"querent/internal/imagestore"
 	"querent/internal/lens"
+	"querent/internal/signin"
 )
 
 // Server holds the services that the handlers call.
 type Server struct {
 	Pool *pgxpool.Pool
+
+	Accounts *account.Service
+	SignIn   *signin.Service
+	History  *history.Service
+	Features *feature.Service
 
 	Lens   *lens.Service
 	Images *imagestore.Store
@@ -53,7 +62,9 @@ func NewHandler(server *Server, options Options) (http.Handler, error) {
 		// The last middleware runs first.
 		Middlewares: []MiddlewareFunc{
 			limitConcurrency(operations, max(1, runtime.GOMAXPROCS(0)/2)),
+			requireFeature(operations, server.Features),
 			validateRequest(operations),
+			authenticate(operations, server.Accounts),
 			limitDuration(operations),
 			limitRate(operations, options.RateLimitPerMinute),
 		},

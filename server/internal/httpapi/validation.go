@@ -32,7 +32,9 @@ func validateRequest(operations operationTable) MiddlewareFunc {
 			operation := operations[r.Pattern]
 			err := validateParameters(r, operation)
 			if err == nil && operation.route.Operation.RequestBody != nil {
-				err = validateBody(w, r, operation)
+				var fields map[string]any
+				fields, err = validateBody(w, r, operation)
+				r = r.WithContext(withBodyLocale(r.Context(), fields))
 			}
 			if err != nil {
 				writeProblem(w, r, err)
@@ -58,16 +60,17 @@ func validateParameters(r *http.Request, operation operation) error {
 	return nil
 }
 
-func validateBody(w http.ResponseWriter, r *http.Request, operation operation) error {
+// validateBody returns the decoded fields of a valid body.
+func validateBody(w http.ResponseWriter, r *http.Request, operation operation) (map[string]any, error) {
 	content := operation.route.Operation.RequestBody.Value.Content
 	mediaType, mediaParameters, _ := mime.ParseMediaType(r.Header.Get("Content-Type"))
 	if content[mediaType] == nil {
 		expected := strings.Join(slices.Sorted(maps.Keys(content)), " or ")
-		return &apperror.Error{Kind: apperror.UnsupportedMedia, Code: "unsupported_media_type", Field: "Content-Type", Detail: "Content-Type: must be " + expected}
+		return nil, &apperror.Error{Kind: apperror.UnsupportedMedia, Code: "unsupported_media_type", Field: "Content-Type", Detail: "Content-Type: must be " + expected}
 	}
 	body, err := readBody(w, r, operation.maxBodyBytes)
 	if err != nil {
-		return err
+		return nil, err
 	}
 	r.Body = io.NopCloser(bytes.NewReader(body))
 
@@ -81,17 +84,17 @@ func validateBody(w http.ResponseWriter, r *http.Request, operation operation) e
 		fields, err = decodeJSONFields(body)
 	}
 	if err != nil {
-		return err
+		return nil, err
 	}
 	for name, value := range fields {
 		if err := validateText(name, value); err != nil {
-			return err
+			return nil, err
 		}
 	}
 	if err := content[mediaType].Schema.Value.VisitJSON(fields, openapi3.VisitAsRequest()); err != nil {
-		return newSchemaViolation("body", err)
+		return nil, newSchemaViolation("body", err)
 	}
-	return nil
+	return fields, nil
 }
 
 func readBody(w http.ResponseWriter, r *http.Request, maxBytes int64) ([]byte, error) {
