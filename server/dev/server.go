@@ -7,6 +7,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"path/filepath"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -44,7 +45,10 @@ func runServer(ctx context.Context, options options) error {
 	}
 	defer stopSites()
 
-	application, err := app.New(ctx, settings.Config, app.Overrides{})
+	application, err := app.New(ctx, settings.Config, app.Overrides{
+		Mailer:             fakeMailer{directory: filepath.Join(options.stateDirectory, "mail"), output: os.Stdout},
+		IsExtraRedirectURI: isDevRedirectURI,
+	})
 	if err != nil {
 		return err
 	}

@@ -8,6 +8,7 @@ import (
 	"net/http"
 	"net/netip"
 	"runtime"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -52,6 +53,10 @@ func NewHandler(server *Server, options Options) (http.Handler, error) {
 	mux.HandleFunc("/", func(w http.ResponseWriter, r *http.Request) {
 		writeProblem(w, r, apperror.New(apperror.NotFound, "not_found", "no operation has this method and path"))
 	})
+	rateLimit := limitRate(operations, options.RateLimitPerMinute)
+	for pattern, page := range signin.NewPages(server.SignIn, getClientKey).ListRoutes() {
+		mux.Handle(pattern, rateLimit(http.TimeoutHandler(page, defaultTimeoutSeconds*time.Second, "")))
+	}
 	strictHandler := NewStrictHandlerWithOptions(server, nil, StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeDecodingProblem,
 		ResponseErrorHandlerFunc: writeProblem,
@@ -66,7 +71,7 @@ func NewHandler(server *Server, options Options) (http.Handler, error) {
 			validateRequest(operations),
 			authenticate(operations, server.Accounts),
 			limitDuration(operations),
-			limitRate(operations, options.RateLimitPerMinute),
+			rateLimit,
 		},
 	})
 	return identifyClient(options.TrustedProxyCIDRs, observeRequests(options.Metrics, mux)), nil

@@ -66,6 +66,9 @@ func (s *Service) sendCode(ctx context.Context, request pendingRequest, clientKe
 }
 
 func (s *Service) getPendingRequest(ctx context.Context, requestID string) (pendingRequest, error) {
+	if !s.IsConfigured() {
+		return pendingRequest{}, errNotConfigured
+	}
 	if !utf8.ValidString(requestID) || strings.ContainsRune(requestID, 0) {
 		return pendingRequest{}, errUnknownRequest
 	}

@@ -1,0 +1,4 @@
+{{template "header" .}}
+  <h1>{{.Text.errorTitle}}</h1>
+  <p class="intro" role="alert">{{.ErrorMessage}}</p>
+{{template "footer" .}}
