@@ -1,0 +1,42 @@
+import type { ExpoConfig } from "expo/config";
+
+import palette from "./src/constants/palette.json";
+
+const config: ExpoConfig = {
+  name: "Querent",
+  slug: "querent",
+  scheme: "querent",
+  version: "1.0.0",
+  platforms: ["ios", "android"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: { bundleIdentifier: "app.querent" },
+  android: {
+    package: "app.querent",
+    // Anonymous history and threads must not leave the device through a backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
+      backgroundColor: palette.light.primary,
+    },
+  },
+  plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash-light.png",
+        imageWidth: 160,
+        backgroundColor: palette.light.background,
+        dark: { image: "./assets/splash-dark.png", backgroundColor: palette.dark.background },
+      },
+    ],
+    "expo-localization",
+    "expo-secure-store",
+    "expo-web-browser",
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

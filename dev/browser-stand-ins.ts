@@ -1,0 +1,42 @@
+import { deviceClipboard } from "@/platform/clipboard";
+import { deviceLocale } from "@/platform/locale";
+import type { Network } from "@/platform/network";
+import type { Services } from "@/platform/services";
+import { deviceStorage } from "@/platform/storage";
+import { showToast } from "@/stores/toast";
+
+const browserNetwork: Network = {
+  subscribe(listener) {
+    const reportState = (): void => listener(navigator.onLine);
+    window.addEventListener("online", reportState);
+    window.addEventListener("offline", reportState);
+    reportState();
+    return () => {
+      window.removeEventListener("online", reportState);
+      window.removeEventListener("offline", reportState);
+    };
+  },
+};
+
+/** Replacements for the capabilities that the browser preview lacks. */
+export function createBrowserStandIns(): Partial<Services> {
+  return {
+    locale: {
+      ...deviceLocale,
+      setLayoutDirection(direction) {
+        document.documentElement.dir = direction;
+      },
+    },
+    network: browserNetwork,
+    secureStorage: deviceStorage,
+    sharing: {
+      async shareText(text) {
+        await deviceClipboard.copyText(text);
+        showToast({ message: "The preview has no share sheet, so this was copied." });
+      },
+      async shareFile(uri) {
+        Object.assign(document.createElement("a"), { href: uri, download: "querent" }).click();
+      },
+    },
+  };
+}

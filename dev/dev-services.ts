@@ -1,0 +1,51 @@
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+
+import { createHttpApi } from "@/api/search-api";
+import { createDeviceServices } from "@/platform/device-services";
+import { deviceLinks, type Links } from "@/platform/links";
+import type { Services } from "@/platform/services";
+import { getSessionToken } from "@/stores/session";
+
+import { createBrowserStandIns } from "./browser-stand-ins";
+import { createFakeApi } from "./fakes/api";
+import type { FakeControls } from "./fakes/controls";
+import { createFakeNetwork, createFakePermissions } from "./fakes/devices";
+import { createFakeStorages, type StoreStates } from "./fakes/storage";
+
+const isBrowser = Platform.OS === "web";
+const metroOrigin = isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`;
+
+/** Opens the fixture sites, whose hosts do not resolve, through Metro. */
+const fixtureLinks: Links = {
+  ...deviceLinks,
+  openUrl: (url) =>
+    deviceLinks.openUrl(
+      url.replace(/^https?:\/\/([^/]+\.example)(?=\/|$)/, `${metroOrigin}/sites/$1`),
+    ),
+};
+
+/** The device's services with the dev server, which Metro forwards to. */
+export function createDevServices(): Services {
+  const apiUrl = `${metroOrigin}/api`;
+  return {
+    ...createDeviceServices(),
+    apiUrl,
+    api: createHttpApi(apiUrl, getSessionToken),
+    links: fixtureLinks,
+    ...(isBrowser && createBrowserStandIns()),
+  };
+}
+
+/** The device's services with the fake API. The stores start anew at each launch, as it does. */
+export function createFakeApiServices(controls: FakeControls, stores?: StoreStates): Services {
+  const services = createDevServices();
+  return {
+    ...services,
+    ...createFakeStorages(stores),
+    apiUrl: "",
+    api: createFakeApi(controls),
+    network: createFakeNetwork(controls),
+    permissions: createFakePermissions(controls, services.permissions),
+  };
+}

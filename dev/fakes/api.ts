@@ -1,0 +1,26 @@
+import { ApiError } from "@/api/api-error";
+import { REQUEST_TIMEOUT_MS } from "@/api/http-client";
+import { interceptCalls } from "@/api/intercept-calls";
+import type { SearchApi } from "@/api/search-api";
+
+import type { FakeControls } from "./controls";
+import { createHttpError } from "./errors";
+import { createFakeWebSearchApi } from "./web-search-api";
+
+/** The fake `SearchApi`. Latency, forced errors and offline apply here, to every domain. */
+export function createFakeApi(controls: FakeControls): SearchApi {
+  const api: SearchApi = {
+    ...createFakeWebSearchApi(),
+  };
+
+  return interceptCalls(api, async (call) => {
+    const { isOffline, latencyMs, forcedErrorStatus } = controls.getState();
+    if (isOffline) throw new ApiError("unreachable");
+    if (latencyMs > 0) {
+      await new Promise((resolve) => setTimeout(resolve, Math.min(latencyMs, REQUEST_TIMEOUT_MS)));
+    }
+    if (latencyMs >= REQUEST_TIMEOUT_MS) throw new ApiError("timeout");
+    if (forcedErrorStatus) throw createHttpError(forcedErrorStatus);
+    return call();
+  });
+}

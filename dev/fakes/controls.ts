@@ -1,0 +1,32 @@
+import { createStore, type StoreApi } from "zustand";
+
+const DEFAULT_SETTINGS = {
+  latencyMs: 0,
+  /** The HTTP status with which every call fails, or 0 for none. */
+  forcedErrorStatus: 0,
+  isOffline: false,
+  isCameraDenied: false,
+  isMicrophoneDenied: false,
+};
+
+export type FakeSettings = typeof DEFAULT_SETTINGS;
+
+/** The settings that the fakes read on every call. Tests and the dev panel change them. */
+export type FakeControls = StoreApi<FakeSettings>;
+
+export function createFakeControls(settings?: Partial<FakeSettings>): FakeControls {
+  return createStore(() => ({ ...DEFAULT_SETTINGS, ...settings }));
+}
+
+/** The dev panel's numeric settings. */
+export const CHOICES = [
+  { key: "latencyMs", label: "Latency (ms)", values: [0, 500, 3000, 31_000] },
+  { key: "forcedErrorStatus", label: "Forced error", values: [0, 401, 403, 429, 500] },
+] as const;
+
+/** The dev panel's switches. */
+export const TOGGLES = [
+  { key: "isOffline", label: "Offline" },
+  { key: "isCameraDenied", label: "Camera denied" },
+  { key: "isMicrophoneDenied", label: "Microphone denied" },
+] as const;

@@ -1,0 +1,31 @@
+import type { Services } from "@/platform/services";
+
+import { createFakeApi } from "../fakes/api";
+import type { FakeControls } from "../fakes/controls";
+import { createFakeNetwork, createFakePermissions } from "../fakes/devices";
+import { createFakeStorages, type StoreStates } from "../fakes/storage";
+
+function createAsyncStub(): jest.Mock<Promise<void>> {
+  return jest.fn(async () => {});
+}
+
+/** Every service as a fake. Those without state are Jest stubs, on which a test can assert. */
+export function createFakeServices(controls: FakeControls, stores?: StoreStates): Services {
+  return {
+    ...createFakeStorages(stores),
+    api: createFakeApi(controls),
+    apiUrl: "",
+    clipboard: { copyText: createAsyncStub() },
+    haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
+    links: { openUrl: createAsyncStub(), openSettings: createAsyncStub() },
+    locale: {
+      getLanguage: () => "en",
+      getRegion: () => "US",
+      uses24HourClock: () => true,
+      setLayoutDirection: jest.fn(),
+    },
+    network: createFakeNetwork(controls),
+    permissions: createFakePermissions(controls),
+    sharing: { shareText: createAsyncStub(), shareFile: createAsyncStub() },
+  };
+}

@@ -1,0 +1,15 @@
+import { configure } from "@testing-library/react-native";
+
+// Libraries that draw the interface use their own mocks. Device capabilities come from the fakes.
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+configure({ asyncUtilTimeout: 3000 });

@@ -1,0 +1,19 @@
+import { registerRootComponent } from "expo";
+import { createElement, type ReactElement } from "react";
+
+import { createHttpApi } from "@/api/search-api";
+import { App } from "@/app";
+import { parseApiUrl } from "@/lib/api-url";
+import { createDeviceServices } from "@/platform/device-services";
+import type { Services } from "@/platform/services";
+import { getSessionToken } from "@/stores/session";
+
+const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+
+const services: Services = {
+  ...createDeviceServices(),
+  apiUrl,
+  api: createHttpApi(apiUrl, getSessionToken),
+};
+
+registerRootComponent((): ReactElement => createElement(App, { services }));

@@ -1,0 +1,14 @@
+import { createHttpClient } from "./http-client";
+import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
+
+/** The whole server API. Every member is an async method that rejects with an `ApiError`. */
+// prettier-ignore
+export type SearchApi =
+  & WebSearchApi;
+
+export function createHttpApi(baseUrl: string, getToken: () => string | null): SearchApi {
+  const http = createHttpClient(baseUrl, getToken);
+  return {
+    ...createWebSearchApi(http),
+  };
+}

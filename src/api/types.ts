@@ -1,0 +1,8 @@
+import type { components } from "./schema";
+
+export type Schemas = components["schemas"];
+
+export type InputType = Schemas["InputType"];
+export type Overview = Schemas["Overview"];
+export type Problem = Schemas["Problem"];
+export type ResultItem = Schemas["ResultItem"];

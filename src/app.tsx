@@ -1,0 +1,83 @@
+import "../global.css";
+
+import type { InitialState } from "@react-navigation/native";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ICON_FONT } from "@/components/ui/icon";
+import { ThemeScope } from "@/components/ui/theme-scope";
+import { ToastHost } from "@/components/ui/toast-host";
+import { useAppliedSettings } from "@/hooks/use-applied-settings";
+import { useConnectivityMonitor } from "@/hooks/use-connectivity-monitor";
+import { RootNavigator } from "@/navigation/root-navigator";
+import { ServicesContext, type Services } from "@/platform/services";
+import { observeApi } from "@/stores/api-observer";
+import { hydrateStores } from "@/stores/persisted-store";
+import { applyDeviceLocale } from "@/stores/settings";
+
+void preventAutoHideAsync();
+
+interface AppProps {
+  services: Services;
+  initialNavigationState?: InitialState;
+  /** Drawn over the screens, inside every provider. */
+  children?: ReactNode;
+}
+
+function createQueryClient(): QueryClient {
+  // The app tracks connectivity itself, and a failed request waits for the user's Retry.
+  const options = { networkMode: "always", retry: false } as const;
+  return new QueryClient({
+    defaultOptions: { queries: { ...options, refetchOnWindowFocus: false }, mutations: options },
+  });
+}
+
+function AppContent({
+  initialNavigationState,
+  children,
+}: Omit<AppProps, "services">): ReactElement {
+  const scheme = useAppliedSettings();
+  useConnectivityMonitor();
+
+  return (
+    <ThemeScope scheme={scheme}>
+      <RootNavigator initialState={initialNavigationState} />
+      <ToastHost />
+      {children}
+    </ThemeScope>
+  );
+}
+
+export function App({ services, ...contentProps }: AppProps): ReactElement | null {
+  const [observedServices] = useState(() => ({ ...services, api: observeApi(services.api) }));
+  const [queryClient] = useState(createQueryClient);
+  const [isHydrated, setIsHydrated] = useState(false);
+  const [isFontLoaded, fontError] = useFonts(ICON_FONT);
+
+  useEffect(() => {
+    void hydrateStores(services).then(() => {
+      applyDeviceLocale(services.locale);
+      setIsHydrated(true);
+    });
+  }, [services]);
+
+  if (!isHydrated || !(isFontLoaded || fontError)) return null;
+  return (
+    <ServicesContext value={observedServices}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <AppContent {...contentProps} />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

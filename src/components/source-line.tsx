@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { SiteIcon } from "./ui/monogram";
+import { Span, Text } from "./ui/text";
+
+interface SourceLineProps {
+  source: string;
+  iconUrl?: string;
+  /** Shown after the source, such as its host or an age. Empty values are skipped. */
+  details?: (string | undefined)[];
+}
+
+/** A site's icon and name on one line. */
+export function SourceLine({ source, iconUrl, details = [] }: SourceLineProps): ReactElement {
+  const shownDetails = details.filter((detail) => detail && detail !== source);
+  return (
+    <View className="shrink flex-row items-center gap-2">
+      <SiteIcon name={source} iconUrl={iconUrl} />
+      <Text variant="meta" color="muted" numberOfLines={1} className="shrink">
+        <Span className="font-medium text-foreground">{source}</Span>
+        {shownDetails.map((detail) => ` · ${detail}`).join("")}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { BackButton } from "@/components/ui/screen-header";
+import { Text } from "@/components/ui/text";
+import { TextInput } from "@/components/ui/text-field";
+import { getQueryLength, isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
+
+import { AiModeChip, VoiceSearchButton } from "./input-buttons";
+
+const MIN_INPUT_HEIGHT = 44;
+
+interface SearchBoxProps {
+  text: string;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+/** The focused search box, which grows with its text. */
+export function SearchBox({ text, onChangeText, onSubmit }: SearchBoxProps): ReactElement {
+  const { t } = useTranslation(["search", "common"]);
+  const [contentHeight, setContentHeight] = useState(0);
+  const length = getQueryLength(text);
+  const isValid = isValidQuery(text);
+
+  return (
+    <View className="rounded-3xl border border-primary bg-surface pb-2 pt-1.5">
+      <View className="flex-row items-start pe-2 ps-1">
+        <BackButton />
+        {/* A keyboard reports no submit for the key that confirms IME input. */}
+        <TextInput
+          label={t("placeholder")}
+          value={text}
+          onChangeText={onChangeText}
+          onSubmitEditing={() => isValid && onSubmit()}
+          onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
+          autoFocus
+          multiline
+          blurOnSubmit
+          autoCapitalize="none"
+          enterKeyHint="search"
+          className="max-h-36 flex-1 text-[17px]"
+          style={{ height: Math.max(MIN_INPUT_HEIGHT, text ? contentHeight : 0) }}
+        />
+        {text !== "" && (
+          <IconButton
+            icon="close"
+            label={t("common:actions.clear")}
+            onPress={() => onChangeText("")}
+          />
+        )}
+      </View>
+      {length > MAX_QUERY_LENGTH && (
+        <Text role="alert" variant="meta" color="error" className="px-4 py-1">
+          {t("tooLong", { limit: MAX_QUERY_LENGTH, length })}
+        </Text>
+      )}
+      <View className="flex-row items-center pe-2 ps-3">
+        <AiModeChip prompt={isValid ? text.trim() : undefined} />
+        <View className="flex-1" />
+        <VoiceSearchButton />
+        <IconButton
+          variant="filled"
+          icon="arrow-forward"
+          label={t("submit")}
+          disabled={!isValid}
+          onPress={onSubmit}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+
+import { Screen } from "@/components/ui/screen";
+import { SlideIn } from "@/components/ui/slide-in";
+import type { ScreenProps } from "@/navigation/routes";
+import { useAppNavigation } from "@/navigation/use-app-navigation";
+
+import { SearchBox } from "./search-box";
+import { SuggestionList } from "./suggestion-list";
+
+/** The distance from the box's position on Home to its position here. */
+const HOME_BOX_OFFSET = 56;
+
+/** Holds the typed text, so that a keystroke renders only the box and the suggestions. */
+function SearchForm({ initialText }: { initialText: string }): ReactElement {
+  const { openResults } = useAppNavigation();
+  const [text, setText] = useState(initialText);
+  const submitQuery = (query: string): void => openResults({ query: query.trim() });
+
+  return (
+    <>
+      <SlideIn distance={initialText ? 0 : HOME_BOX_OFFSET}>
+        <View className="px-5 pb-2 pt-3">
+          <SearchBox text={text} onChangeText={setText} onSubmit={() => submitQuery(text)} />
+        </View>
+      </SlideIn>
+      <SuggestionList text={text} onSubmit={submitQuery} onInsert={setText} />
+    </>
+  );
+}
+
+export function SearchScreen({ route }: ScreenProps<"Search">): ReactElement {
+  return (
+    <Screen edges={["top", "bottom"]}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+        <SearchForm initialText={route.params?.query ?? ""} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}

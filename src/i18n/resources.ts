@@ -1,0 +1,18 @@
+import { common } from "./common";
+import { search } from "./search";
+
+/** One namespace per feature, each with a catalogue per interface language. */
+export const namespaces = {
+  common,
+  search,
+};
+
+export const INTERFACE_LANGUAGES = ["en", "es", "fr", "ja", "ar"] as const;
+export type InterfaceLanguage = (typeof INTERFACE_LANGUAGES)[number];
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "common";
+    resources: { [Name in keyof typeof namespaces]: (typeof namespaces)[Name]["en"] };
+  }
+}

@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer, type InitialState } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { MOTION_DURATION_MS } from "@/constants/theme";
+import { SearchScreen } from "@/features/search/search-screen";
+import { useColors, useColorSchemeName } from "@/hooks/use-colors";
+
+import type { RootStackParamList } from "./routes";
+import { TabNavigator } from "./tab-navigator";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { background, border, foreground, primary, error } = useColors();
+  const theme = {
+    ...DefaultTheme,
+    dark: useColorSchemeName() === "dark",
+    colors: {
+      background,
+      border,
+      primary,
+      card: background,
+      text: foreground,
+      notification: error,
+    },
+  };
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      direction={i18n.dir()}
+      initialState={initialState}
+      documentTitle={{ formatter: () => t("appName") }}
+      onReady={hideSplashScreen}
+    >
+      <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="Search"
+          component={SearchScreen}
+          options={{ animation: "fade", animationDuration: MOTION_DURATION_MS }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

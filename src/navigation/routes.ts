@@ -1,0 +1,72 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+
+import type { InputType, Overview } from "@/api/types";
+
+export type LensMode = "search" | "translate" | "homework" | "shop" | "identify";
+
+export type ResultsParams = {
+  query: string;
+  inputType?: InputType;
+  /** Identifies one submission: its screen, its history entry and its place in the queue. */
+  entryId?: string;
+};
+
+export type AiModeParams = {
+  /** Starts a thread with a search and its overview. */
+  seed?: { query: string; overview: Overview };
+  /** Reopens a thread. */
+  threadId?: string;
+  /** Starts a thread by sending this text. */
+  prompt?: string;
+  /** Starts a thread with this photo attached. */
+  photoUri?: string;
+};
+
+export type LensResultsParams = {
+  photoUri: string;
+  mode: LensMode;
+  addedWords?: string;
+};
+
+export type HomeStackParamList = {
+  Home: undefined;
+  Results: ResultsParams;
+};
+
+export type TabParamList = {
+  HomeTab: NavigatorScreenParams<HomeStackParamList> | undefined;
+  AiMode: AiModeParams | undefined;
+  Lens: { mode?: LensMode } | undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** The search box, expanded, with the keyboard open. */
+  Search: { query?: string } | undefined;
+  LensResults: LensResultsParams;
+  Live: undefined;
+  Song: undefined;
+  History: undefined;
+  FeedSettings: undefined;
+  RegionPicker: undefined;
+  LanguagePicker: undefined;
+};
+
+type AllParamList = RootStackParamList & TabParamList & HomeStackParamList;
+
+export type RouteName = keyof AllParamList;
+export type RouteParams<Name extends RouteName> = AllParamList[Name];
+
+/** The props of the screen component for the route `Name`. */
+export type ScreenProps<Name extends RouteName> = {
+  route: { key: string; params?: RouteParams<Name> } & (undefined extends RouteParams<Name>
+    ? unknown
+    : { params: RouteParams<Name> });
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RootStackParamList {}
+  }
+}

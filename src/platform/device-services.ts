@@ -1,0 +1,29 @@
+import { deviceClipboard } from "./clipboard";
+import { deviceHaptics } from "./haptics";
+import { deviceLinks } from "./links";
+import { deviceLocale } from "./locale";
+import { createDeviceNetwork } from "./network";
+import { devicePermissions } from "./permissions";
+import type { Services } from "./services";
+import { deviceSharing } from "./sharing";
+import { deviceSecureStorage, deviceStorage } from "./storage";
+
+/**
+ * The services that both entry points share. One whose library throws on import without its
+ * native module is omitted here and added by each entry point.
+ */
+export type DeviceServices = Omit<Services, "api" | "apiUrl">;
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    clipboard: deviceClipboard,
+    haptics: deviceHaptics,
+    links: deviceLinks,
+    locale: deviceLocale,
+    network: createDeviceNetwork(),
+    permissions: devicePermissions,
+    secureStorage: deviceSecureStorage,
+    sharing: deviceSharing,
+    storage: deviceStorage,
+  };
+}

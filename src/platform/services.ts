@@ -1,0 +1,36 @@
+import { createContext, use } from "react";
+
+import type { SearchApi } from "@/api/search-api";
+
+import type { Clipboard } from "./clipboard";
+import type { Haptics } from "./haptics";
+import type { Links } from "./links";
+import type { Locale } from "./locale";
+import type { Network } from "./network";
+import type { Permissions } from "./permissions";
+import type { Sharing } from "./sharing";
+import type { KeyValueStorage } from "./storage";
+
+/** Everything outside JavaScript that the app uses. An entry point hands it to `App`. */
+export interface Services {
+  api: SearchApi;
+  /** The address to which image paths in API responses are relative. */
+  apiUrl: string;
+  clipboard: Clipboard;
+  haptics: Haptics;
+  links: Links;
+  locale: Locale;
+  network: Network;
+  permissions: Permissions;
+  secureStorage: KeyValueStorage;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error("useServices must be called inside <App>");
+  return services;
+}
