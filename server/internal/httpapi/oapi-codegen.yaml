@@ -12,4 +12,3 @@ output-options:
   prefer-skip-optional-pointer: true
   prefer-skip-optional-pointer-with-omitzero: true
   skip-prune: true
-  exclude-operation-ids: [search, suggest]

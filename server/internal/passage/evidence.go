@@ -1,0 +1,197 @@
+package passage
+
+import (
+	"cmp"
+	"math"
+	"slices"
+	"strings"
+)
+
+// A query word that a sentence lacks counts this much when its context has it.
+var (
+	headingCredit          = 0.7
+	titleCredit            = 0.5
+	previousSentenceCredit = 0.5
+	paragraphCredit        = 0.35
+)
+
+// The parts of Evidence.Score beside coverage.
+var (
+	adjacencyBonus   = 0.15
+	answerTypeBonus  = 0.12
+	relevanceBonus   = 0.2
+	leadBonus        = 0.2
+	localWeightShare = 0.6
+)
+
+const (
+	minSentenceTokens = 4
+	maxEvidenceCount  = 40
+)
+
+// Evidence is a sentence that may answer a query.
+type Evidence struct {
+	Match         *Match
+	SentenceIndex int
+	// Score orders the sentences for one query.
+	Score float64
+	// Coverage is the share, from 0 to 1, of the query's weight that the sentence and its context contain.
+	Coverage float64
+
+	words, contextWords wordSet
+	adjacentPairCount   int
+}
+
+// GetText returns the sentence.
+func (e Evidence) GetText() string {
+	return e.Match.Document.GetSentenceText(e.SentenceIndex)
+}
+
+// RankEvidence returns the best declarative sentences of matches, best first.
+func RankEvidence(query Query, matches []*Match) []Evidence {
+	groups := make([][][]Occurrence, len(matches))
+	for index, match := range matches {
+		groups[index] = match.groupBySentence()
+	}
+	ranker := evidenceRanker{
+		globalWeights: normalizeWeights(query.listWeights()),
+		answerType:    classifyQuestion(query.Text),
+	}
+	ranker.weights = computeLocalWeights(ranker.globalWeights, groups)
+
+	var ranked []Evidence
+	for index, match := range matches {
+		ranked = ranker.appendEvidence(ranked, match, groups[index])
+	}
+	slices.SortStableFunc(ranked, func(a, b Evidence) int { return cmp.Compare(b.Score, a.Score) })
+	return ranked[:min(len(ranked), maxEvidenceCount)]
+}
+
+// computeLocalWeights favours the words that few sentences of the top pages contain. The subject
+// of a page is rare in the index, but it does not tell one sentence of that page from another.
+func computeLocalWeights(globalWeights []float64, groups [][][]Occurrence) []float64 {
+	sentenceCounts, totalCount := make([]float64, len(globalWeights)), 0.0
+	for _, sentences := range groups {
+		totalCount += float64(len(sentences))
+		for _, occurrences := range sentences {
+			for _, occurrence := range occurrences {
+				sentenceCounts[occurrence.Word]++
+			}
+		}
+	}
+	weights := make([]float64, len(globalWeights))
+	for word, count := range sentenceCounts {
+		localIDF := math.Log(1 + (totalCount+1)/(count+1))
+		weights[word] = math.Pow(localIDF, localWeightShare) * math.Pow(globalWeights[word], 1-localWeightShare)
+	}
+	return normalizeWeights(weights)
+}
+
+func normalizeWeights(weights []float64) []float64 {
+	total := 0.0
+	for _, weight := range weights {
+		total += weight
+	}
+	for index := range weights {
+		weights[index] /= total
+	}
+	return weights
+}
+
+type evidenceRanker struct {
+	weights, globalWeights []float64
+	answerType             answerType
+}
+
+// sentenceContext holds the query words in and around a sentence.
+type sentenceContext struct {
+	own, heading, title, previous, paragraph wordSet
+}
+
+func (c sentenceContext) computeCoverage(weights []float64) float64 {
+	coverage, counted := c.own.sumWeights(weights), c.own
+	for _, source := range []struct {
+		words  wordSet
+		credit float64
+	}{{c.heading, headingCredit}, {c.title, titleCredit}, {c.previous, previousSentenceCredit}, {c.paragraph, paragraphCredit}} {
+		coverage += source.credit * (source.words &^ counted).sumWeights(weights)
+		counted |= source.words
+	}
+	return coverage
+}
+
+func (r evidenceRanker) appendEvidence(ranked []Evidence, match *Match, groups [][]Occurrence) []Evidence {
+	sentences := match.Document.ListSentences()
+	if len(sentences) == 0 {
+		return ranked
+	}
+	blockWords := make([]wordSet, sentences[len(sentences)-1].Block+1)
+	for index, sentence := range sentences {
+		blockWords[sentence.Block] |= collectWords(groups[index])
+	}
+	titleWords := collectWords(match.TitleOccurrences)
+
+	for index, sentence := range sentences {
+		context := sentenceContext{own: collectWords(groups[index]), title: titleWords, paragraph: blockWords[sentence.Block]}
+		if sentence.Heading != NoHeading {
+			context.heading = collectWords(groups[sentence.Heading])
+		}
+		if index > 0 && sentences[index-1].Block == sentence.Block {
+			context.previous = collectWords(groups[index-1])
+		}
+		// The opening of a page or section answers a query that its title or heading repeats.
+		var announcedWords wordSet
+		switch index {
+		case 0:
+			announcedWords = titleWords
+		case sentence.Heading + 1:
+			announcedWords = context.heading
+		}
+		if context.own|context.previous|announcedWords == 0 || !isQuotable(match.Document, sentence) {
+			continue
+		}
+
+		evidence := Evidence{
+			Match:             match,
+			SentenceIndex:     index,
+			Coverage:          context.computeCoverage(r.globalWeights),
+			words:             context.own,
+			contextWords:      context.own | context.heading | context.title | context.paragraph,
+			adjacentPairCount: countAdjacentPairs(groups[index]),
+		}
+		evidence.Score = context.computeCoverage(r.weights) +
+			adjacencyBonus*float64(evidence.adjacentPairCount)/float64(max(1, len(r.weights)-1)) +
+			relevanceBonus*match.Relevance +
+			leadBonus*math.Pow(announcedWords.sumWeights(r.globalWeights), 3)
+		if r.answerType != anyAnswer && containsAnswerType(r.answerType, match.Document, index, groups[index]) {
+			evidence.Score += answerTypeBonus
+		}
+		ranked = append(ranked, evidence)
+	}
+	return ranked
+}
+
+// countAdjacentPairs counts the pairs of consecutive query words that are also neighbours in the sentence.
+func countAdjacentPairs(occurrences []Occurrence) int {
+	const maxTokenDistance = 3
+	var paired wordSet
+	count := 0
+	for index := 1; index < len(occurrences); index++ {
+		previous, current := occurrences[index-1], occurrences[index]
+		if current.Word == previous.Word+1 && current.Token-previous.Token <= maxTokenDistance && paired&(1<<current.Word) == 0 {
+			paired |= 1 << current.Word
+			count++
+		}
+	}
+	return count
+}
+
+func isQuotable(document *Document, sentence Sentence) bool {
+	text := document.Text[sentence.Start:sentence.End]
+	return sentence.Kind != Heading && sentence.EndToken-sentence.FirstToken >= minSentenceTokens &&
+		!strings.HasSuffix(text, "?") && !strings.HasSuffix(text, "？") && !strings.HasSuffix(text, ":") &&
+		!strings.Contains(text, RedactionMark)
+}
+
+// RedactionMark replaces text that must not be shown. A sentence that contains it is never quoted.
+const RedactionMark = "•••"

@@ -1,0 +1,120 @@
+package passage
+
+import (
+	"math/bits"
+	"slices"
+
+	"querent/internal/analysis"
+)
+
+// MaxQueryWords is the most words that a Query can have, so that a set of them fits in 64 bits.
+const MaxQueryWords = 64
+
+// Word is a content word of a query.
+type Word struct {
+	Text string
+	// Terms holds the word's term in each language of the index.
+	Terms []analysis.Term
+	// Weight is the word's IDF, and PageCount the number of pages that contain it.
+	Weight    float64
+	PageCount int
+}
+
+// Query is an analyzed query.
+type Query struct {
+	Text  string
+	Words []Word
+}
+
+// wordSet has a bit for each index of Query.Words.
+type wordSet uint64
+
+func (s wordSet) sumWeights(weights []float64) float64 {
+	sum := 0.0
+	for ; s != 0; s &= s - 1 {
+		sum += weights[bits.TrailingZeros64(uint64(s))]
+	}
+	return sum
+}
+
+func (q Query) listWeights() []float64 {
+	weights := make([]float64, len(q.Words))
+	for index, word := range q.Words {
+		weights[index] = word.Weight
+	}
+	return weights
+}
+
+// Occurrence says that a token of a Document is a word of a Query. Both fields are indexes.
+type Occurrence struct {
+	Token, Word int32
+}
+
+// Match holds where the words of a Query occur in a Document.
+type Match struct {
+	Document    *Document
+	Occurrences []Occurrence
+	// TitleOccurrences index into Document.TitleTokens.
+	TitleOccurrences []Occurrence
+	// Relevance is the page's score as a fraction of the best page's.
+	Relevance float64
+}
+
+// NewMatch finds the words of query in document.
+func NewMatch(query Query, document *Document) *Match {
+	return &Match{
+		Document:         document,
+		Occurrences:      findOccurrences(query, document.Tokens),
+		TitleOccurrences: findOccurrences(query, document.TitleTokens),
+		Relevance:        1,
+	}
+}
+
+func findOccurrences(query Query, tokens []analysis.Token) []Occurrence {
+	// The low byte of a term rules out most tokens without a search.
+	var isPossible [256]bool
+	for _, word := range query.Words {
+		for _, term := range word.Terms {
+			isPossible[uint8(term)] = true
+		}
+	}
+	var occurrences []Occurrence
+	for tokenIndex, token := range tokens {
+		if !isPossible[uint8(token.Term)] {
+			continue
+		}
+		for wordIndex := range query.Words {
+			if slices.Contains(query.Words[wordIndex].Terms, token.Term) {
+				occurrences = append(occurrences, Occurrence{Token: int32(tokenIndex), Word: int32(wordIndex)})
+				break
+			}
+		}
+	}
+	return occurrences
+}
+
+func collectWords(occurrences []Occurrence) wordSet {
+	var words wordSet
+	for _, occurrence := range occurrences {
+		words |= 1 << occurrence.Word
+	}
+	return words
+}
+
+// groupBySentence returns the occurrences in each sentence of the document.
+func (m *Match) groupBySentence() [][]Occurrence {
+	sentences := m.Document.ListSentences()
+	groups := make([][]Occurrence, len(sentences))
+	next := 0
+	for index, sentence := range sentences {
+		for next < len(m.Occurrences) && int(m.Occurrences[next].Token) < sentence.FirstToken {
+			next++
+		}
+		first := next
+		for next < len(m.Occurrences) && int(m.Occurrences[next].Token) < sentence.EndToken {
+			next++
+		}
+		groups[index] = m.Occurrences[first:next]
+	}
+	return groups
+}

@@ -1,0 +1,131 @@
+package passage
+
+import (
+	"slices"
+	"strings"
+
+	"querent/internal/analysis"
+)
+
+var (
+	// minRelativeScore is the fraction of the best sentence's score that a further sentence needs.
+	minRelativeScore = 0.5
+)
+
+const (
+	// maxSharedTerms is the share of a sentence's terms above which it only repeats an earlier one.
+	maxSharedTerms = 0.7
+	// unspacedCharactersPerWord converts the length of Chinese or Japanese text to words.
+	unspacedCharactersPerWord = 2
+)
+
+// anaphoricOpeners start a sentence that cannot be understood without the one before it.
+var anaphoricOpeners = newWordSet("he she it they his her its their this these those that such however but also then thus therefore instead otherwise")
+
+// Quote is a sentence of an extractive answer.
+type Quote struct {
+	Match         *Match
+	SentenceIndex int
+	Text          string
+	// StepNumber is the 1-based position of a step, or 0 for prose.
+	StepNumber int
+}
+
+func newQuote(match *Match, sentenceIndex int) Quote {
+	return Quote{Match: match, SentenceIndex: sentenceIndex, Text: match.Document.GetSentenceText(sentenceIndex)}
+}
+
+// CountWords returns the number of words in text.
+func CountWords(text string) int {
+	unspacedCount := 0
+	for _, r := range text {
+		if analysis.IsUnspaced(r) {
+			unspacedCount++
+		}
+	}
+	return max(len(strings.Fields(text)), unspacedCount/unspacedCharactersPerWord)
+}
+
+// SelectQuotes returns an answer of at most maxWords words from ranked, the result of RankEvidence:
+// the steps of a page when the query asks how to do something, otherwise the best sentences.
+func SelectQuotes(query Query, ranked []Evidence, maxWords int) []Quote {
+	if steps := selectSteps(query, ranked, maxWords); steps != nil {
+		return steps
+	}
+	return SelectSentences(ranked, maxWords)
+}
+
+// SelectSentences returns the best sentences of ranked that fit in maxWords words, without
+// near-duplicates. A sentence that refers back to another is quoted together with it.
+func SelectSentences(ranked []Evidence, maxWords int) []Quote {
+	var quotes []Quote
+	remainingWords := maxWords
+	for _, evidence := range ranked {
+		if evidence.Score < minRelativeScore*ranked[0].Score {
+			break
+		}
+		if slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {
+			continue
+		}
+		additions, position := listAdditions(evidence, quotes)
+		wordCount := 0
+		for _, addition := range additions {
+			wordCount += CountWords(addition.Text)
+		}
+		if wordCount <= remainingWords {
+			quotes = slices.Insert(quotes, position, additions...)
+			remainingWords -= wordCount
+		}
+	}
+	return quotes
+}
+
+// listAdditions returns the evidence's sentence, preceded by those that it refers back to, and
+// the position in quotes at which they belong.
+func listAdditions(evidence Evidence, quotes []Quote) (additions []Quote, position int) {
+	match := evidence.Match
+	for index := evidence.SentenceIndex; ; index-- {
+		if !isQuotable(match.Document, match.Document.ListSentences()[index]) {
+			return nil, 0
+		}
+		additions = slices.Insert(additions, 0, newQuote(match, index))
+		previous := slices.IndexFunc(quotes, func(quote Quote) bool { return quote.Match == match && quote.SentenceIndex == index-1 })
+		switch {
+		case previous >= 0:
+			return additions, previous + 1
+		case !IsAnaphoric(additions[0].Text):
+			return additions, len(quotes)
+		case index == 0:
+			return nil, 0
+		}
+	}
+}
+
+// IsAnaphoric reports whether sentence opens with a pronoun or connective that refers to earlier text.
+func IsAnaphoric(sentence string) bool {
+	opener, rest, _ := strings.Cut(strings.ToLower(sentence), " ")
+	opener, _, _ = strings.Cut(strings.TrimRight(analysis.Fold(opener), ","), "'")
+	return anaphoricOpeners[opener] && !isDummySubject(opener, rest)
+}
+
+// isDummySubject is true for the "it" of "it is estimated that", which refers to nothing.
+func isDummySubject(opener, rest string) bool {
+	const maxWordsBeforeClause = 4
+	words := strings.Fields(rest)
+	return opener == "it" && slices.Contains(words[:min(len(words), maxWordsBeforeClause)], "that")
+}
+
+func repeatsQuote(evidence Evidence, quote Quote) bool {
+	quotedTokens := quote.Match.Document.getSentenceTokens(quote.SentenceIndex)
+	termCount, sharedCount := 0, 0
+	for _, token := range evidence.Match.Document.getSentenceTokens(evidence.SentenceIndex) {
+		if token.Kind == analysis.StopWord {
+			continue
+		}
+		termCount++
+		if slices.ContainsFunc(quotedTokens, func(quoted analysis.Token) bool { return quoted.Term == token.Term }) {
+			sharedCount++
+		}
+	}
+	return float64(sharedCount) >= maxSharedTerms*float64(termCount)
+}

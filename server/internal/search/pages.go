@@ -1,0 +1,93 @@
+package search
+
+import (
+	"context"
+	"slices"
+	"sync"
+
+	"github.com/maypok86/otter/v2"
+
+	"querent/internal/analysis"
+	"querent/internal/index"
+	"querent/internal/passage"
+)
+
+const (
+	pageCacheBytes = 96 << 20
+	// cachedBytesPerTextByte estimates the size of a page's text, tokens, terms and sentences.
+	cachedBytesPerTextByte = 8
+	cachedBytesPerPage     = 600
+)
+
+// loadedPage is an analyzed page. It is immutable, so requests share it.
+type loadedPage struct {
+	index.Page
+	document *passage.Document
+	// sortedTerms holds the term of each content word, those of the title index.TitleWeight times.
+	sortedTerms []analysis.Term
+	getFrequentTerms func() []index.WeightedTerm
+	// phoneKeys identifies the numbers that the page lists or quotes.
+	phoneKeys []string
+}
+
+func newPageCache() *otter.Cache[int64, *loadedPage] {
+	return otter.Must(&otter.Options[int64, *loadedPage]{
+		MaximumWeight: pageCacheBytes,
+		Weigher: func(_ int64, page *loadedPage) uint32 {
+			return uint32(cachedBytesPerPage + cachedBytesPerTextByte*len(page.Text))
+		},
+	})
+}
+
+func newLoadedPage(page index.Page) *loadedPage {
+	document := passage.NewDocument(page.Title, page.Text, page.Language)
+	loaded := &loadedPage{Page: page, document: document, phoneKeys: listPhoneKeys(page)}
+	loaded.sortedTerms = make([]analysis.Term, 0, len(document.Tokens)+index.TitleWeight*len(document.TitleTokens))
+	for _, tokens := range append(slices.Repeat([][]analysis.Token{document.TitleTokens}, index.TitleWeight), document.Tokens) {
+		for _, token := range tokens {
+			if token.Kind != analysis.StopWord {
+				loaded.sortedTerms = append(loaded.sortedTerms, token.Term)
+			}
+		}
+	}
+	slices.Sort(loaded.sortedTerms)
+	loaded.getFrequentTerms = sync.OnceValue(func() []index.WeightedTerm { return listFrequentTerms(loaded.sortedTerms) })
+	return loaded
+}
+
+func (p *loadedPage) countTerm(term analysis.Term) int {
+	first, _ := slices.BinarySearch(p.sortedTerms, term)
+	end := first
+	for end < len(p.sortedTerms) && p.sortedTerms[end] == term {
+		end++
+	}
+	return end - first
+}
+
+// loadHits returns a Hit for each candidate, in order.
+func (s *Service) loadHits(ctx context.Context, snapshot *index.Snapshot, query passage.Query, candidates []index.Candidate) ([]*Hit, error) {
+	hits := make([]*Hit, len(candidates))
+	var missingIDs []int64
+	for position, candidate := range candidates {
+		page, isCached := s.pageCache.GetIfPresent(candidate.PageID)
+		hits[position] = &Hit{candidate: candidate, page: page, score: candidate.Score}
+		if !isCached {
+			missingIDs = append(missingIDs, candidate.PageID)
+		}
+	}
+	var missingPages map[int64]index.Page
+	if len(missingIDs) > 0 {
+		var err error
+		if missingPages, err = snapshot.LoadPages(ctx, missingIDs); err != nil {
+			return nil, err
+		}
+	}
+	for _, hit := range hits {
+		if hit.page == nil {
+			hit.page = newLoadedPage(missingPages[hit.candidate.PageID])
+			s.pageCache.Set(hit.candidate.PageID, hit.page)
+		}
+		hit.Match = passage.NewMatch(query, hit.page.document)
+	}
+	return hits, nil
+}

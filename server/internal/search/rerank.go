@@ -1,0 +1,88 @@
+package search
+
+import (
+	"cmp"
+	"math"
+	"slices"
+	"strconv"
+	"strings"
+	"time"
+
+	"querent/internal/index"
+	"querent/internal/passage"
+)
+
+var (
+	proximityWeight = 0.2
+	// maxProximityDistance is in tokens.
+	maxProximityDistance = int32(5)
+)
+
+const (
+	// maxRecencyBoost is for a page published now. It halves every recencyHalfLife.
+	maxRecencyBoost = 0.6
+	recencyHalfLife = 14 * 24 * time.Hour
+)
+
+var timeSensitiveWords = strings.Fields(`latest news today tonight tomorrow yesterday now current currently recent recently newest upcoming forecast
+	noticias hoy último última actualités aujourd'hui dernier dernière nachrichten heute aktuell aktuelle новости сегодня أخبار اليوم`)
+
+var unspacedTimeSensitiveWords = strings.Fields("最新 今日 今天 新闻 ニュース")
+
+// rerankHits reorders hits by what only their text shows: term proximity, the vocabulary that the
+// best pages share and, for a time-sensitive query, their age.
+func rerankHits(snapshot *index.Snapshot, query passage.Query, hits []*Hit, now time.Time) {
+	if len(hits) == 0 {
+		return
+	}
+	for _, hit := range hits {
+		hit.score += hit.candidate.LanguageFactor * proximityWeight * scoreProximity(query, hit)
+	}
+	sortHits(hits)
+	addFeedbackScores(snapshot, query, hits)
+	if isTimeSensitive(query.Text, now) {
+		for _, hit := range hits {
+			age := max(0, now.Sub(hit.page.PublishedAt))
+			hit.score *= 1 + maxRecencyBoost*math.Exp2(-float64(age)/float64(recencyHalfLife))
+		}
+	}
+	sortHits(hits)
+	for _, hit := range hits {
+		hit.Match.Relevance = hit.score / hits[0].score
+	}
+	diversifyHosts(hits, func(hit *Hit) (uint32, float64) { return hit.candidate.HostHash, hit.score })
+}
+
+func sortHits(hits []*Hit) {
+	slices.SortStableFunc(hits, func(a, b *Hit) int { return cmp.Compare(b.score, a.score) })
+}
+
+// scoreProximity follows Büttcher, Clarke and Lushman (2006): each word gains from the different
+// query words next to it, by the inverse square of their distance.
+func scoreProximity(query passage.Query, hit *Hit) float64 {
+	var closeness [passage.MaxQueryWords]float64
+	for _, occurrences := range [][]passage.Occurrence{hit.Match.TitleOccurrences, hit.Match.Occurrences} {
+		for position := 1; position < len(occurrences); position++ {
+			previous, current := occurrences[position-1], occurrences[position]
+			if distance := current.Token - previous.Token; previous.Word != current.Word && distance <= maxProximityDistance {
+				closeness[previous.Word] += 1 / float64(distance*distance)
+				closeness[current.Word] += 1 / float64(distance*distance)
+			}
+		}
+	}
+	score := 0.0
+	for wordIndex, word := range query.Words {
+		score += word.Weight * index.SaturateFrequency(closeness[wordIndex], hit.candidate.LengthNorm)
+	}
+	return score
+}
+
+func isTimeSensitive(text string, now time.Time) bool {
+	for word := range strings.FieldsSeq(strings.ToLower(text)) {
+		word = strings.Trim(word, "?¿!.,")
+		if word == strconv.Itoa(now.Year()) || slices.Contains(timeSensitiveWords, word) {
+			return true
+		}
+	}
+	return slices.ContainsFunc(unspacedTimeSensitiveWords, func(word string) bool { return strings.Contains(text, word) })
+}
