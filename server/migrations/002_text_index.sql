@@ -10,8 +10,8 @@ CREATE TABLE pages (
     site_name    text NOT NULL,
     published_at timestamptz,
     spam_score   double precision NOT NULL,
-    icon_id      text NOT NULL,
-    image_id     text NOT NULL,
+    icon_id      text,
+    image_id     text,
     business     jsonb,
     -- The last digits of the business's number, by which text that quotes it is recognized.
     phone_key    text,

@@ -33,6 +33,8 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newServeCommand(),
 		newWorkerCommand(),
+		newBusinessCommand(),
+		newHostCommand(),
 		newFlagCommand(),
 	)
 	return root

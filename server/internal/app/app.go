@@ -6,6 +6,7 @@ import (
 	"context"
 	"net/http"
 	"runtime"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -18,8 +19,10 @@ import (
 	"querent/internal/httpapi"
 	"querent/internal/imagegen"
 	"querent/internal/imagestore"
+	"querent/internal/index"
 	"querent/internal/lens"
 	"querent/internal/runner"
+	"querent/internal/search"
 	"querent/internal/signin"
 )
 
@@ -39,6 +42,9 @@ type App struct {
 	Pool    *pgxpool.Pool
 	Runner  *runner.Runner
 	Metrics *httpapi.Metrics
+
+	Index  *index.Index
+	Search *search.Service
 
 	Accounts *account.Service
 	SignIn   *signin.Service
@@ -73,6 +79,8 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	if err := database.CheckMigrated(ctx, a.Pool); err != nil {
 		return err
 	}
+	a.Index = index.New(a.Pool)
+	a.Search = search.NewService(a.Index, time.Now)
 	a.Fetcher = fetch.New(fetch.Options{AllowedCIDRs: a.Config.CrawlAllowedCIDRs, WrapDial: overrides.WrapDial})
 	a.Images = imagestore.New(a.Pool)
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
@@ -84,7 +92,8 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 // NewHandler returns the handler of the API.
 func (a *App) NewHandler() (http.Handler, error) {
 	server := &httpapi.Server{
-		Pool: a.Pool,
+		Pool:      a.Pool,
+		WebSearch: a.Search,
 
 		Accounts: a.Accounts,
 		SignIn:   a.SignIn,

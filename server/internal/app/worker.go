@@ -10,6 +10,7 @@ import (
 // RunWorker runs the background jobs until ctx is done.
 func (a *App) RunWorker(ctx context.Context) error {
 	return jobs.RunWorker(ctx, a.Config.RedisURL, []jobs.Job{
+		{Name: "index:merge", Interval: time.Minute, Run: a.Index.Merge},
 		{Name: "accounts:retention", Interval: retentionInterval, Run: a.deleteExpiredData},
 		{Name: "images:cleanup", Interval: time.Hour, Run: a.Images.RemoveUnreferenced},
 	})

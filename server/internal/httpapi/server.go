@@ -18,12 +18,14 @@ import (
 	"querent/internal/history"
 	"querent/internal/imagestore"
 	"querent/internal/lens"
+	"querent/internal/search"
 	"querent/internal/signin"
 )
 
 // Server holds the services that the handlers call.
 type Server struct {
-	Pool *pgxpool.Pool
+	Pool      *pgxpool.Pool
+	WebSearch *search.Service
 
 	Accounts *account.Service
 	SignIn   *signin.Service

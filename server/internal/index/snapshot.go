@@ -118,7 +118,8 @@ func (s *Snapshot) ComputeIDF(pageCount int) float64 {
 // LoadPages returns the pages with the given ids, by id.
 func (s *Snapshot) LoadPages(ctx context.Context, pageIDs []int64) (map[int64]Page, error) {
 	rows, _ := s.tx.Query(ctx, `
-		SELECT id, url, title, body, language, site_name, published_at, spam_score, icon_id, image_id, business
+		SELECT id, url, title, body, language, site_name, published_at, spam_score,
+		       coalesce(icon_id, ''), coalesce(image_id, ''), business
 		FROM pages WHERE id = ANY($1)`, pageIDs)
 	defer rows.Close()
 	pages := make(map[int64]Page, len(pageIDs))

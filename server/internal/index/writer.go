@@ -7,7 +7,7 @@ import (
 	"slices"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgtype/zeronull"
 
 	"querent/internal/analysis"
 	"querent/internal/database"
@@ -125,14 +125,14 @@ func insertPages(ctx context.Context, tx pgx.Tx, pages []analyzedPage) error {
 	columns := []string{"id", "url", "host", "title", "body", "language", "site_name", "published_at", "spam_score", "icon_id", "image_id", "business", "phone_key", "content_hash"}
 	_, err := tx.CopyFrom(ctx, pgx.Identifier{"pages"}, columns, pgx.CopyFromSlice(len(pages), func(index int) ([]any, error) {
 		page := pages[index]
-		publishedAt := pgtype.Timestamptz{Time: page.PublishedAt, Valid: !page.PublishedAt.IsZero()}
-		var phoneKey pgtype.Text
+		var phoneKey zeronull.Text
 		if page.Business != nil && page.Business.Phone != "" {
-			phoneKey = pgtype.Text{String: analysis.GetPhoneKey(page.Business.Phone), Valid: true}
+			phoneKey = zeronull.Text(analysis.GetPhoneKey(page.Business.Phone))
 		}
 		return []any{
 			page.record.pageID, page.URL, GetHost(page.URL), page.Title, page.Text, page.Language, page.SiteName,
-			publishedAt, page.SpamScore, page.IconID, page.ImageID, page.Business, phoneKey, page.hashContent(),
+			zeronull.Timestamptz(page.PublishedAt), page.SpamScore, zeronull.Text(page.IconID), zeronull.Text(page.ImageID),
+			page.Business, phoneKey, page.hashContent(),
 		}, nil
 	}))
 	if err != nil {

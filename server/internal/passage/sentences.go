@@ -44,7 +44,7 @@ var abbreviations = newWordSet("mr mrs ms dr prof st mt ft jr sr gen col lt sgt 
 
 var (
 	lineBreakReplacer = strings.NewReplacer("\n", " ", "\r", " ")
-	stepMarker = regexp.MustCompile(`^\d{1,2}[.)]$`)
+	stepMarker        = regexp.MustCompile(`^\d{1,2}[.)]$`)
 )
 
 func splitSentences(text string, tokens []analysis.Token) []Sentence {

@@ -24,7 +24,7 @@ type loadedPage struct {
 	index.Page
 	document *passage.Document
 	// sortedTerms holds the term of each content word, those of the title index.TitleWeight times.
-	sortedTerms []analysis.Term
+	sortedTerms      []analysis.Term
 	getFrequentTerms func() []index.WeightedTerm
 	// phoneKeys identifies the numbers that the page lists or quotes.
 	phoneKeys []string

@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	maxExampleQueries      = 4
-	maxExampleQueryLength  = 80
+	maxExampleQueries     = 4
+	maxExampleQueryLength = 80
 )
 
 // IndexSummary tells the user what this server can answer.
