@@ -17,7 +17,10 @@ type loadStep struct {
 }
 
 // loadSteps run in order, while the fixture sites are being served. Each has its own load_*.go file.
-var loadSteps = []loadStep{}
+var loadSteps = []loadStep{
+	{"pages", loadPages},
+	{"businesses", verifyBusinesses},
+}
 
 func loadFixtures(ctx context.Context, application *app.App, catalog *fixtures.Catalog) error {
 	for _, step := range loadSteps {

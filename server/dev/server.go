@@ -48,6 +48,7 @@ func runServer(ctx context.Context, options options) error {
 	application, err := app.New(ctx, settings.Config, app.Overrides{
 		Mailer:             fakeMailer{directory: filepath.Join(options.stateDirectory, "mail"), output: os.Stdout},
 		IsExtraRedirectURI: isDevRedirectURI,
+		WrapDial:           routeFixtureHosts(settings.sitesAddress),
 	})
 	if err != nil {
 		return err
