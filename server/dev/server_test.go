@@ -9,11 +9,13 @@ import (
 	"net/http"
 	"os"
 	"path/filepath"
+	"slices"
 	"strconv"
 	"testing"
 	"time"
 
 	"querent/internal/app/apptest"
+	"querent/internal/httpapi"
 )
 
 const startupPollInterval = 20 * time.Millisecond
@@ -104,6 +106,16 @@ func checkStatusOK(t *testing.T, client *http.Client, url string) {
 	}
 }
 
+func (s runningServer) search(t *testing.T, query string) httpapi.SearchResponse {
+	t.Helper()
+	request := httpapi.SearchRequest{Query: query, InputType: "text", Region: "US", Language: "en"}
+	var response httpapi.SearchResponse
+	if err := s.api.SendJSON(t.Context(), http.MethodPost, "/search", request, &response); err != nil {
+		t.Fatal(err)
+	}
+	return response
+}
+
 // The subtests share one server, because loading the fixtures takes most of the time.
 func TestRunningServer(t *testing.T) {
 	server := startServer(t)
@@ -114,5 +126,18 @@ func TestRunningServer(t *testing.T) {
 
 	t.Run("serves the fixture sites", func(t *testing.T) {
 		checkStatusOK(t, http.DefaultClient, server.sitesURL+"/sites/mendit.example/")
+	})
+
+	t.Run("answers from the fixture pages once the API port is open", func(t *testing.T) {
+		if response := server.search(t, "fix zipper"); len(response.Overview.Citations) == 0 {
+			t.Errorf("response = %+v, expected a cited overview", response)
+		}
+	})
+
+	t.Run("verifies the fixture business", func(t *testing.T) {
+		results := server.search(t, "zipper repair").Results
+		if !slices.ContainsFunc(results, func(result httpapi.ResultItem) bool { return result.IsVerifiedBusiness }) {
+			t.Errorf("results = %+v, expected a verified business", results)
+		}
 	})
 }
