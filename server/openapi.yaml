@@ -377,6 +377,9 @@ components:
           type: string
           format: date-time
           description: When the user submitted a search that was queued. Defaults to now.
+        skipHistory:
+          type: boolean
+          description: Write no history entry, whatever the user's `saveHistory` is on the server.
         offset:
           type: integer
           minimum: 0

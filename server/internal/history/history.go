@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -17,10 +16,7 @@ import (
 	"querent/internal/database"
 )
 
-const (
-	pageSize       = 200
-	maxQueryLength = 2000
-)
+const pageSize = 200
 
 // Entry is one search.
 type Entry struct {
@@ -44,10 +40,6 @@ func NewService(pool *pgxpool.Pool, rangeDeleters ...RangeDeleter) *Service {
 // Record stores entry, unless the user has turned history off or has used entry.ID before. A zero
 // ID is generated, and a zero or future CreatedAt becomes the current time.
 func (s *Service) Record(ctx context.Context, userID uuid.UUID, entry Entry) error {
-	query := strings.TrimSpace(entry.Query)
-	if length := utf8.RuneCountInString(query); length < 1 || length > maxQueryLength {
-		return apperror.NewInvalidField("query", "must have 1 to %d characters, got %d", maxQueryLength, length)
-	}
 	if now := time.Now(); entry.CreatedAt.IsZero() || entry.CreatedAt.After(now) {
 		entry.CreatedAt = now
 	}
@@ -60,7 +52,7 @@ func (s *Service) Record(ctx context.Context, userID uuid.UUID, entry Entry) err
 		)
 		INSERT INTO history_entries (user_id, id, query, input_type, created_at)
 		SELECT user_id, id, $3, $4, $5 FROM unused_key
-		ON CONFLICT DO NOTHING`, userID, cmp.Or(entry.ID, uuid.New()), query, entry.InputType, entry.CreatedAt)
+		ON CONFLICT DO NOTHING`, userID, cmp.Or(entry.ID, uuid.New()), entry.Query, entry.InputType, entry.CreatedAt)
 	if err != nil {
 		return fmt.Errorf("record history entry: %w", err)
 	}

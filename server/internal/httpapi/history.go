@@ -5,7 +5,18 @@ import (
 	"time"
 
 	"querent/internal/history"
+	"querent/internal/search"
 )
+
+// recordSearch writes the history entry for the first page of a signed-in user's search.
+func (s *Server) recordSearch(ctx context.Context, request SearchRequestObject, query string) error {
+	user, isSignedIn := getUser(ctx)
+	if !isSignedIn || request.Body.Offset > 0 || request.Body.SkipHistory {
+		return nil
+	}
+	createdAt := measureClockSkew(request.Params.XClientTime).toServerTime(request.Body.CreatedAt)
+	return s.History.Record(ctx, user.ID, history.Entry{ID: request.Body.EntryID, Query: query, InputType: string(request.Body.InputType), CreatedAt: createdAt})
+}
 
 // ListHistory implements GET /history.
 func (s *Server) ListHistory(ctx context.Context, request ListHistoryRequestObject) (ListHistoryResponseObject, error) {
@@ -29,8 +40,12 @@ func (s *Server) ListHistory(ctx context.Context, request ListHistoryRequestObje
 
 // PutHistoryEntry implements PUT /history/{id}.
 func (s *Server) PutHistoryEntry(ctx context.Context, request PutHistoryEntryRequestObject) (PutHistoryEntryResponseObject, error) {
+	query, err := search.NormalizeQuery("query", request.Body.Query)
+	if err != nil {
+		return nil, err
+	}
 	createdAt := measureClockSkew(request.Params.XClientTime).toServerTime(request.Body.CreatedAt)
-	entry := history.Entry{ID: request.ID, Query: request.Body.Query, InputType: string(request.Body.InputType), CreatedAt: createdAt}
+	entry := history.Entry{ID: request.ID, Query: query, InputType: string(request.Body.InputType), CreatedAt: createdAt}
 	return PutHistoryEntry204Response{}, s.History.Record(ctx, mustGetUser(ctx).ID, entry)
 }
 

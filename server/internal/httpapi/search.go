@@ -15,6 +15,9 @@ func (s *Server) Search(ctx context.Context, request SearchRequestObject) (Searc
 	if err != nil {
 		return nil, err
 	}
+	if err := s.recordSearch(ctx, request, query); err != nil {
+		return nil, err
+	}
 	found, err := s.WebSearch.Search(ctx, search.Request{Query: query, Language: request.Body.Language, Offset: request.Body.Offset})
 	if err != nil {
 		return nil, err
