@@ -5,6 +5,8 @@ import type { Services } from "@/platform/services";
 import { deviceStorage } from "@/platform/storage";
 import { showToast } from "@/stores/toast";
 
+import { browserVideos } from "./browser-videos";
+
 const browserNetwork: Network = {
   subscribe(listener) {
     const reportState = (): void => listener(navigator.onLine);
@@ -29,6 +31,7 @@ export function createBrowserStandIns(): Partial<Services> {
     },
     network: browserNetwork,
     secureStorage: deviceStorage,
+    videos: browserVideos,
     sharing: {
       async shareText(text) {
         await deviceClipboard.copyText(text);

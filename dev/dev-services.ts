@@ -9,6 +9,7 @@ import { getSessionToken } from "@/stores/session";
 
 import { createBrowserStandIns } from "./browser-stand-ins";
 import { createFakeApi } from "./fakes/api";
+import { createFakeCamera } from "./fakes/camera";
 import type { FakeControls } from "./fakes/controls";
 import { createFakeNetwork, createFakePermissions } from "./fakes/devices";
 import { createFakeStorages, type StoreStates } from "./fakes/storage";
@@ -45,6 +46,7 @@ export function createFakeApiServices(controls: FakeControls, stores?: StoreStat
     ...createFakeStorages(stores),
     apiUrl: "",
     api: createFakeApi(controls),
+    camera: createFakeCamera(controls, services.camera),
     network: createFakeNetwork(controls),
     permissions: createFakePermissions(controls, services.permissions),
   };

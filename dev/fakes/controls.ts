@@ -1,11 +1,15 @@
 import { createStore, type StoreApi } from "zustand";
 
+import type { SCENES } from "./camera";
+
 const DEFAULT_SETTINGS = {
   latencyMs: 0,
   /** The HTTP status with which every call fails, or 0 for none. */
   forcedErrorStatus: 0,
   isOffline: false,
   isCameraDenied: false,
+  /** The picture that replaces the camera's. */
+  cameraScene: null as keyof typeof SCENES | null,
   isMicrophoneDenied: false,
 };
 

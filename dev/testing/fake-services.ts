@@ -1,6 +1,7 @@
 import type { Services } from "@/platform/services";
 
 import { createFakeApi } from "../fakes/api";
+import { createFakeCamera, createFakePhotos, createFakeVideos } from "../fakes/camera";
 import type { FakeControls } from "../fakes/controls";
 import { createFakeNetwork, createFakePermissions } from "../fakes/devices";
 import { createFakeStorages, type StoreStates } from "../fakes/storage";
@@ -15,6 +16,7 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     ...createFakeStorages(stores),
     api: createFakeApi(controls),
     apiUrl: "",
+    camera: createFakeCamera(controls),
     clipboard: { copyText: createAsyncStub() },
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     links: { openUrl: createAsyncStub(), openSettings: createAsyncStub() },
@@ -26,6 +28,8 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     },
     network: createFakeNetwork(controls),
     permissions: createFakePermissions(controls),
+    photos: createFakePhotos(),
+    videos: createFakeVideos(),
     sharing: { shareText: createAsyncStub(), shareFile: createAsyncStub() },
   };
 }

@@ -1,12 +1,15 @@
+import { deviceCamera } from "./camera";
 import { deviceClipboard } from "./clipboard";
 import { deviceHaptics } from "./haptics";
 import { deviceLinks } from "./links";
 import { deviceLocale } from "./locale";
 import { createDeviceNetwork } from "./network";
 import { devicePermissions } from "./permissions";
+import { devicePhotos } from "./photos";
 import type { Services } from "./services";
 import { deviceSharing } from "./sharing";
 import { deviceSecureStorage, deviceStorage } from "./storage";
+import { deviceVideos } from "./videos";
 
 /**
  * The services that both entry points share. One whose library throws on import without its
@@ -16,14 +19,17 @@ export type DeviceServices = Omit<Services, "api" | "apiUrl">;
 
 export function createDeviceServices(): DeviceServices {
   return {
+    camera: deviceCamera,
     clipboard: deviceClipboard,
     haptics: deviceHaptics,
     links: deviceLinks,
     locale: deviceLocale,
     network: createDeviceNetwork(),
     permissions: devicePermissions,
+    photos: devicePhotos,
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
     storage: deviceStorage,
+    videos: deviceVideos,
   };
 }

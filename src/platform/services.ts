@@ -2,29 +2,35 @@ import { createContext, use } from "react";
 
 import type { SearchApi } from "@/api/search-api";
 
+import type { Camera } from "./camera";
 import type { Clipboard } from "./clipboard";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
 import type { Locale } from "./locale";
 import type { Network } from "./network";
 import type { Permissions } from "./permissions";
+import type { Photos } from "./photos";
 import type { Sharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
+import type { Videos } from "./videos";
 
 /** Everything outside JavaScript that the app uses. An entry point hands it to `App`. */
 export interface Services {
   api: SearchApi;
   /** The address to which image paths in API responses are relative. */
   apiUrl: string;
+  camera: Camera;
   clipboard: Clipboard;
   haptics: Haptics;
   links: Links;
   locale: Locale;
   network: Network;
   permissions: Permissions;
+  photos: Photos;
   secureStorage: KeyValueStorage;
   sharing: Sharing;
   storage: KeyValueStorage;
+  videos: Videos;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
