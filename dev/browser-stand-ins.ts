@@ -1,11 +1,13 @@
 import { deviceClipboard } from "@/platform/clipboard";
 import { deviceLocale } from "@/platform/locale";
 import type { Network } from "@/platform/network";
+import { createRecorder } from "@/platform/recorder";
 import type { Services } from "@/platform/services";
 import { deviceStorage } from "@/platform/storage";
 import { showToast } from "@/stores/toast";
 
 import { browserVideos } from "./browser-videos";
+import { browserMicrophone } from "./browser-microphone";
 
 const browserNetwork: Network = {
   subscribe(listener) {
@@ -30,6 +32,7 @@ export function createBrowserStandIns(): Partial<Services> {
       },
     },
     network: browserNetwork,
+    recorder: createRecorder(browserMicrophone),
     secureStorage: deviceStorage,
     videos: browserVideos,
     sharing: {

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { createHttpApi } from "@/api/search-api";
 import { createDeviceServices } from "@/platform/device-services";
 import { deviceLinks, type Links } from "@/platform/links";
+import { createRecorder } from "@/platform/recorder";
 import type { Services } from "@/platform/services";
 import { getSessionToken } from "@/stores/session";
 
@@ -12,6 +13,7 @@ import { createFakeApi } from "./fakes/api";
 import { createFakeCamera } from "./fakes/camera";
 import type { FakeControls } from "./fakes/controls";
 import { createFakeNetwork, createFakePermissions } from "./fakes/devices";
+import { createFakeMicrophone } from "./fakes/microphone";
 import { createFakeStorages, type StoreStates } from "./fakes/storage";
 
 const isBrowser = Platform.OS === "web";
@@ -49,5 +51,6 @@ export function createFakeApiServices(controls: FakeControls, stores?: StoreStat
     camera: createFakeCamera(controls, services.camera),
     network: createFakeNetwork(controls),
     permissions: createFakePermissions(controls, services.permissions),
+    recorder: createRecorder(createFakeMicrophone(controls)),
   };
 }

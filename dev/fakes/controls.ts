@@ -11,6 +11,9 @@ const DEFAULT_SETTINGS = {
   /** The picture that replaces the camera's. */
   cameraScene: null as keyof typeof SCENES | null,
   isMicrophoneDenied: false,
+  /** Another app holds the microphone, as during a call. */
+  isMicrophoneBusy: false,
+  isMicrophoneSilent: false,
 };
 
 export type FakeSettings = typeof DEFAULT_SETTINGS;
@@ -33,4 +36,6 @@ export const TOGGLES = [
   { key: "isOffline", label: "Offline" },
   { key: "isCameraDenied", label: "Camera denied" },
   { key: "isMicrophoneDenied", label: "Microphone denied" },
+  { key: "isMicrophoneBusy", label: "Microphone busy" },
+  { key: "isMicrophoneSilent", label: "Microphone silent" },
 ] as const;

@@ -1,9 +1,11 @@
+import { createRecorder } from "@/platform/recorder";
 import type { Services } from "@/platform/services";
 
 import { createFakeApi } from "../fakes/api";
 import { createFakeCamera, createFakePhotos, createFakeVideos } from "../fakes/camera";
 import type { FakeControls } from "../fakes/controls";
 import { createFakeNetwork, createFakePermissions } from "../fakes/devices";
+import { createFakeMicrophone } from "../fakes/microphone";
 import { createFakeStorages, type StoreStates } from "../fakes/storage";
 
 function createAsyncStub(): jest.Mock<Promise<void>> {
@@ -30,6 +32,7 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     permissions: createFakePermissions(controls),
     photos: createFakePhotos(),
     videos: createFakeVideos(),
+    recorder: createRecorder(createFakeMicrophone(controls)),
     sharing: { shareText: createAsyncStub(), shareFile: createAsyncStub() },
   };
 }

@@ -3,9 +3,11 @@ import { deviceClipboard } from "./clipboard";
 import { deviceHaptics } from "./haptics";
 import { deviceLinks } from "./links";
 import { deviceLocale } from "./locale";
+import { deviceMicrophone } from "./microphone";
 import { createDeviceNetwork } from "./network";
 import { devicePermissions } from "./permissions";
 import { devicePhotos } from "./photos";
+import { createRecorder } from "./recorder";
 import type { Services } from "./services";
 import { deviceSharing } from "./sharing";
 import { deviceSecureStorage, deviceStorage } from "./storage";
@@ -27,6 +29,7 @@ export function createDeviceServices(): DeviceServices {
     network: createDeviceNetwork(),
     permissions: devicePermissions,
     photos: devicePhotos,
+    recorder: createRecorder(deviceMicrophone),
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
     storage: deviceStorage,

@@ -10,6 +10,7 @@ import type { Locale } from "./locale";
 import type { Network } from "./network";
 import type { Permissions } from "./permissions";
 import type { Photos } from "./photos";
+import type { Recorder } from "./recorder";
 import type { Sharing } from "./sharing";
 import type { KeyValueStorage } from "./storage";
 import type { Videos } from "./videos";
@@ -27,6 +28,7 @@ export interface Services {
   network: Network;
   permissions: Permissions;
   photos: Photos;
+  recorder: Recorder;
   secureStorage: KeyValueStorage;
   sharing: Sharing;
   storage: KeyValueStorage;

@@ -1,0 +1,56 @@
+import { AudioModule, RecordingPresets, setAudioModeAsync } from "expo-audio";
+
+import type { Microphone } from "./recorder";
+
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 96_000,
+  isMeteringEnabled: true,
+};
+
+function setRecordingMode(allowsRecording: boolean): Promise<void> {
+  // Mixing keeps music from another app playing, so that it can be identified.
+  return setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: "mixWithOthers",
+  });
+}
+
+/** Records AAC in an M4A file. Only the `Recorder` opens it. */
+export const deviceMicrophone: Microphone = {
+  async open() {
+    const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
+    async function releaseSession(): Promise<void> {
+      recorder.release();
+      await setRecordingMode(false);
+    }
+
+    try {
+      await setRecordingMode(true);
+      // The options are repeated because only this call selects those of the platform.
+      await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+      recorder.record();
+    } catch (error) {
+      await releaseSession();
+      throw error;
+    }
+
+    return {
+      readDecibels() {
+        const { isRecording, metering = -Infinity } = recorder.getStatus();
+        return isRecording ? metering : undefined;
+      },
+      async close() {
+        try {
+          await recorder.stop();
+          const { uri } = recorder;
+          return uri ? { uri, name: "clip.m4a", type: "audio/mp4" } : undefined;
+        } finally {
+          await releaseSession();
+        }
+      },
+    };
+  },
+};
