@@ -32,6 +32,13 @@ const config: ExpoConfig = {
         dark: { image: "./assets/splash-dark.png", backgroundColor: palette.dark.background },
       },
     ],
+    [
+      "expo-audio",
+      {
+        microphonePermission: "Querent uses the microphone when you search by voice or for a song.",
+        enableBackgroundPlayback: false,
+      },
+    ],
     "expo-localization",
     "expo-secure-store",
     "expo-web-browser",
