@@ -1,0 +1,44 @@
+package weburl_test
+
+import (
+	"net/url"
+	"strings"
+	"testing"
+
+	"querent/internal/weburl"
+)
+
+func TestResolveNormalizes(t *testing.T) {
+	base := &url.URL{Scheme: "https", Host: "a.example", Path: "/docs/page"}
+	for _, test := range []struct{ name, reference, expected string }{
+		{"relative path", "../x/./y", "https://a.example/x/y"},
+		{"fragment", "other#100%", "https://a.example/docs/other"},
+		{"case and default port", "HTTP://B.Example:80", "http://b.example/"},
+		{"credentials", "https://user:secret@b.example/", "https://b.example/"},
+		{"tracking parameters", "?utm_source=x&id=1&fbclid=2", "https://a.example/docs/page?id=1"},
+		{"escapes", "/%7euser/a%2fb", "https://a.example/~user/a%2Fb"},
+		{"spaces and non-ASCII", " /café menu?q=é 1\n", "https://a.example/caf%C3%A9%20menu?q=%C3%A9%201"},
+		{"international host", "//bücher.example/", "https://xn--bcher-kva.example/"},
+	} {
+		t.Run(test.name, func(t *testing.T) {
+			if actual, err := weburl.Resolve(base, test.reference); err != nil || actual.String() != test.expected {
+				t.Errorf("Resolve(%q) = %v, %v, expected %s", test.reference, actual, err, test.expected)
+			}
+		})
+	}
+}
+
+func TestParseRejects(t *testing.T) {
+	for name, rawURL := range map[string]string{
+		"no scheme":    "a.example/page",
+		"other scheme": "mailto:someone@a.example",
+		"no host":      "http:///page",
+		"too long":     "http://a.example/" + strings.Repeat("a", 2000),
+	} {
+		t.Run(name, func(t *testing.T) {
+			if actual, err := weburl.Parse(rawURL); err == nil {
+				t.Errorf("Parse = %v, expected an error", actual)
+			}
+		})
+	}
+}
