@@ -1,6 +1,8 @@
 package extract
 
 import (
+	"cmp"
+	"net/url"
 	"slices"
 	"strconv"
 	"strings"
@@ -12,43 +14,81 @@ import (
 )
 
 const (
-	// A result of Readability is replaced by the whole main element when it is shorter than this
-	// share of it. That happens on reference pages, which consist of tables and short sections.
-	minShareOfMainElement = 0.25
-	minLeadImageWidth     = 150
+	minLeadImageWidth = 150
+	// maxLinkLineShare is the share of an article's text up to which lines that are only a link
+	// are taken for teasers. Above it, the article is a list of links.
+	maxLinkLineShare = 0.25
+	// descriptionPrefixBytes of a product description are enough to recognize it in the main text.
+	descriptionPrefixBytes = 40
 )
 
 var (
 	boilerplateSelector = cascadia.MustCompile(`nav, aside, footer, button, dialog, figcaption, [role=navigation], ` +
-		`[role=dialog], .wp-caption-text, .sr-only, .screen-reader-text, .visually-hidden, a.headerlink, ` +
-		`sup.reference, .mw-ref, .mw-editsection, .mw-references-wrap, .hatnote, .navbox`)
-	mainSelector = cascadia.MustCompile(`main, [role=main]`)
+		`[role=dialog], .caption, .wp-caption-text, .byline, .timestamp, .dateline, .sr-only, .screen-reader-text, ` +
+		`.visually-hidden, a.headerlink, sup.reference, .mw-ref, .mw-editsection, .mw-references-wrap, .hatnote, .navbox, .infobox`)
+	mainSelector    = cascadia.MustCompile(`main, [role=main]`)
+	articleSelector = cascadia.MustCompile(`article, meta[property="og:type"][content=article]`)
 )
 
 // setMainContent modifies root, so it is the last step of Parse.
-func (d *Document) setMainContent(root *html.Node, head head) {
+func (d *Document) setMainContent(root *html.Node, head head, items []item) {
 	removeNodes(cascadia.QueryAll(root, boilerplateSelector))
 	var lines []line
-	parser := readability.NewParser()
-	parser.DisableJSONLD = true
-	if article, err := parser.ParseAndMutate(root, head.baseURL); err == nil && article.Node != nil {
-		lines = renderLines(article.Node)
-		if d.ImageURL == nil {
-			d.ImageURL = resolveURL(head.baseURL, findLeadImage(article.Node))
-		}
+	content := findReferenceContent(root, items)
+	if content != nil {
+		lines = renderLines(content)
+	} else if content = findArticleContent(root, head.baseURL); content != nil {
+		lines = removeTeasers(renderLines(content))
 	}
-	d.Text = joinLines(removeBoilerplateLines(lines, d.Title, head.heading))
-	if d.Text == "" {
-		d.Text = head.getMeta("description", "og:description")
+	if content != nil && d.ImageURL == nil {
+		d.ImageURL = resolveURL(head.baseURL, findLeadImage(content))
+	}
+	lines = slices.DeleteFunc(lines, func(line line) bool { return line.text == d.Title })
+	for len(lines) > 1 && lines[len(lines)-1].marker == headingMarker {
+		lines = lines[:len(lines)-1]
+	}
+	d.Text = cmp.Or(joinLines(lines), head.getMeta("description", "og:description"))
+	if d.Product != nil {
+		// On a shop's page, Readability often selects the terms of delivery instead of the description.
+		if description := d.Product.description; !strings.Contains(d.Text, description[:min(len(description), descriptionPrefixBytes)]) {
+			d.Text = strings.TrimSpace(description + "\n" + d.Text)
+		}
 	}
 }
 
-func removeBoilerplateLines(lines []line, titles ...string) []line {
-	lines = slices.DeleteFunc(lines, func(line line) bool { return slices.Contains(titles, line.text) })
-	for len(lines) > 0 && lines[len(lines)-1].marker == headingMarker {
-		lines = lines[:len(lines)-1]
+// findReferenceContent returns the main element of a page that is neither an article nor a product.
+// Documentation consists of tables and short linked sections, which Readability would discard.
+func findReferenceContent(root *html.Node, items []item) *html.Node {
+	isArticleOrProduct := slices.ContainsFunc(items, func(item item) bool { return item.hasTypeSuffix("Article", "Posting", "Recipe", "Product") })
+	mainElements := cascadia.QueryAll(root, mainSelector)
+	if isArticleOrProduct || len(mainElements) == 0 || cascadia.Query(root, articleSelector) != nil || getText(mainElements[0]) == "" {
+		return nil
 	}
-	return lines
+	return mainElements[0]
+}
+
+// findArticleContent returns nil when the page has no text.
+func findArticleContent(root *html.Node, baseURL *url.URL) *html.Node {
+	parser := readability.NewParser()
+	parser.DisableJSONLD = true
+	article, _ := parser.ParseAndMutate(root, baseURL) // Its only error is for a limit that is not set.
+	return article.Node
+}
+
+// removeTeasers removes the paragraphs and items that are only a link to another article.
+func removeTeasers(lines []line) []line {
+	isTeaser := func(line line) bool { return line.isLink && line.marker != headingMarker }
+	totalLength, teaserLength := 0, 0
+	for _, line := range lines {
+		totalLength += len(line.text)
+		if isTeaser(line) {
+			teaserLength += len(line.text)
+		}
+	}
+	if float64(teaserLength) > maxLinkLineShare*float64(totalLength) {
+		return lines
+	}
+	return slices.DeleteFunc(lines, isTeaser)
 }
 
 // findLeadImage returns the source of the first image under content that is not declared small.

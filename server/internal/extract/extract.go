@@ -66,7 +66,7 @@ func Parse(content []byte, pageURL *url.URL, header http.Header) (*Document, err
 	if document.Product != nil && document.Product.imageURL != nil {
 		document.ImageURL = document.Product.imageURL
 	}
-	document.setMainContent(root, head)
+	document.setMainContent(root, head, items)
 	return document, nil
 }
 

@@ -15,6 +15,7 @@ const maxProductsOfDetailPage = 3
 var (
 	numberPattern   = regexp.MustCompile(`\d+(?:[.,'’ ]\d{3})*(?:[.,]\d+)?`)
 	currencyPattern = regexp.MustCompile(`^[A-Z]{3}$`)
+	tagPattern      = regexp.MustCompile(`</?[a-zA-Z][^>]*>`)
 	gtinPattern     = regexp.MustCompile(`^(\d{8}|\d{12,14})$`)
 )
 
@@ -28,7 +29,8 @@ type Product struct {
 	// Availability is a schema.org ItemAvailability name, such as "InStock".
 	Availability string
 
-	imageURL *url.URL
+	description string
+	imageURL    *url.URL
 }
 
 func findProduct(items []item, head head, title string) *Product {
@@ -67,6 +69,7 @@ func readProduct(source item, head head) *Product {
 	// A ProductGroup leaves offers and identifiers to its variants.
 	for _, variant := range append([]item{source}, source.listItems("hasVariant")...) {
 		product.Name = cmp.Or(product.Name, variant.getString("name"))
+		product.description = cmp.Or(product.description, collapseSpaces(tagPattern.ReplaceAllString(variant.getString("description"), " ")))
 		product.Color = cmp.Or(product.Color, variant.getString("color"))
 		product.imageURL = cmp.Or(product.imageURL, resolveURL(head.baseURL, variant.getURL("image")))
 		product.readOffer(variant)
