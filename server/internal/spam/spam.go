@@ -45,7 +45,3 @@ func scaleScore(value, ordinaryValue, spamValue float64) float64 {
 	return min(1, max(0, (value-ordinaryValue)/(spamValue-ordinaryValue)))
 }
 
-func DebugDoc(d *extract.Document) []float64 { //DBG
-	scoreStuffing(d.Text); a := Debug; scoreStuffing(d.Body.Text) //DBG
-	return []float64{a[0], a[1], a[2],a[3],a[4], Debug[0], Debug[1], Debug[2],Debug[3],Debug[4], scoreHiddenText(d.Body), scoreLinks(d)} //DBG
-} //DBG

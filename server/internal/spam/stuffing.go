@@ -28,16 +28,14 @@ func scoreStuffing(text string) float64 {
 	wordDensity, phraseDensity := measureKeywordDensity(prose)
 	// Reference pages and listings name their subject in every entry, beside identifiers and prices.
 	proseWeight := 1 - scaleScore(float64(countWords(all, symbolicWord))/float64(max(1, len(all))), 0.15, 0.3)
-	Debug = [5]float64{paragraphRepetition, float64(measureLongestRepeatedRun(all)), wordDensity, phraseDensity, proseWeight} //DBG
 	return max(
-		scaleScore(paragraphRepetition, 0.8, 0.98),
-		scaleScore(float64(measureLongestRepeatedRun(all)), 25, 50),
+		scaleScore(paragraphRepetition, 0.8, 0.95),
+		scaleScore(float64(measureLongestRepeatedRun(all)), 35, 60),
 		scaleScore(wordDensity, 0.08, 0.16)*proseWeight,
 		scaleScore(phraseDensity, 0.025, 0.06)*proseWeight,
 	)
 }
 
-var Debug [5]float64 //DBG
 
 // markRepeatedWords reports for each word whether it occurs at least twice shortly before.
 func markRepeatedWords(words []word) []bool {

@@ -1,0 +1,132 @@
+package ingest
+
+import (
+	"bytes"
+	"cmp"
+	"context"
+	"fmt"
+	"io"
+	"io/fs"
+	"iter"
+	"net/http"
+	"net/url"
+	"os"
+	"path"
+	"strings"
+
+	"querent/internal/extract"
+	"querent/internal/fetch"
+	"querent/internal/weburl"
+)
+
+// zimdumpExceptions is where zimdump writes an entry whose name is also that of a directory.
+const zimdumpExceptions = "_exceptions/"
+
+// directory is a tree of files that is published at baseURL.
+type directory struct {
+	files   fs.FS
+	baseURL string
+}
+
+func (s *Service) importDirectory(ctx context.Context, directoryPath, rawBaseURL string, reporter Reporter) error {
+	baseURL, err := weburl.Parse(rawBaseURL)
+	if err != nil {
+		return fmt.Errorf("--base-url: %w", err)
+	}
+	// A root keeps symbolic links and the image paths in pages from reaching other files.
+	root, err := os.OpenRoot(directoryPath)
+	if err != nil {
+		return err
+	}
+	defer root.Close()
+	source := directory{files: root.FS(), baseURL: strings.TrimSuffix(baseURL.String(), "/") + "/"}
+	return s.importItems(ctx, s.readDirectory(source), reporter)
+}
+
+func (s *Service) readDirectory(source directory) iter.Seq2[item, error] {
+	return func(yield func(item, error) bool) {
+		// The callback returns no error of its own: an unreadable directory becomes a rejected item.
+		_ = fs.WalkDir(source.files, ".", func(name string, entry fs.DirEntry, walkError error) error {
+			prepare := func(ctx context.Context) (Page, error) {
+				if walkError != nil {
+					return Page{}, walkError
+				}
+				// macOS adds a "._" metadata file for each file that it archives.
+				if !entry.Type().IsRegular() || strings.HasPrefix(entry.Name(), "._") {
+					return Page{}, errNotAPage
+				}
+				return s.prepareFile(ctx, source, name)
+			}
+			if !yield(item{location: name, prepare: prepare}, nil) {
+				return fs.SkipAll
+			}
+			return nil
+		})
+	}
+}
+
+func (s *Service) prepareFile(ctx context.Context, source directory, name string) (Page, error) {
+	if isHTML, err := source.isHTMLFile(name); err != nil || !isHTML {
+		return Page{}, cmp.Or(err, errNotAPage)
+	}
+	content, err := source.readFile(name)
+	if err != nil {
+		return Page{}, err
+	}
+	if escaped, isException := strings.CutPrefix(name, zimdumpExceptions); isException {
+		name = strings.ReplaceAll(escaped, "%2f", "/")
+	}
+	pageURL, err := weburl.Parse(source.baseURL + (&url.URL{Path: name}).EscapedPath())
+	if err != nil {
+		return Page{}, err
+	}
+	return s.prepareHTML(ctx, content, pageURL, nil, source.loadImage)
+}
+
+// isHTMLFile decides by the extension, or else by the content, since wiki dumps have no extensions.
+func (d directory) isHTMLFile(name string) (bool, error) {
+	switch strings.ToLower(path.Ext(name)) {
+	case ".html", ".htm", ".xhtml":
+		return true, nil
+	}
+	file, err := d.files.Open(name)
+	if err != nil {
+		return false, err
+	}
+	defer file.Close()
+	const sniffBytes = 512
+	start, err := io.ReadAll(io.LimitReader(file, sniffBytes))
+	start = bytes.ToLower(bytes.TrimLeft(start, "\uFEFF \t\r\n"))
+	return bytes.HasPrefix(start, []byte("<!doctype html")) || bytes.HasPrefix(start, []byte("<html")), err
+}
+
+func (d directory) readFile(name string) ([]byte, error) {
+	file, err := d.files.Open(name)
+	if err != nil {
+		return nil, err
+	}
+	defer file.Close()
+	return fetch.ReadLimited(file, extract.MaxBytes)
+}
+
+// loadImage reads images from the directory only: an import sends no request.
+func (d directory) loadImage(_ context.Context, address *url.URL) ([]byte, error) {
+	escaped, isInside := strings.CutPrefix(weburl.GetOrigin(address)+address.EscapedPath(), d.baseURL)
+	name, err := url.PathUnescape(escaped)
+	if err != nil || !isInside {
+		return nil, fs.ErrNotExist
+	}
+	return d.readFile(name)
+}
+
+// prepareHTML skips redirects, empty pages and pages that ask not to be indexed.
+func (s *Service) prepareHTML(ctx context.Context, content []byte, pageURL *url.URL, header http.Header, loadImage ImageLoader) (Page, error) {
+	document, err := extract.Parse(content, pageURL, header)
+	if err != nil {
+		return Page{}, err
+	}
+	if document.RedirectURL != nil || document.IsNoIndex || document.Text == "" {
+		return Page{}, errNotAPage
+	}
+	return s.NewHTMLPage(ctx, document, loadImage)
+}
