@@ -20,6 +20,7 @@ import (
 	"querent/internal/imagegen"
 	"querent/internal/imagestore"
 	"querent/internal/index"
+	"querent/internal/ingest"
 	"querent/internal/lens"
 	"querent/internal/runner"
 	"querent/internal/search"
@@ -52,6 +53,7 @@ type App struct {
 
 	Fetcher *fetch.Fetcher
 	Images  *imagestore.Store
+	Pages   *ingest.Service
 
 	// Chat and ImageGenerator are nil when their server is not configured.
 	Chat           *chat.Client
@@ -83,6 +85,7 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	a.Search = search.NewService(a.Index, time.Now)
 	a.Fetcher = fetch.New(fetch.Options{AllowedCIDRs: a.Config.CrawlAllowedCIDRs, WrapDial: overrides.WrapDial})
 	a.Images = imagestore.New(a.Pool)
+	a.buildContentServices()
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
 	a.buildLens()

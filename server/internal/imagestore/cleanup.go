@@ -24,7 +24,11 @@ func (s *Store) RemoveUnreferenced(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list foreign keys to stored_images: %w", err)
 	}
-	statement := `DELETE FROM stored_images WHERE stored_at < now() - $1::interval` + strings.Join(conditions, "")
+	// The text index stores "" for no image, so its two columns have no foreign key.
+	statement := `
+		DELETE FROM stored_images WHERE stored_at < now() - $1::interval
+		AND NOT EXISTS (SELECT FROM pages WHERE icon_id = stored_images.id)
+		AND NOT EXISTS (SELECT FROM pages WHERE image_id = stored_images.id)` + strings.Join(conditions, "")
 	if _, err := s.pool.Exec(ctx, statement, gracePeriod); err != nil {
 		return fmt.Errorf("delete unreferenced images: %w", err)
 	}

@@ -12,8 +12,8 @@ import (
 )
 
 const (
-	gzipSignature   = "\x1f\x8b"
-	warcSignature   = "WARC/"
+	gzipSignature = "\x1f\x8b"
+	warcSignature = "WARC/"
 )
 
 // Reporter receives the progress of an import. It must be safe for concurrent use.

@@ -20,7 +20,7 @@ import (
 
 const (
 	readBufferBytes = 1 << 20
-	maxLineBytes = 16 << 20
+	maxLineBytes    = 16 << 20
 )
 
 // ImportJSONLines indexes objects with url, title, text and an optional language, one per line.

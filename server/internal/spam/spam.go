@@ -44,4 +44,3 @@ func combineScores(scores ...float64) float64 {
 func scaleScore(value, ordinaryValue, spamValue float64) float64 {
 	return min(1, max(0, (value-ordinaryValue)/(spamValue-ordinaryValue)))
 }
-

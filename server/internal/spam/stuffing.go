@@ -36,7 +36,6 @@ func scoreStuffing(text string) float64 {
 	)
 }
 
-
 // markRepeatedWords reports for each word whether it occurs at least twice shortly before.
 func markRepeatedWords(words []word) []bool {
 	// With this many buckets for lookbackLength words, collisions are too rare to matter.
