@@ -263,6 +263,110 @@ paths:
 
   # ---- AI Mode ----
 
+  /threads:
+    get:
+      operationId: listThreads
+      summary: List the user's stored threads, most recently updated first.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/ClientTime"
+      responses:
+        "200":
+          description: Every stored thread.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ThreadsResponse" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /threads/examples:
+    get:
+      operationId: listExamplePrompts
+      summary: List prompts that this server's index can answer.
+      parameters:
+        - { name: language, in: query, required: true, schema: { $ref: "#/components/schemas/Language" } }
+      responses:
+        "200":
+          description: A few prompts. Empty when nothing is indexed.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/ExamplePromptsResponse" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /threads/{id}:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    delete:
+      operationId: deleteThread
+      summary: Delete a stored thread with its messages.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "204": { description: The thread is deleted. A thread that the user does not have gives 404. }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /threads/{id}/messages:
+    parameters:
+      - { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    get:
+      operationId: listMessages
+      summary: List the messages of a stored thread, oldest first.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - $ref: "#/components/parameters/ClientTime"
+      responses:
+        "200":
+          description: Every message of the thread.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/MessagesResponse" }
+        default: { $ref: "#/components/responses/Problem" }
+    post:
+      operationId: streamAnswer
+      summary: Stream the answer to the last question of a thread.
+      description: |
+        The thread is stored when the user is signed in and saves history. Another user's thread or
+        message id gives 404.
+      security: [{ bearerAuth: [] }, {}]
+      x-feature: ai_mode
+      x-max-body-bytes: 15728640
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/AnswerRequest" }
+      responses:
+        "200":
+          description: |
+            Server-Sent Events with JSON data: `links` (LinksEvent), any number of `delta`
+            (DeltaEvent), then `done` (Message) or `error` (Problem). A second `links` event before
+            the first `delta` replaces the first.
+          content:
+            text/event-stream:
+              schema: { type: string }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /image-generations:
+    post:
+      operationId: generateImage
+      summary: Create an image from a prompt, or edit a photo. The server stores nothing.
+      security: [{ bearerAuth: [] }, {}]
+      x-feature: image_create
+      x-max-body-bytes: 14680064
+      x-timeout-seconds: 180
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/ImageGenerationRequest" }
+      responses:
+        "200":
+          description: |
+            Server-Sent Events with JSON data: `progress` (ProgressEvent) every second, then `done`
+            (GeneratedImage) or `error` (Problem).
+          content:
+            text/event-stream:
+              schema: { type: string }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- Feed ----
 
   # ---- Lens ----
@@ -626,6 +730,191 @@ components:
         nextCursor: { type: string }
 
     # ---- AI Mode ----
+
+    Thread:
+      type: object
+      required: [id, userId, title, createdAt, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        title:
+          type: string
+          description: The start of the first question.
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+
+    ThreadsResponse:
+      type: object
+      required: [threads]
+      properties:
+        threads:
+          type: array
+          items: { $ref: "#/components/schemas/Thread" }
+
+    ExamplePromptsResponse:
+      type: object
+      required: [prompts]
+      properties:
+        prompts:
+          type: array
+          items: { type: string }
+
+    MessageRole:
+      type: string
+      enum: [user, assistant]
+
+    MessageStatus:
+      type: string
+      description: The server returns only `done` messages. The app tracks the other states.
+      enum: [pending, streaming, done, failed]
+
+    AnswerKind:
+      type: string
+      description: |
+        `quoted`: every cited sentence is copied from its link. `generated`: written by the chat
+        model. `solution`: computed by the solver. `none`: nothing relevant is indexed.
+      enum: [quoted, generated, solution, none]
+
+    Message:
+      type: object
+      required: [id, threadId, role, text, links, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        threadId: { type: string, format: uuid }
+        role: { $ref: "#/components/schemas/MessageRole" }
+        text:
+          type: string
+          description: |
+            Plain text from the user, Markdown without links or images from the assistant. `[n]` is
+            a 1-based index into `links`.
+        links:
+          type: array
+          description: The `snippet` of a cited link is the passage that supports the answer.
+          items: { $ref: "#/components/schemas/ResultItem" }
+        status: { $ref: "#/components/schemas/MessageStatus" }
+        createdAt: { type: string, format: date-time }
+        kind: { $ref: "#/components/schemas/AnswerKind" }
+        subject:
+          type: string
+          description: What the thread is about after this answer. Send it back with the message.
+        relatedQuestions:
+          type: array
+          items: { type: string }
+        canContinue:
+          type: boolean
+          description: True when the answer stopped early, at a sentence boundary.
+        isStored:
+          type: boolean
+          description: True when the server keeps this message and those sent with it.
+
+    MessagesResponse:
+      type: object
+      required: [messages]
+      properties:
+        messages:
+          type: array
+          items: { $ref: "#/components/schemas/Message" }
+
+    RequestMessage:
+      type: object
+      required: [id, role, text]
+      properties:
+        id: { type: string, format: uuid }
+        role: { $ref: "#/components/schemas/MessageRole" }
+        text:
+          type: string
+          maxLength: 20000
+          description: The question to answer has 1 to 2,000 characters, or none when it has a photo.
+        imageBase64:
+          type: string
+          description: A photo of at most 10 MB. Only the newest one is read, and none is stored.
+        subject: { type: string, maxLength: 500 }
+        links:
+          type: array
+          maxItems: 20
+          description: Stored with a message that the server has not seen, such as a seeding overview.
+          items: { $ref: "#/components/schemas/ResultItem" }
+        isStored:
+          type: boolean
+          description: The message is context only, so that a deleted message is not stored again.
+
+    AnswerAction:
+      type: string
+      description: |
+        For `answer`, the default, `messages` ends with the question. For `regenerate`, which needs
+        its flag, and `continue`, it ends with the answer to replace or to continue.
+      enum: [answer, regenerate, continue]
+
+    AnswerRequest:
+      type: object
+      required: [messages, region, language]
+      properties:
+        messages:
+          type: array
+          minItems: 1
+          maxItems: 100
+          description: Oldest first. The last 20 are the context.
+          items: { $ref: "#/components/schemas/RequestMessage" }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+        action: { $ref: "#/components/schemas/AnswerAction" }
+        answerId:
+          type: string
+          format: uuid
+          description: |
+            The id of the new message; a stored answer with this id is replaced. By default it is
+            derived from the last message, so a repeated request duplicates nothing.
+        isBrief:
+          type: boolean
+          description: Answer in one or two sentences without Markdown structure, for speech.
+        deviceOnly:
+          type: boolean
+          description: Store nothing, even for a user who saves history.
+
+    LinksEvent:
+      type: object
+      required: [links]
+      properties:
+        links:
+          type: array
+          items: { $ref: "#/components/schemas/ResultItem" }
+
+    DeltaEvent:
+      type: object
+      required: [text]
+      properties:
+        text:
+          type: string
+          description: One or more whole sentences to append.
+
+    ImageGenerationRequest:
+      type: object
+      required: [prompt, region, language]
+      properties:
+        prompt:
+          type: string
+          description: 1 to 2,000 characters after trimming.
+        imageBase64:
+          type: string
+          description: The photo to edit, of at most 10 MB.
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+
+    ProgressEvent:
+      type: object
+      required: [elapsedSeconds]
+      properties:
+        elapsedSeconds: { type: integer }
+        expectedSeconds:
+          type: integer
+          description: The duration of this server's previous image. Absent before the first.
+
+    GeneratedImage:
+      type: object
+      required: [imageBase64, mediaType]
+      properties:
+        imageBase64: { type: string }
+        mediaType: { type: string }
 
     # ---- Feed ----
 

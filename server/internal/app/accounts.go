@@ -29,9 +29,10 @@ func (a *App) buildAccountServices(overrides Overrides) (err error) {
 		IsExtraRedirectURI: overrides.IsExtraRedirectURI,
 		Now:                time.Now,
 	})
-	a.History = history.NewService(a.Pool)
+	a.History = history.NewService(a.Pool, a.Threads)
 	a.Accounts = account.NewService(a.Pool, a.Config.JWTSecret, map[string]account.Exporter{
-		"history": a.History,
+		"history":  a.History,
+		"messages": a.Threads,
 	})
 	return nil
 }
@@ -54,5 +55,5 @@ func (a *App) NewFeatureService() *feature.Service {
 
 func (a *App) deleteExpiredData(ctx context.Context) error {
 	now := time.Now()
-	return errors.Join(a.SignIn.DeleteExpired(ctx, now), a.Accounts.DeleteExpired(ctx, now), a.History.DeleteExpired(ctx, now))
+	return errors.Join(a.SignIn.DeleteExpired(ctx, now), a.Accounts.DeleteExpired(ctx, now), a.History.DeleteExpired(ctx, now), a.Threads.DeleteExpired(ctx, now))
 }

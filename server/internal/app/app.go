@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"querent/internal/account"
+	"querent/internal/answer"
 	"querent/internal/chat"
 	"querent/internal/config"
 	"querent/internal/database"
@@ -25,6 +26,7 @@ import (
 	"querent/internal/runner"
 	"querent/internal/search"
 	"querent/internal/signin"
+	"querent/internal/thread"
 )
 
 // Overrides are the dependencies that the dev entry point and tests replace. Production passes none.
@@ -59,6 +61,9 @@ type App struct {
 	Chat           *chat.Client
 	ImageGenerator *imagegen.Client
 
+	Answers *answer.Service
+	Threads *thread.Store
+
 	Lens *lens.Service
 }
 
@@ -89,6 +94,7 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
 	a.buildLens()
+	a.buildAnswerServices()
 	return a.buildAccountServices(overrides)
 }
 
@@ -102,6 +108,11 @@ func (a *App) NewHandler() (http.Handler, error) {
 		SignIn:   a.SignIn,
 		History:  a.History,
 		Features: a.NewFeatureService(),
+
+		Answers:          a.Answers,
+		Threads:          a.Threads,
+		ImageGenerator:   a.ImageGenerator,
+		ModelSuggestions: answer.NewSuggestionGenerator(a.Chat),
 
 		Lens:   a.Lens,
 		Images: a.Images,

@@ -40,6 +40,7 @@ func (s *Server) Suggest(ctx context.Context, request SuggestRequestObject) (Sug
 	if err != nil {
 		return nil, err
 	}
+	suggestions = s.ModelSuggestions.TopUpSuggestions(ctx, request.Body.Query, request.Body.Language, suggestions)
 	return Suggest200JSONResponse{Suggestions: suggestions}, nil
 }
 

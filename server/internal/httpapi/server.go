@@ -13,13 +13,16 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"querent/internal/account"
+	"querent/internal/answer"
 	"querent/internal/apperror"
 	"querent/internal/feature"
 	"querent/internal/history"
+	"querent/internal/imagegen"
 	"querent/internal/imagestore"
 	"querent/internal/lens"
 	"querent/internal/search"
 	"querent/internal/signin"
+	"querent/internal/thread"
 )
 
 // Server holds the services that the handlers call.
@@ -31,6 +34,11 @@ type Server struct {
 	SignIn   *signin.Service
 	History  *history.Service
 	Features *feature.Service
+
+	Answers          *answer.Service
+	Threads          *thread.Store
+	ImageGenerator   *imagegen.Client
+	ModelSuggestions *answer.SuggestionGenerator
 
 	Lens   *lens.Service
 	Images *imagestore.Store

@@ -11,6 +11,9 @@ import (
 	"mime/multipart"
 	"net/http"
 	"strings"
+	"sync/atomic"
+
+	"golang.org/x/sync/semaphore"
 
 	"querent/internal/chat"
 )
@@ -29,7 +32,9 @@ type Image struct {
 
 // Client calls one server. It is safe for concurrent use.
 type Client struct {
-	baseURL string
+	baseURL      string
+	jobSlots     *semaphore.Weighted
+	lastDuration atomic.Int64
 }
 
 // NewClient returns nil when serverURL is empty. A URL without a path gets /v1.
@@ -37,7 +42,7 @@ func NewClient(serverURL string) *Client {
 	if serverURL == "" {
 		return nil
 	}
-	return &Client{baseURL: chat.ResolveBaseURL(serverURL)}
+	return &Client{baseURL: chat.ResolveBaseURL(serverURL), jobSlots: semaphore.NewWeighted(maxConcurrentJobs)}
 }
 
 // CreateImage generates an image from prompt.

@@ -1,0 +1,13 @@
+package app
+
+import (
+	"querent/internal/answer"
+	"querent/internal/thread"
+)
+
+func (a *App) buildAnswerServices() {
+	a.Threads = thread.NewStore(a.Pool)
+	a.Answers = answer.NewService(a.Search, answer.Options{
+		Chat: a.Chat,
+	})
+}
