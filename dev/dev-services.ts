@@ -9,6 +9,7 @@ import type { Services } from "@/platform/services";
 import { getSessionToken } from "@/stores/session";
 
 import { createBrowserStandIns } from "./browser-stand-ins";
+import { fakeAuthBrowser } from "./fakes/account-api";
 import { createFakeApi } from "./fakes/api";
 import { createFakeCamera } from "./fakes/camera";
 import type { FakeControls } from "./fakes/controls";
@@ -45,7 +46,8 @@ export function createFakeApiServices(controls: FakeControls, stores?: StoreStat
   const services = createDevServices();
   return {
     ...services,
-    ...createFakeStorages(stores),
+    ...createFakeStorages(controls, stores),
+    authBrowser: fakeAuthBrowser,
     apiUrl: "",
     api: createFakeApi(controls),
     camera: createFakeCamera(controls, services.camera),

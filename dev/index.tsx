@@ -1,4 +1,5 @@
 import { registerRootComponent } from "expo";
+import { maybeCompleteAuthSession } from "expo-web-browser";
 import type { ReactElement } from "react";
 
 import { App } from "@/app";
@@ -23,4 +24,5 @@ function DevApp(): ReactElement {
   );
 }
 
-registerRootComponent(DevApp);
+// In the browser, the sign-in popup returns to this bundle and only hands over its URL.
+if (maybeCompleteAuthSession().type !== "success") registerRootComponent(DevApp);

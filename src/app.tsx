@@ -9,9 +9,11 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { BackgroundSync } from "@/components/background-sync";
 import { ICON_FONT } from "@/components/ui/icon";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast-host";
+import { SessionExpiredDialog } from "@/features/account/session-expired-dialog";
 import { useAppliedSettings } from "@/hooks/use-applied-settings";
 import { useConnectivityMonitor } from "@/hooks/use-connectivity-monitor";
 import { RootNavigator } from "@/navigation/root-navigator";
@@ -42,22 +44,27 @@ function AppContent({
   children,
 }: Omit<AppProps, "services">): ReactElement {
   const scheme = useAppliedSettings();
-  useConnectivityMonitor();
 
   return (
     <ThemeScope scheme={scheme}>
       <RootNavigator initialState={initialNavigationState} />
       <ToastHost />
+      <SessionExpiredDialog />
+      <BackgroundSync />
       {children}
     </ThemeScope>
   );
 }
 
 export function App({ services, ...contentProps }: AppProps): ReactElement | null {
-  const [observedServices] = useState(() => ({ ...services, api: observeApi(services.api) }));
   const [queryClient] = useState(createQueryClient);
+  const [observedServices] = useState(() => ({
+    ...services,
+    api: observeApi(services.api, queryClient),
+  }));
   const [isHydrated, setIsHydrated] = useState(false);
   const [isFontLoaded, fontError] = useFonts(ICON_FONT);
+  useConnectivityMonitor(observedServices);
 
   useEffect(() => {
     void hydrateStores(services).then(() => {

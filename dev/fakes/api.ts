@@ -3,14 +3,19 @@ import { REQUEST_TIMEOUT_MS } from "@/api/http-client";
 import { interceptCalls } from "@/api/intercept-calls";
 import type { SearchApi } from "@/api/search-api";
 
+import { createFakeAccountApi } from "./account-api";
 import type { FakeControls } from "./controls";
 import { createHttpError } from "./errors";
+import { createFakeHistoryApi } from "./history-api";
 import { createFakeWebSearchApi } from "./web-search-api";
 
 /** The fake `SearchApi`. Latency, forced errors and offline apply here, to every domain. */
 export function createFakeApi(controls: FakeControls): SearchApi {
+  const historyApi = createFakeHistoryApi(controls);
   const api: SearchApi = {
-    ...createFakeWebSearchApi(),
+    ...historyApi,
+    ...createFakeAccountApi(controls),
+    ...createFakeWebSearchApi(historyApi),
   };
 
   return interceptCalls(api, async (call) => {

@@ -1,5 +1,8 @@
 import { createStore, type StoreApi } from "zustand";
 
+import type { SearchEntry } from "@/api/history-api";
+import type { FeatureKey } from "@/stores/flags";
+
 import type { SCENES } from "./camera";
 
 const DEFAULT_SETTINGS = {
@@ -7,6 +10,13 @@ const DEFAULT_SETTINGS = {
   /** The HTTP status with which every call fails, or 0 for none. */
   forcedErrorStatus: 0,
   isOffline: false,
+  /** Launches with a stored session of `FAKE_USER`. */
+  isSignedIn: false,
+  accountSavesHistory: true,
+  accountHistory: [] as SearchEntry[],
+  /** The flags that exclude the user's region, and those whose component is missing. */
+  regionBlockedFeatures: [] as FeatureKey[],
+  unconfiguredFeatures: [] as FeatureKey[],
   isCameraDenied: false,
   /** The picture that replaces the camera's. */
   cameraScene: null as keyof typeof SCENES | null,

@@ -1,5 +1,7 @@
+import type { HistoryApi } from "@/api/history-api";
 import type { ResultItem } from "@/api/types";
 import type { SearchRequest, SearchResponse, WebSearchApi } from "@/api/web-search-api";
+import { createId } from "@/lib/create-id";
 
 import { OVERVIEWS, PAGES } from "./pages";
 
@@ -46,10 +48,15 @@ function searchPages({ query }: SearchRequest): SearchResponse {
   };
 }
 
-export function createFakeWebSearchApi(): WebSearchApi {
+export function createFakeWebSearchApi(historyApi: HistoryApi): WebSearchApi {
   return {
     checkHealth: async () => {},
-    search: async (request) => searchPages(request),
+    async search(request) {
+      if (!request.skipHistory) {
+        await historyApi.putHistoryEntry(request.entryId ?? createId(), request);
+      }
+      return searchPages(request);
+    },
     suggest: async ({ query }) =>
       COMPLETIONS.filter((completion) => completion.startsWith(query.toLowerCase())),
   };

@@ -15,7 +15,7 @@ export default defineConfig({
     launchOptions: createLaunchOptions(),
     permissions: ["camera", "microphone"],
     actionTimeout: 30_000,
-    deviceScaleFactor: 2,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
     hasTouch: true,
     contextOptions: { reducedMotion: "reduce" },
     viewport: { width: 390, height: 844 },

@@ -1,6 +1,7 @@
 import { createRecorder } from "@/platform/recorder";
 import type { Services } from "@/platform/services";
 
+import { fakeAuthBrowser } from "../fakes/account-api";
 import { createFakeApi } from "../fakes/api";
 import { createFakeCamera, createFakePhotos, createFakeVideos } from "../fakes/camera";
 import type { FakeControls } from "../fakes/controls";
@@ -15,9 +16,10 @@ function createAsyncStub(): jest.Mock<Promise<void>> {
 /** Every service as a fake. Those without state are Jest stubs, on which a test can assert. */
 export function createFakeServices(controls: FakeControls, stores?: StoreStates): Services {
   return {
-    ...createFakeStorages(stores),
+    ...createFakeStorages(controls, stores),
     api: createFakeApi(controls),
     apiUrl: "",
+    authBrowser: fakeAuthBrowser,
     camera: createFakeCamera(controls),
     clipboard: { copyText: createAsyncStub() },
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },

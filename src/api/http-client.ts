@@ -38,6 +38,8 @@ export function createHttpClient(baseUrl: string, getToken: () => string | null)
   client.interceptors.request.use((request) => {
     const token = getToken();
     if (token) request.headers.set("Authorization", `Bearer ${token}`, false);
+    // The server corrects history times by the difference between this and its own clock.
+    request.headers.set("X-Client-Time", new Date().toISOString());
     return request;
   });
   client.interceptors.response.use(undefined, (error: AxiosError) =>

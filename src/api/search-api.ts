@@ -1,14 +1,20 @@
+import { createAccountApi, type AccountApi } from "./account-api";
+import { createHistoryApi, type HistoryApi } from "./history-api";
 import { createHttpClient } from "./http-client";
 import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 
 /** The whole server API. Every member is an async method that rejects with an `ApiError`. */
 // prettier-ignore
 export type SearchApi =
+  & AccountApi
+  & HistoryApi
   & WebSearchApi;
 
 export function createHttpApi(baseUrl: string, getToken: () => string | null): SearchApi {
   const http = createHttpClient(baseUrl, getToken);
   return {
+    ...createAccountApi(http),
+    ...createHistoryApi(http),
     ...createWebSearchApi(http),
   };
 }

@@ -1,9 +1,15 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 
+import { ApiError } from "@/api/api-error";
+import { useColors } from "@/hooks/use-colors";
+import { useFlagsQuery } from "@/hooks/use-flags-query";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
+import { useIsOnline } from "@/stores/connectivity";
 import { useFeatureStatus, type FeatureKey } from "@/stores/flags";
 
+import { ErrorView } from "./error-view";
 import { Screen } from "./ui/screen";
 import { StateView } from "./ui/state-view";
 
@@ -22,6 +28,22 @@ export function FeatureUnavailable({ cause }: { cause: "region" | "server" }): R
   );
 }
 
+/** Shown on a first launch, until the server has said which features it offers. */
+function FlagsPending(): ReactElement {
+  const { error, refetch } = useFlagsQuery();
+  const failure = useIsOnline() ? error : new ApiError("unreachable");
+  const colors = useColors();
+  return (
+    <Screen className="justify-center">
+      {failure ? (
+        <ErrorView error={failure} onRetry={refetch} />
+      ) : (
+        <ActivityIndicator size="large" color={colors.primary} />
+      )}
+    </Screen>
+  );
+}
+
 interface FeatureGateProps {
   feature: FeatureKey;
   children: ReactNode;
@@ -31,6 +53,6 @@ interface FeatureGateProps {
 export function FeatureGate({ feature, children }: FeatureGateProps): ReactNode {
   const status = useFeatureStatus(feature);
   if (status === "available") return children;
-  if (status === "unknown") return null;
+  if (status === "unknown") return <FlagsPending />;
   return <FeatureUnavailable cause={status} />;
 }

@@ -1,13 +1,12 @@
 import { useEffect } from "react";
 
-import { useServices } from "@/platform/services";
+import type { Services } from "@/platform/services";
 import { useConnectivityStore } from "@/stores/connectivity";
 
 const HEALTH_CHECK_INTERVAL_MS = 5000;
 
 /** Follows the device's connection, and polls an unreachable server until it responds. */
-export function useConnectivityMonitor(): void {
-  const { api, network } = useServices();
+export function useConnectivityMonitor({ api, network }: Services): void {
   const shouldPoll = useConnectivityStore((state) => state.isConnected && !state.isServerReachable);
 
   useEffect(

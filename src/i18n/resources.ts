@@ -1,8 +1,10 @@
+import { account } from "./account";
 import { common } from "./common";
 import { search } from "./search";
 
 /** One namespace per feature, each with a catalogue per interface language. */
 export const namespaces = {
+  account,
   common,
   search,
 };

@@ -1,6 +1,7 @@
-import type { TFunction } from "i18next";
+import { t as translate, type TFunction } from "i18next";
 
 import { ApiError } from "@/api/api-error";
+import { showToast } from "@/stores/toast";
 
 /** Explains a failed request in the user's words. */
 export function getErrorMessage(error: unknown, t: TFunction): string {
@@ -10,4 +11,8 @@ export function getErrorMessage(error: unknown, t: TFunction): string {
   const status = error.problem?.status ?? 0;
   if (status === 429) return t("errors.rateLimited");
   return status >= 500 ? t("errors.server") : t("errors.generic");
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(error, translate), icon: "error-outline" });
 }

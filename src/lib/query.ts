@@ -1,3 +1,22 @@
+import { z } from "zod";
+
+import type { InputType } from "@/api/types";
+
+export const inputTypeSchema: z.ZodType<InputType> = z.enum([
+  "text",
+  "voice",
+  "image",
+  "video",
+  "hum",
+]);
+
+/** One submitted search. `entryId` identifies it in the history and in the queue. */
+export interface Submission {
+  entryId: string;
+  query: string;
+  inputType: InputType;
+}
+
 export const MAX_QUERY_LENGTH = 2000;
 
 /** Counts code points after trimming, as the server does. */

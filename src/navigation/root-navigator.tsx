@@ -5,6 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { MOTION_DURATION_MS } from "@/constants/theme";
+import { HistoryScreen } from "@/features/account/history-screen";
+import { LanguagePickerScreen, RegionPickerScreen } from "@/features/account/picker-screens";
 import { SearchScreen } from "@/features/search/search-screen";
 import { useColors, useColorSchemeName } from "@/hooks/use-colors";
 
@@ -39,6 +41,9 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
     >
       <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="RegionPicker" component={RegionPickerScreen} />
+        <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />
         <Stack.Screen
           name="Search"
           component={SearchScreen}

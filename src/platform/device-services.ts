@@ -1,4 +1,5 @@
 import { deviceCamera } from "./camera";
+import { deviceAuthBrowser } from "./auth-browser";
 import { deviceClipboard } from "./clipboard";
 import { deviceHaptics } from "./haptics";
 import { deviceLinks } from "./links";
@@ -21,6 +22,7 @@ export type DeviceServices = Omit<Services, "api" | "apiUrl">;
 
 export function createDeviceServices(): DeviceServices {
   return {
+    authBrowser: deviceAuthBrowser,
     camera: deviceCamera,
     clipboard: deviceClipboard,
     haptics: deviceHaptics,

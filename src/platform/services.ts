@@ -3,6 +3,7 @@ import { createContext, use } from "react";
 import type { SearchApi } from "@/api/search-api";
 
 import type { Camera } from "./camera";
+import type { AuthBrowser } from "./auth-browser";
 import type { Clipboard } from "./clipboard";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
@@ -20,6 +21,7 @@ export interface Services {
   api: SearchApi;
   /** The address to which image paths in API responses are relative. */
   apiUrl: string;
+  authBrowser: AuthBrowser;
   camera: Camera;
   clipboard: Clipboard;
   haptics: Haptics;

@@ -1,32 +1,55 @@
 import { z } from "zod";
 
+import type { SearchApi } from "@/api/search-api";
+import type { Schemas } from "@/api/types";
+import { getFlagStatus, type FlagStatus } from "@/lib/flag-rules";
+
 import { createPersistedStore } from "./persisted-store";
+import { useRequestLocale } from "./settings";
 
-export type FeatureKey =
-  | "ai_mode"
-  | "regenerate"
-  | "image_create"
-  | "photo_transform"
-  | "lens"
-  | "translate"
-  | "homework"
-  | "identify"
-  | "song"
-  | "voice"
-  | "live"
-  | "feed";
+export type FeatureKey = Schemas["FeatureKey"];
 
-export type FeatureStatus = "available" | "region" | "server" | "unknown";
+/** "unknown" until the flags have loaded for the first time. */
+export type FeatureStatus = FlagStatus | "unknown";
 
-const useFlagsStore = createPersistedStore({
-  name: "flags",
-  version: 1,
-  schema: z.object({ disabledKeys: z.array(z.string()) }),
-  initialState: { disabledKeys: [] },
+const flagsSchema = z.object({
+  flags: z
+    .array(
+      z.object({
+        key: z.string(),
+        allowedRegions: z.array(z.string()),
+        allowedLanguages: z.array(z.string()),
+        isConfigured: z.boolean(),
+        configuredLanguages: z.array(z.string()).optional(),
+      }),
+    )
+    .nullable(),
+  isSignInConfigured: z.boolean(),
 });
 
+export const useFlagsStore = createPersistedStore({
+  name: "flags",
+  version: 1,
+  schema: flagsSchema,
+  initialState: { flags: null, isSignInConfigured: true },
+});
+
+/** The query that keeps the store current. A 403 invalidates it. */
+export const FLAGS_QUERY_KEY = ["flags"];
+
+export async function refreshFlags(api: SearchApi): Promise<Schemas["FlagsResponse"]> {
+  const response = await api.listFlags();
+  useFlagsStore.setState(response);
+  return response;
+}
+
 export function useFeatureStatus(key: FeatureKey): FeatureStatus {
-  return useFlagsStore((state) => (state.disabledKeys.includes(key) ? "region" : "available"));
+  const locale = useRequestLocale();
+  return useFlagsStore(({ flags }) => {
+    if (!flags) return "unknown";
+    const flag = flags.find((candidate) => candidate.key === key);
+    return flag ? getFlagStatus(flag, locale) : "server";
+  });
 }
 
 /** Whether to show the feature's buttons. */

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { createPersistedStore } from "./persisted-store";
+import { clearAccountData } from "./user-data";
 
 const sessionSchema = z.object({
   token: z.string(),
@@ -9,11 +10,17 @@ const sessionSchema = z.object({
 
 export type Session = z.infer<typeof sessionSchema>;
 
-export const useSessionStore = createPersistedStore<{ session: Session | null }>({
+export const useSessionStore = createPersistedStore({
   name: "session",
   version: 1,
-  schema: z.object({ session: sessionSchema.nullable() }),
-  initialState: { session: null },
+  schema: z.object({
+    session: sessionSchema.nullable(),
+    /** True from a 401 until the user answers the sign-in prompt. */
+    hasExpired: z.boolean().default(false),
+    /** The tokens of sign-outs that have not reached the server yet. */
+    tokensToRevoke: z.array(z.string()).default([]),
+  }),
+  initialState: { session: null, hasExpired: false, tokensToRevoke: [] },
   storageName: "secureStorage",
 });
 
@@ -28,4 +35,16 @@ export function getUserId(): string | undefined {
 
 export function getSessionToken(): string | null {
   return useSessionStore.getState().session?.token ?? null;
+}
+
+/** Forgets the session and the device's copy of its account's data. */
+export function endSession(): void {
+  const userId = getUserId();
+  useSessionStore.setState({ session: null });
+  if (userId) clearAccountData(userId);
+}
+
+export function expireSession(): void {
+  endSession();
+  useSessionStore.setState({ hasExpired: true });
 }

@@ -9,6 +9,8 @@ interface UserDataHandlers {
   deleteRange?: (range: TimeRange) => void;
   /** Deletes the device's copy of an account's data, when its session ends. */
   clearAccount?: (userId: string) => void;
+  /** Returns the data that exists only on the device, by name, for "Export my data". */
+  exportData?: () => Record<string, unknown>;
 }
 
 const registeredHandlers: UserDataHandlers[] = [];
@@ -24,6 +26,10 @@ export function deleteUserDataInRange(range: TimeRange): void {
 
 export function clearAccountData(userId: string): void {
   registeredHandlers.forEach((handlers) => handlers.clearAccount?.(userId));
+}
+
+export function exportDeviceData(): Record<string, unknown> {
+  return Object.assign({}, ...registeredHandlers.map((handlers) => handlers.exportData?.()));
 }
 
 export function isInRange(time: number, { since, until }: TimeRange): boolean {

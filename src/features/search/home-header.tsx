@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
 import { AiModeChip, CameraButton, VoiceSearchButton } from "./input-buttons";
+import { QueuedSearchList } from "./queued-search-list";
 import { ShortcutChips } from "./shortcut-chips";
 
 /** The part of Home above the feed. */
@@ -44,6 +45,7 @@ export function HomeHeader({ profileButton }: { profileButton: ReactNode }): Rea
         </View>
       </View>
       <ShortcutChips />
+      <QueuedSearchList />
     </View>
   );
 }

@@ -10,8 +10,7 @@ import { ResultsSkeleton } from "@/components/results-skeleton";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/use-colors";
-import { getErrorMessage } from "@/lib/error-message";
-import { showToast } from "@/stores/toast";
+import { showErrorToast } from "@/lib/error-message";
 
 import { CorrectionLink } from "./correction-link";
 import { NoResults } from "./no-results";
@@ -45,7 +44,6 @@ interface ResultListProps {
 }
 
 export function ResultList({ query, response, search }: ResultListProps): ReactElement {
-  const { t } = useTranslation();
   const colors = useColors();
   const { overview, results, correction, indexSummary } = response;
 
@@ -57,7 +55,7 @@ export function ResultList({ query, response, search }: ResultListProps): ReactE
 
   async function refreshResults(): Promise<void> {
     const { error } = await search.refetch();
-    if (error) showToast({ message: getErrorMessage(error, t), icon: "error-outline" });
+    if (error) showErrorToast(error);
   }
 
   return (

@@ -13,7 +13,7 @@ function createOverview(text, citations) {
 }
 
 test("acceptance check 1: a typed search shows a cited overview and links", async () => {
-  await renderApp();
+  await renderApp({ stores: { flags: { flags: null, isSignInConfigured: true } } });
 
   await submitQuery("fix zipper");
 

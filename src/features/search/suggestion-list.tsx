@@ -4,7 +4,11 @@ import { Pressable, ScrollView, View } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { SectionTitle } from "@/components/ui/list";
 import { Span, Text } from "@/components/ui/text";
+import { foldText } from "@/lib/text";
+import { useHistoryStore } from "@/stores/history";
+import { deleteEntries } from "@/stores/history-deletion";
 
 import { useSuggestions } from "./use-suggestions";
 
@@ -14,11 +18,16 @@ interface SuggestionListProps {
   onInsert: (text: string) => void;
 }
 
+/** A suggestion stands for every history entry with its query. */
+function deletePastQuery(query: string): void {
+  const { entries } = useHistoryStore.getState();
+  deleteEntries(entries.filter((entry) => foldText(entry.query) === foldText(query)));
+}
+
 /** Shows the typed prefix muted and the completion in bold. */
 function SuggestionText({ query, typedText }: { query: string; typedText: string }): ReactElement {
-  const prefixLength = query.toLowerCase().startsWith(typedText.toLowerCase())
-    ? typedText.length
-    : 0;
+  const hasPrefix = query.toLowerCase().startsWith(typedText.toLowerCase());
+  const prefixLength = hasPrefix ? typedText.length : 0;
   return (
     <Text variant="answer" color="muted" numberOfLines={2} className="shrink">
       {query.slice(0, prefixLength)}
@@ -32,23 +41,41 @@ export function SuggestionList({ text, onSubmit, onInsert }: SuggestionListProps
   const suggestions = useSuggestions(text);
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-      {suggestions.map(({ query }) => (
-        <View key={query} className="flex-row items-center pe-5">
+      {text.trim() === "" && suggestions.length > 0 && (
+        <View className="px-7 pb-1 pt-3">
+          <SectionTitle title={t("suggestions.recent")} />
+        </View>
+      )}
+      {suggestions.map(({ query, source }) => (
+        <View key={query} className="flex-row items-center pe-7">
           <Pressable
             role="button"
             aria-label={query}
             onPress={() => onSubmit(query)}
-            className="min-h-[50px] flex-1 flex-row items-center gap-3.5 py-1 ps-7 active:opacity-70"
+            className="min-h-[50px] flex-1 flex-row items-center gap-3.5 py-1 ps-9 active:opacity-70"
           >
-            <Icon name="auto-awesome" color="secondary" size={20} />
+            {source === "history" ? (
+              <Icon name="history" size={20} />
+            ) : (
+              <Icon name="auto-awesome" size={20} color="secondary" />
+            )}
             <SuggestionText query={query} typedText={text.trimStart()} />
           </Pressable>
-          <IconButton
-            icon="north-west"
-            iconSize={18}
-            label={t("suggestions.insert", { query })}
-            onPress={() => onInsert(`${query} `)}
-          />
+          {source === "history" ? (
+            <IconButton
+              icon="close"
+              iconSize={18}
+              label={t("suggestions.remove", { query })}
+              onPress={() => deletePastQuery(query)}
+            />
+          ) : (
+            <IconButton
+              icon="north-west"
+              iconSize={18}
+              label={t("suggestions.insert", { query })}
+              onPress={() => onInsert(`${query} `)}
+            />
+          )}
         </View>
       ))}
     </ScrollView>

@@ -1,16 +1,21 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
+import { useEffect } from "react";
 
-import type { InputType } from "@/api/types";
+import { ApiError, getProblem, isUnreachable } from "@/api/api-error";
+import type { SearchApi } from "@/api/search-api";
 import type { SearchResponse } from "@/api/web-search-api";
+import type { Submission } from "@/lib/query";
 import { filterOverview, filterResults } from "@/lib/result-filter";
 import { useServices } from "@/platform/services";
-import { useRequestLocale } from "@/stores/settings";
-
-export interface Submission {
-  entryId: string;
-  query: string;
-  inputType: InputType;
-}
+import { isOnline } from "@/stores/connectivity";
+import { addEntry, getHistoryFields } from "@/stores/history";
+import {
+  findQueuedSearch,
+  queueSearch,
+  removeQueuedSearches,
+  useQueuedSearchStore,
+} from "@/stores/queued-searches";
+import { getRequestLocale } from "@/stores/settings";
 
 /** Joins the pages into one filtered response. A link can repeat when the index has changed. */
 function mergePages({ pages }: { pages: SearchResponse[] }): SearchResponse {
@@ -22,20 +27,58 @@ function mergePages({ pages }: { pages: SearchResponse[] }): SearchResponse {
   };
 }
 
-export function useSearch({
-  entryId,
-  query,
-  inputType,
-}: Submission): UseInfiniteQueryResult<SearchResponse> {
+/** Takes the response of a replayed search, or searches now, or queues the search. */
+async function fetchFirstPage(
+  api: SearchApi,
+  submission: Submission,
+  signal: AbortSignal,
+): Promise<SearchResponse> {
+  const { entryId, query, inputType } = submission;
+  const queuedSearch = findQueuedSearch(entryId);
+  if (queuedSearch) removeQueuedSearches((search) => search === queuedSearch);
+  if (queuedSearch?.response) return queuedSearch.response;
+
+  try {
+    if (!isOnline()) throw new ApiError("unreachable");
+    const request = { query, inputType, ...getRequestLocale(), ...getHistoryFields(entryId) };
+    return await api.search(request, signal);
+  } catch (error) {
+    if (isUnreachable(error)) queueSearch(submission);
+    throw error;
+  }
+}
+
+export function useIsSearchWaiting(entryId: string): boolean {
+  return useQueuedSearchStore(() => findQueuedSearch(entryId)?.status === "waiting");
+}
+
+export function useSearch(submission: Submission): UseInfiniteQueryResult<SearchResponse> {
   const { api } = useServices();
-  const locale = useRequestLocale();
+  const { entryId, query, inputType } = submission;
+  const queueStatus = useQueuedSearchStore(() => findQueuedSearch(entryId)?.status);
+
+  // This effect precedes the query's own, so the request can refer to the entry.
+  useEffect(() => {
+    if (!findQueuedSearch(entryId)) addEntry(entryId, query, inputType);
+  }, [entryId, query, inputType]);
+
   return useInfiniteQuery({
-    queryKey: ["search", entryId, locale],
+    queryKey: ["search", entryId],
     queryFn: ({ pageParam: offset, signal }) =>
-      api.search({ query, inputType, ...locale, ...(offset > 0 && { offset }) }, signal),
+      offset === 0
+        ? fetchFirstPage(api, submission, signal)
+        : api.search(
+            { query, inputType, offset, skipHistory: true, ...getRequestLocale() },
+            signal,
+          ),
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     select: mergePages,
+    // A queued search resumes when its replay has ended. A cancelled one waits for Retry.
+    enabled: ({ state }) => (queueStatus ? queueStatus !== "waiting" : state.error === null),
+    // A 401 ends the session, so the second attempt is anonymous.
+    retry: (failureCount, error) => failureCount === 0 && getProblem(error)?.status === 401,
+    retryDelay: 0,
     staleTime: Infinity,
     gcTime: 0,
   });

@@ -4,16 +4,12 @@ import { useDebounce } from "use-debounce";
 import { getQueryLength, isValidQuery } from "@/lib/query";
 import { useServices } from "@/platform/services";
 import { useIsOnline } from "@/stores/connectivity";
+import { useHistoryStore } from "@/stores/history";
 import { useRequestLocale } from "@/stores/settings";
 
-const MIN_QUERY_LENGTH = 2;
-const MAX_SUGGESTION_COUNT = 8;
-const DEBOUNCE_MS = 120;
+import { mergeSuggestions, MIN_QUERY_LENGTH, type Suggestion } from "./merge-suggestions";
 
-export interface Suggestion {
-  query: string;
-  source: "history" | "server";
-}
+const DEBOUNCE_MS = 120;
 
 /** Each query has its own cache entry, so a late response never replaces a newer one. */
 function useCompletions(text: string): string[] {
@@ -33,8 +29,7 @@ function useCompletions(text: string): string[] {
 
 export function useSuggestions(text: string): Suggestion[] {
   const completions = useCompletions(text.trimStart());
-  if (getQueryLength(text) < MIN_QUERY_LENGTH) return [];
-  return completions
-    .map((query): Suggestion => ({ query, source: "server" }))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const entries = useHistoryStore((state) => state.entries);
+  const pastQueries = entries.map((entry) => entry.query);
+  return mergeSuggestions(text, pastQueries, completions);
 }
