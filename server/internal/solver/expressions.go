@@ -1,0 +1,127 @@
+package solver
+
+import (
+	"cmp"
+	"regexp"
+	"slices"
+	"strings"
+
+	"querent/internal/solver/algebra"
+	"querent/internal/solver/expr"
+	"querent/internal/solver/numbers"
+	"querent/internal/solver/step"
+)
+
+var (
+	simplifyPattern = regexp.MustCompile(`(?i)^(?:(?:simplify|expand|multiply out|reduce|(?:collect|combine)(?: the| like)? terms(?: in)?|simplifica|simplificar|desarrollar?|` +
+		`simplifie[rz]?|développe[rz]?|rédui(?:re|sez)|بسّ?ط|فكّ?|and|the (?:expression|fraction))[:\s]+)+|\s*を(?:簡単に|展開)(?:しなさい|せよ|して)?$`)
+	assumptionPattern = regexp.MustCompile(`(?i),? (?:assuming|where|for|if) \pL (?:is positive|> ?0)$`)
+	factorPattern     = regexp.MustCompile(`(?is)^(?:factor(?:i[sz]e)?(?: completely| fully)?|factorizar?|factorise[rz]?|حلّ?ل)[:\s]+(.+)$|^(.+?)\s*を因数分解(?:しなさい|せよ|して)?$`)
+	derivativePattern = regexp.MustCompile(`(?is)^(?:(?:(\w+) )?derivative of|differentiate|derive|derivar?|derivada de|dérive[rz]?|dérivée de|مشتقة|اشتقّ?)[:\s]+(.+?)` +
+		`(?:,? (?:with respect to|wrt|w\.r\.t\.?|respecto (?:a|de)|par rapport à) (\pL))?$`)
+	leibnizPattern       = regexp.MustCompile(`^(?:\(d\)/\(d(\pL)\)|d/d(\pL))\s*(?:of )?(.+)$`)
+	primePattern         = regexp.MustCompile(`^(\(.+\))'$|^(.+?)\s*を微分(?:しなさい|せよ|して)?$`)
+	functionLabelPattern = regexp.MustCompile(`^(?:\pL\((\pL)\)|y) ?= ?`)
+	definitionPattern    = regexp.MustCompile(`(?is)^(?:(?:let|if|given|si|soit) )?(\pL)\((\pL)\) ?= ?(.+?)(?:[.,;] |\n)\s*(.*?)(\pL)\((.+)\)$`)
+	assignmentsPattern   = regexp.MustCompile(`(?is)^([^=]+?),? (?:when|for|at|if|where|with|given|para|cuando|pour|si) (\pL ?=.+)$`)
+)
+
+func readExpression(r request) (step.Work, error) {
+	problem, err := parseExpression(assumptionPattern.ReplaceAllString(simplifyPattern.ReplaceAllString(r.task, ""), ""))
+	if err != nil {
+		return step.Work{}, err
+	}
+	if len(problem.Operands) == 0 {
+		return step.Work{}, expr.ErrUnsupported
+	}
+	if changed := applyPercentChange(problem); changed != nil {
+		return solveAs(changed)
+	}
+	work, _, err := algebra.Simplify(problem)
+	return work, err
+}
+
+// solveAs calculates an expression that was read from a phrase, and shows it as the first step.
+func solveAs(problem *expr.Node) (step.Work, error) {
+	work, _, err := algebra.Simplify(problem)
+	work.PrependStep(work.Problem, step.ReadAsMath)
+	work.Problem = ""
+	return work, err
+}
+
+func readFactoring(r request) (step.Work, error) {
+	match := factorPattern.FindStringSubmatch(r.task)
+	if match == nil {
+		return step.Work{}, expr.ErrSyntax
+	}
+	problem, err := parseExpression(match[1] + match[2])
+	if err != nil {
+		return step.Work{}, err
+	}
+	if problem.Kind == expr.Number && problem.Value.IsInt() {
+		return numbers.FindPrimeFactors(problem.Value.Num())
+	}
+	return algebra.Factor(problem)
+}
+
+func readDerivative(r request) (step.Work, error) {
+	var body, variable string
+	order := 1
+	if match := derivativePattern.FindStringSubmatch(r.task); match != nil {
+		order, body, variable = numbers.ParseOrdinal(cmp.Or(match[1], "first")), match[2], match[3]
+	} else if match := leibnizPattern.FindStringSubmatch(r.task); match != nil {
+		body, variable = match[3], match[1]+match[2]
+	} else if match := primePattern.FindStringSubmatch(r.task); match != nil {
+		body = match[1] + match[2]
+	}
+	if label := functionLabelPattern.FindStringSubmatch(body); label != nil {
+		body, variable = body[len(label[0]):], cmp.Or(variable, label[1])
+	}
+	problem, err := parseExpression(body)
+	if err != nil {
+		return step.Work{}, err
+	}
+	if variable = cmp.Or(variable, chooseVariable(expr.ListVariables(problem))); variable == "" {
+		return step.Work{}, expr.ErrUnsupported
+	}
+	return algebra.Differentiate(problem, variable, order)
+}
+
+// chooseVariable returns the only variable, or x among several, or "".
+func chooseVariable(variables []string) string {
+	switch {
+	case len(variables) == 1:
+		return variables[0]
+	case len(variables) == 0 || slices.Contains(variables, "x"):
+		return "x"
+	}
+	return ""
+}
+
+// readEvaluation handles "f(x) = 2x + 1. What is f(3)?" and "2x + 1 when x = 3".
+func readEvaluation(r request) (step.Work, error) {
+	var body string
+	var assignments []string
+	if match := definitionPattern.FindStringSubmatch(r.task); match != nil && match[1] == match[5] && openingPattern.ReplaceAllString(match[4], "") == "" {
+		body, assignments = match[3], []string{match[2] + "=" + match[6]}
+	} else if match := assignmentsPattern.FindStringSubmatch(r.task); match != nil {
+		body, assignments = match[1], splitRelations(match[2])
+	}
+	problem, err := parseExpression(body)
+	if err != nil {
+		return step.Work{}, err
+	}
+	values := map[string]*expr.Node{}
+	for _, assignment := range assignments {
+		relation, err := expr.ParseRelation(strings.TrimSpace(assignment))
+		if err != nil || relation.Left.Kind != expr.Variable || relation.Operator != "=" {
+			return step.Work{}, expr.ErrSyntax
+		}
+		values[relation.Left.Name] = relation.Right
+	}
+	// "x if x = 2y - 1" asks to solve an equation.
+	if len(problem.Operands) == 0 {
+		return step.Work{}, expr.ErrSyntax
+	}
+	return algebra.EvaluateAt(problem, values)
+}
