@@ -13,6 +13,8 @@ import (
 )
 
 const (
+	// MaxUsefulEdge is the long edge above which a larger picture gives the same results.
+	MaxUsefulEdge = 512
 	// workingEdge is the long edge at which keypoints are detected.
 	workingEdge          = 384
 	thumbnailEdge        = 96

@@ -2,11 +2,127 @@ package lens
 
 import (
 	"context"
+	"image"
+	"strings"
 
+	"golang.org/x/sync/errgroup"
+
+	"querent/internal/barcode"
+	"querent/internal/imageindex"
+	"querent/internal/imagematch"
 	"querent/internal/photo"
+	"querent/internal/search"
+	"querent/internal/vision"
 )
 
-func (s *Service) searchVisually(_ context.Context, request Request) (Result, error) {
-	_, err := request.decodePhoto(photo.MaxEdge)
-	return Result{}, err
+const (
+	// barcodeEdge is the long edge at which a barcode that fills a quarter of the photo is readable.
+	barcodeEdge = 1280
+	// minSubjectConfidence is the confidence from which a label becomes part of a web query.
+	minSubjectConfidence = 0.3
+)
+
+// VisualResult is the result of the Search, Shop and Identify modes.
+type VisualResult struct {
+	Predictions []vision.Prediction
+	// IsConfident is true when the first prediction may be presented as the subject.
+	IsConfident bool
+	Barcodes    []barcode.Barcode
+	Matches     []Match
+	// WebQuery is the query of Web. Both are empty when the web was not searched.
+	WebQuery string
+	Web      *search.Response
+}
+
+// observation is what a photo shows, before the index is consulted.
+type observation struct {
+	appearance  imageindex.Appearance
+	embedding   []float32
+	predictions []vision.Prediction
+	barcodes    []barcode.Barcode
+}
+
+func (s *Service) searchVisually(ctx context.Context, request Request) (Result, error) {
+	picture, err := request.decodePhoto(barcodeEdge)
+	if err != nil {
+		return Result{}, err
+	}
+	observed, err := s.observePhoto(picture, request.Mode != ModeIdentify)
+	if err != nil {
+		return Result{}, err
+	}
+	refined := parseRefinement(request.AddedWords, ListNames(observed.predictions))
+	result := VisualResult{
+		Predictions: observed.predictions,
+		IsConfident: len(observed.predictions) > 0 && observed.predictions[0].Confidence >= vision.MinCertainConfidence,
+		Barcodes:    observed.barcodes,
+	}
+	if result.Matches, err = s.findMatches(ctx, observed, refined); err != nil {
+		return Result{}, err
+	}
+	if refined.isTask || refined.filter != "" {
+		result.WebQuery = combineQuery(request.AddedWords, nameSubject(observed.predictions, result.Matches))
+	} else if request.Mode == ModeIdentify && result.IsConfident {
+		result.WebQuery = observed.predictions[0].Name
+	}
+	if result.WebQuery != "" {
+		result.Web, err = s.WebSearch.Search(ctx, search.Request{Query: result.WebQuery, Language: request.Language})
+	}
+	return Result{Visual: result}, err
+}
+
+// observePhoto runs the independent analyses of picture concurrently.
+func (s *Service) observePhoto(picture *image.NRGBA, readsBarcodes bool) (observed observation, err error) {
+	var group errgroup.Group
+	if readsBarcodes {
+		group.Go(func() error {
+			observed.barcodes = barcode.Read(picture)
+			return nil
+		})
+	}
+	reduced := photo.Fit(picture, imagematch.MaxUsefulEdge)
+	if s.Recognizer != nil {
+		group.Go(func() error {
+			recognition, err := s.Recognizer.Recognize(reduced)
+			if err != nil {
+				return err
+			}
+			observed.embedding = recognition.Embedding
+			observed.predictions, err = s.Recognizer.ListSubjects(reduced, recognition)
+			return err
+		})
+	}
+	observed.appearance = imageindex.MeasureAppearance(reduced)
+	err = group.Wait()
+	return observed, err
+}
+
+// ListNames returns the name of each prediction. The result is not nil.
+func ListNames(predictions []vision.Prediction) []string {
+	names := make([]string, len(predictions))
+	for index, prediction := range predictions {
+		names[index] = prediction.Name
+	}
+	return names
+}
+
+// nameSubject returns a probable label, else the title of the oldest page with the same image, else "".
+func nameSubject(predictions []vision.Prediction, matches []Match) string {
+	if len(predictions) > 0 && predictions[0].Confidence >= minSubjectConfidence {
+		return predictions[0].Name
+	}
+	for _, match := range matches {
+		if match.Type == SourceMatch {
+			return match.Title
+		}
+	}
+	return ""
+}
+
+// combineQuery appends subject to words, within the length limit of a query.
+func combineQuery(words, subject string) string {
+	// Quotes and minus signs in a page title are not search operators.
+	subject = strings.NewReplacer(`"`, "", " -", " ").Replace(strings.ToLower(subject))
+	combined := []rune(strings.TrimSpace(words + " " + subject))
+	return string(combined[:min(len(combined), search.MaxQueryLength)])
 }
