@@ -394,6 +394,26 @@ paths:
               schema: { $ref: "#/components/schemas/LensResult" }
         default: { $ref: "#/components/responses/Problem" }
 
+  /lens/transforms:
+    post:
+      operationId: transformPhoto
+      summary: Apply an effect to a photo. Edits by prompt go through `/images/generations`.
+      x-feature: photo_transform
+      x-compute-intensive: true
+      x-max-body-bytes: 10551296
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: "#/components/schemas/TransformRequest" }
+      responses:
+        "200":
+          description: The changed photo.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/TransformedPhoto" }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- Translation ----
 
   # ---- Songs ----
@@ -984,6 +1004,28 @@ components:
 
         # Homework mode.
 
+    PhotoEffect:
+      type: string
+      enum: [enhance, black_and_white, sketch]
+
+    TransformRequest:
+      type: object
+      required: [image, effect, region, language]
+      properties:
+        image: { type: string, format: binary }
+        effect: { $ref: "#/components/schemas/PhotoEffect" }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+
+    TransformedPhoto:
+      type: object
+      required: [imageBase64]
+      properties:
+        imageBase64:
+          type: string
+          format: byte
+          description: A JPEG file.
+
     LensPrediction:
       type: object
       required: [name, confidence]
@@ -998,7 +1040,7 @@ components:
       properties:
         kind:
           type: string
-          enum: [product, qr, other]
+          enum: [product, qr]
         text: { type: string }
 
     MatchType:

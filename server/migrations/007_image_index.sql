@@ -5,6 +5,8 @@ CREATE TABLE indexed_images (
     page_url        text COLLATE "C" NOT NULL,
     image_id        text NOT NULL REFERENCES stored_images (id),
     description     text NOT NULL,
+    -- A crawl never replaces the rows of a product file, nor the reverse.
+    origin          text NOT NULL CHECK (origin IN ('page', 'file')),
     -- True when the page exists in the text index only because a product file listed it.
     owns_page       boolean NOT NULL,
     -- Set for a product.

@@ -8,6 +8,7 @@ import (
 func (a *App) buildAnswerServices() {
 	a.Threads = thread.NewStore(a.Pool)
 	a.Answers = answer.NewService(a.Search, answer.Options{
-		Chat: a.Chat,
+		Chat:           a.Chat,
+		PhotoDescriber: a.Lens,
 	})
 }

@@ -19,10 +19,12 @@ import (
 	"querent/internal/history"
 	"querent/internal/httpapi"
 	"querent/internal/imagegen"
+	"querent/internal/imageindex"
 	"querent/internal/imagestore"
 	"querent/internal/index"
 	"querent/internal/ingest"
 	"querent/internal/lens"
+	"querent/internal/product"
 	"querent/internal/runner"
 	"querent/internal/search"
 	"querent/internal/signin"
@@ -64,7 +66,9 @@ type App struct {
 	Answers *answer.Service
 	Threads *thread.Store
 
-	Lens *lens.Service
+	Lens       *lens.Service
+	ImageIndex *imageindex.Index
+	Products   *product.Service
 }
 
 // New connects to the database and builds the services. Every command calls it, so services load
@@ -93,7 +97,9 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	a.buildContentServices()
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
-	a.buildLens()
+	if err := a.buildLens(); err != nil {
+		return err
+	}
 	a.buildAnswerServices()
 	return a.buildAccountServices(overrides)
 }

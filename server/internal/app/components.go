@@ -17,6 +17,7 @@ type Component struct {
 func (a *App) ListComponents() []Component {
 	return []Component{
 		{Name: "sign-in", IsAvailable: a.SignIn.IsConfigured(), Requirement: "set SMTP_URL and MAIL_FROM"},
+		{Name: "object recognition", FeatureKeys: []string{"identify"}, IsAvailable: a.Lens.Recognizer != nil, Requirement: "set VISION_MODEL_DIR"},
 		{Name: "generated answers", IsAvailable: a.Chat != nil, Requirement: "set CHAT_URL and CHAT_MODEL"},
 		{Name: "image creation", FeatureKeys: []string{"image_create"}, IsAvailable: a.ImageGenerator != nil, Requirement: "set IMAGE_GENERATION_URL"},
 	}

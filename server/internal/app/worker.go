@@ -12,6 +12,7 @@ func (a *App) RunWorker(ctx context.Context) error {
 	return jobs.RunWorker(ctx, a.Config.RedisURL, []jobs.Job{
 		{Name: "index:merge", Interval: time.Minute, Run: a.Index.Merge},
 		{Name: "accounts:retention", Interval: retentionInterval, Run: a.deleteExpiredData},
+		{Name: "images:embed", Interval: time.Hour, Run: a.ImageIndex.EmbedMissing},
 		{Name: "images:cleanup", Interval: time.Hour, Run: a.Images.RemoveUnreferenced},
 	})
 }

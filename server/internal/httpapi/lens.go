@@ -14,8 +14,15 @@ func (s *Server) AnalyzePhoto(ctx context.Context, request AnalyzePhotoRequestOb
 	if err != nil {
 		return nil, err
 	}
+	mode := lens.Mode(form.getText("mode"))
+	// The other modes each have a feature flag of the same name.
+	if mode != lens.ModeSearch && mode != lens.ModeShop {
+		if err := s.Features.Require(ctx, string(mode), form.getText("region"), form.getText("language")); err != nil {
+			return nil, err
+		}
+	}
 	result, err := s.Lens.Analyze(ctx, lens.Request{
-		Mode:           lens.Mode(form.getText("mode")),
+		Mode:           mode,
 		Image:          form["image"],
 		Text:           form.getText("text"),
 		AddedWords:     form.getText("addedWords"),
@@ -26,6 +33,7 @@ func (s *Server) AnalyzePhoto(ctx context.Context, request AnalyzePhotoRequestOb
 	if err != nil {
 		return nil, err
 	}
-	response := LensResult{CaptureID: uuid.NewString(), Labels: []string{}, Matches: []ResultItem{}, RecognizedText: result.RecognizedText}
+	response := LensResult{CaptureID: uuid.NewString(), Matches: []ResultItem{}, RecognizedText: result.RecognizedText}
+	addVisualResult(&response, result.Visual)
 	return AnalyzePhoto200JSONResponse(response), nil
 }

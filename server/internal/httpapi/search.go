@@ -18,7 +18,11 @@ func (s *Server) Search(ctx context.Context, request SearchRequestObject) (Searc
 	if err := s.recordSearch(ctx, request, query); err != nil {
 		return nil, err
 	}
-	found, err := s.WebSearch.Search(ctx, search.Request{Query: query, Language: request.Body.Language, Offset: request.Body.Offset})
+	webQuery, err := s.expandQueryWithPhoto(ctx, request.Body, query)
+	if err != nil {
+		return nil, err
+	}
+	found, err := s.WebSearch.Search(ctx, search.Request{Query: webQuery, Language: request.Body.Language, Offset: request.Body.Offset})
 	if err != nil {
 		return nil, err
 	}
@@ -27,6 +31,10 @@ func (s *Server) Search(ctx context.Context, request SearchRequestObject) (Searc
 		Overview:   toOverview(found.Overview),
 		NextOffset: found.NextOffset,
 		Correction: found.Correction,
+	}
+	if webQuery != query {
+		// A correction would repeat the words that the photo added.
+		response.Correction = ""
 	}
 	if summary := found.IndexSummary; summary != nil {
 		response.IndexSummary = IndexSummary{PageCount: summary.PageCount, Sites: summary.Sites, ExampleQueries: summary.ExampleQueries}

@@ -33,6 +33,15 @@ type Offer struct {
 	Color        string       `json:"color,omitempty"`
 }
 
+// Origin says what produced an Entry. Writing the entries of one origin leaves those of the other.
+type Origin string
+
+// The values of Origin.
+const (
+	FromPage        Origin = "page"
+	FromProductFile Origin = "file"
+)
+
 // Entry is one image of a page of the text index.
 type Entry struct {
 	PageURL string

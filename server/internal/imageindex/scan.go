@@ -95,7 +95,9 @@ func (s *scanner) scan(records []*record) scanResult {
 			result.nearestByHash.offer(candidate{current, similarity - float32(hashDistance)})
 		}
 	}
-	getThreshold := func(best float32) float32 { return max(minSimilarity, min(best, typicalBestSimilarity)-maxSimilarityGap) }
+	getThreshold := func(best float32) float32 {
+		return max(minSimilarity, min(best, typicalBestSimilarity)-maxSimilarityGap)
+	}
 	visualThreshold, productThreshold := getThreshold(bestSimilarity), getThreshold(bestProductSimilarity)
 	for index, similarity := range similarities {
 		if similarity < productThreshold || !s.hasTerms(records[index]) {

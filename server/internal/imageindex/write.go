@@ -16,9 +16,9 @@ const (
 	embeddingBatchSize   = 100
 )
 
-// Put replaces all images of the pages that entries name. An image that is already indexed is not
-// analyzed again.
-func (i *Index) Put(ctx context.Context, entries []Entry) error {
+// Put replaces the images of origin on the pages that entries name. An image that is already
+// indexed is not analyzed again.
+func (i *Index) Put(ctx context.Context, origin Origin, entries []Entry) error {
 	if len(entries) == 0 {
 		return nil
 	}
@@ -30,20 +30,19 @@ func (i *Index) Put(ctx context.Context, entries []Entry) error {
 	if err != nil {
 		return err
 	}
-	batch := &pgx.Batch{}
-	batch.Queue(`DELETE FROM indexed_images WHERE page_url = ANY($1)`, pageURLs)
+	batch := newDeletionBatch(origin, pageURLs)
 	for _, entry := range entries {
 		gtin, found := "", featuresByImage[entry.ImageID]
 		if entry.Offer != nil {
 			gtin = normalizeGTIN(entry.Offer.GTIN)
 		}
 		batch.Queue(`
-			INSERT INTO indexed_images (page_url, image_id, description, owns_page, offer, gtin, hash, color_histogram, color_shares, embedding, signature)
-			VALUES ($1, $2, left($3, $4), $5, $6, nullif($7, ''), $8, $9, $10, $11, $12)`,
+			INSERT INTO indexed_images (page_url, image_id, description, owns_page, offer, gtin, hash, color_histogram, color_shares, embedding, signature, origin)
+			VALUES ($1, $2, left($3, $4), $5, $6, nullif($7, ''), $8, $9, $10, $11, $12, $13)`,
 			entry.PageURL, entry.ImageID, entry.Description, maxDescriptionLength, entry.OwnsPage, entry.Offer, gtin,
-			found.Hash, found.ColorHistogram, found.ColorShares, found.Embedding, found.Signature)
+			found.Hash, found.ColorHistogram, found.ColorShares, found.Embedding, found.Signature, origin)
 	}
-	return i.write(ctx, func(tx pgx.Tx) error { return tx.SendBatch(ctx, batch).Close() })
+	return i.write(ctx, batch)
 }
 
 // collectFeatures returns the features of each distinct image, computed on all cores.
@@ -65,15 +64,22 @@ func (i *Index) collectFeatures(ctx context.Context, imageIDs []string) (map[str
 	return featuresByImage, group.Wait()
 }
 
-// Delete removes the images of pageURLs.
-func (i *Index) Delete(ctx context.Context, pageURLs []string) error {
+// Delete removes the images of origin from pageURLs.
+func (i *Index) Delete(ctx context.Context, origin Origin, pageURLs []string) error {
 	if len(pageURLs) == 0 {
 		return nil
 	}
-	return i.write(ctx, func(tx pgx.Tx) error {
-		_, err := tx.Exec(ctx, `DELETE FROM indexed_images WHERE page_url = ANY($1)`, pageURLs)
-		return err
-	})
+	return i.write(ctx, newDeletionBatch(origin, pageURLs))
+}
+
+func newDeletionBatch(origin Origin, pageURLs []string) *pgx.Batch {
+	batch := &pgx.Batch{}
+	batch.Queue(`DELETE FROM indexed_images WHERE origin = $1 AND page_url = ANY($2)`, origin, pageURLs)
+	if origin == FromPage {
+		// The pages that a product file created have been replaced or deleted.
+		batch.Queue(`UPDATE indexed_images SET owns_page = false WHERE owns_page AND page_url = ANY($1)`, pageURLs)
+	}
+	return batch
 }
 
 // ListProducts returns the products whose page URL starts with urlPrefix, or that have id.
@@ -119,20 +125,20 @@ func (i *Index) EmbedMissing(ctx context.Context) error {
 		for imageID, found := range featuresByImage {
 			batch.Queue(`UPDATE indexed_images SET id = DEFAULT, embedding = $2 WHERE image_id = $1 AND embedding IS NULL`, imageID, found.Embedding)
 		}
-		if err := i.write(ctx, func(tx pgx.Tx) error { return tx.SendBatch(ctx, batch).Close() }); err != nil {
+		if err := i.write(ctx, batch); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// write runs change in a transaction that holds the index's version lock.
-func (i *Index) write(ctx context.Context, change func(tx pgx.Tx) error) error {
+// write runs batch in a transaction that holds the index's version lock.
+func (i *Index) write(ctx context.Context, batch *pgx.Batch) error {
 	err := pgx.BeginFunc(ctx, i.pool, func(tx pgx.Tx) error {
 		if err := database.IncrementIndexVersion(ctx, tx, database.ImageIndex); err != nil {
 			return err
 		}
-		return change(tx)
+		return tx.SendBatch(ctx, batch).Close()
 	})
 	if err != nil {
 		return fmt.Errorf("write the image index: %w", err)

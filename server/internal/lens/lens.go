@@ -7,7 +7,10 @@ import (
 	"strings"
 
 	"querent/internal/apperror"
+	"querent/internal/imageindex"
 	"querent/internal/photo"
+	"querent/internal/search"
+	"querent/internal/vision"
 )
 
 // Mode selects what Analyze does with a photo.
@@ -35,6 +38,7 @@ type Request struct {
 
 // Result holds the fields that the requested mode fills.
 type Result struct {
+	Visual         VisualResult
 	RecognizedText string
 
 	// Translate mode.
@@ -44,7 +48,10 @@ type Result struct {
 
 // Service runs the modes.
 type Service struct {
-	// Search, Shop and Identify modes.
+	// Search, Shop and Identify modes. Recognizer is nil without the model files.
+	Recognizer *vision.Recognizer
+	ImageIndex *imageindex.Index
+	WebSearch  *search.Service
 
 	// Translate mode.
 

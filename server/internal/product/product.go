@@ -3,6 +3,7 @@ package product
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"os"
@@ -138,11 +139,11 @@ func (s *Service) indexProducts(ctx context.Context, pageURLs []string, products
 		}
 		_, isCrawled := crawledPages[current.pageURL]
 		if isFirstVariant := len(entries) == 0 || entries[len(entries)-1].PageURL != current.pageURL; isFirstVariant && !isCrawled {
-			pages = append(pages, index.Page{URL: current.pageURL, Title: current.title, Text: strings.TrimSpace(current.title + "\n" + current.offer.Color), ImageID: imageIDs[position]})
+			pages = append(pages, current.newPage(imageIDs[position]))
 		}
 		entries = append(entries, imageindex.Entry{PageURL: current.pageURL, ImageID: imageIDs[position], Description: current.title, Offer: &current.offer, OwnsPage: !isCrawled})
 	}
-	if err := s.ImageIndex.Put(ctx, entries); err != nil {
+	if err := s.ImageIndex.Put(ctx, imageindex.FromProductFile, entries); err != nil {
 		return 0, err
 	}
 	return len(entries), s.TextIndex.PutPages(ctx, pages)
@@ -184,5 +185,5 @@ func (s *Service) Remove(ctx context.Context, prefixOrID string) (int, error) {
 	if _, err := s.TextIndex.DeletePages(ctx, ownedURLs); err != nil {
 		return 0, err
 	}
-	return len(entries), s.ImageIndex.Delete(ctx, pageURLs)
+	return len(entries), errors.Join(s.ImageIndex.Delete(ctx, imageindex.FromProductFile, pageURLs), s.ImageIndex.Delete(ctx, imageindex.FromPage, pageURLs))
 }

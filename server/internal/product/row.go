@@ -11,6 +11,7 @@ import (
 	"golang.org/x/text/currency"
 
 	"querent/internal/imageindex"
+	"querent/internal/index"
 	"querent/internal/tabular"
 )
 
@@ -36,15 +37,18 @@ func parseRow(row tabular.Row) (product, error) {
 		return product{}, row.Err
 	}
 	parsed := product{line: row.Line, pageURL: row.Get("url"), title: strings.Join(strings.Fields(row.Get("title")), " "), source: row.Get("image")}
-	if !isWebURL(parsed.pageURL) {
-		return product{}, fmt.Errorf("url %q is not an http or https URL", parsed.pageURL)
-	}
 	if parsed.title == "" || parsed.source == "" {
 		return product{}, errors.New("title and image must not be empty")
 	}
 	var err error
-	parsed.offer, err = parseOffer(row)
-	return parsed, err
+	if parsed.offer, err = parseOffer(row); err != nil {
+		return product{}, err
+	}
+	return parsed, parsed.newPage("").Validate()
+}
+
+func (p product) newPage(imageID string) index.Page {
+	return index.Page{URL: p.pageURL, Title: p.title, Text: strings.TrimSpace(p.title + "\n" + p.offer.Color), ImageID: imageID}
 }
 
 func isWebURL(text string) bool {
