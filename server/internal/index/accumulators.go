@@ -36,11 +36,11 @@ type scoreWindow struct {
 }
 
 // accumulate adds the cursor's postings in the window that begins at windowStart.
-func (w *scoreWindow) accumulate(term *cursor, windowStart uint32, lengths []uint16, normBase, normPerToken float32) {
+func (w *scoreWindow) accumulate(term *cursor, windowStart uint32, lengths []uint16, normalizer lengthNormalizer) {
 	ordinals, position := term.ordinals, term.position
 	for ; position < len(ordinals) && ordinals[position]-windowStart < windowSize; position++ {
 		offset, frequency := ordinals[position]-windowStart, float32(term.frequencies[position])
-		w.scores[offset] += term.weight * frequency / (frequency + normBase + normPerToken*float32(lengths[ordinals[position]]))
+		w.scores[offset] += term.weight * frequency / (frequency + normalizer.normalize(lengths[ordinals[position]]))
 		w.scored[offset/64] |= 1 << (offset % 64)
 	}
 	term.position = position

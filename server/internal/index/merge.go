@@ -62,7 +62,11 @@ func mergeOnce(ctx context.Context, tx pgx.Tx) (hasMerged bool, err error) {
 	if len(segmentIDs) == 0 {
 		return false, nil
 	}
-	return true, mergeSegments(ctx, tx, segmentIDs)
+	plan, err := planMerge(ctx, tx, segmentIDs)
+	if err != nil {
+		return false, err
+	}
+	return true, applyMerge(ctx, tx, segmentIDs, plan)
 }
 
 // selectMerge returns the adjacent segments to merge next, or none.
@@ -99,18 +103,14 @@ type mergePlan struct {
 
 const droppedOrdinal = math.MaxUint32
 
-// mergeSegments deletes only the tombstones that it applied, so a concurrent deletion stays in effect.
-func mergeSegments(ctx context.Context, tx pgx.Tx, segmentIDs []int32) error {
-	plan, err := planMerge(ctx, tx, segmentIDs)
-	if err != nil {
-		return err
-	}
+// applyMerge deletes only the tombstones that it applied, so a concurrent deletion stays in effect.
+func applyMerge(ctx context.Context, tx pgx.Tx, segmentIDs []int32, plan *mergePlan) error {
 	if len(plan.records) > 0 {
 		if err := writeMergedSegment(ctx, tx, segmentIDs, plan); err != nil {
 			return err
 		}
 	}
-	_, err = tx.Exec(ctx, `
+	_, err := tx.Exec(ctx, `
 		WITH deleted_postings AS (DELETE FROM postings WHERE segment_id = ANY($1)),
 		     deleted_segments AS (DELETE FROM segments WHERE id = ANY($1))
 		DELETE FROM tombstones WHERE page_id = ANY($2)`, segmentIDs, plan.droppedPageIDs)

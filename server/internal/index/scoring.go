@@ -3,6 +3,7 @@ package index
 import (
 	"cmp"
 	"context"
+	"math"
 	"slices"
 
 	"querent/internal/analysis"
@@ -13,6 +14,28 @@ const (
 	termSaturation      = 2.0
 	lengthNormalization = 0.9
 )
+
+// maxRelativeLength caps the length penalty, in average lengths. Without it, an article among
+// short pages could not be found by a word that it mentions once.
+var maxRelativeLength = 2.0
+
+// lengthNormalizer computes a page's argument to SaturateFrequency from its length.
+type lengthNormalizer struct {
+	base, perToken float32
+	maxLength      uint16
+}
+
+func newLengthNormalizer(averageLength float64) lengthNormalizer {
+	return lengthNormalizer{
+		base:      termSaturation * (1 - lengthNormalization),
+		perToken:  float32(termSaturation * lengthNormalization / averageLength),
+		maxLength: uint16(min(maxRelativeLength*averageLength, math.MaxUint16)),
+	}
+}
+
+func (n lengthNormalizer) normalize(length uint16) float32 {
+	return n.base + n.perToken*float32(min(length, n.maxLength))
+}
 
 const (
 	// otherLanguageFactor scales the score of a page that is known to be in another language.
@@ -73,8 +96,7 @@ func (s *Snapshot) Search(ctx context.Context, query Query) ([]Candidate, error)
 		query:            query,
 		languageHash:     hashLanguage(query.Language),
 		spamLimitPercent: toPercent(query.SpamLimit),
-		normBase:         termSaturation * (1 - lengthNormalization),
-		normPerToken:     float32(termSaturation * lengthNormalization / s.averageLength),
+		normalizer:       newLengthNormalizer(s.averageLength),
 		top:              topCandidates{limit: query.Limit},
 	}
 	for segmentIndex := range s.segments {
@@ -86,13 +108,13 @@ func (s *Snapshot) Search(ctx context.Context, query Query) ([]Candidate, error)
 // scorer implements MaxScore (Turtle and Flood, 1995). The lightest terms, whose weights together
 // cannot lift a page into the top, are only looked up for pages that the other terms found.
 type scorer struct {
-	snapshot               *Snapshot
-	query                  Query
-	languageHash           uint16
-	spamLimitPercent       uint8
-	normBase, normPerToken float32
-	top                    topCandidates
-	window                 scoreWindow
+	snapshot         *Snapshot
+	query            Query
+	languageHash     uint16
+	spamLimitPercent uint8
+	normalizer       lengthNormalizer
+	top              topCandidates
+	window           scoreWindow
 }
 
 func (s *scorer) scoreSegment(segmentIndex int) {
@@ -113,11 +135,11 @@ func (s *scorer) scoreSegment(segmentIndex int) {
 			return
 		}
 		for index := range cursors[:essentialCount] {
-			s.window.accumulate(&cursors[index], uint32(windowStart), lengths, s.normBase, s.normPerToken)
+			s.window.accumulate(&cursors[index], uint32(windowStart), lengths, s.normalizer)
 		}
 		for offset, score := range s.window.drain {
 			ordinal := uint32(windowStart + offset)
-			lengthNorm := s.normBase + s.normPerToken*float32(lengths[ordinal])
+			lengthNorm := s.normalizer.normalize(lengths[ordinal])
 			remainingBound := optionalBound
 			for index := essentialCount; index < len(cursors) && score+remainingBound > s.top.threshold; index++ {
 				frequency := cursors[index].advanceTo(ordinal)

@@ -17,7 +17,7 @@ var (
 	// feedbackSharpness is the power of its score by which a page's terms count.
 	feedbackSharpness = 4.0
 	// feedbackWeight is the weight of all feedback terms relative to all query words.
-	feedbackWeight = 0.43
+	feedbackWeight = 0.6
 )
 
 // termsPerFeedbackPage limits each page to its most frequent terms.

@@ -13,7 +13,10 @@ import (
 )
 
 var (
-	proximityWeight = 0.2
+	proximityWeight = 0.15
+	passageWeight   = 0.2
+	// passageTokenCount is the length of the window that scoreBestPassage slides over a page.
+	passageTokenCount = 50.0
 	// maxProximityDistance is in tokens.
 	maxProximityDistance = int32(5)
 )
@@ -36,7 +39,7 @@ func rerankHits(snapshot *index.Snapshot, query passage.Query, hits []*Hit, now 
 		return
 	}
 	for _, hit := range hits {
-		hit.score += hit.candidate.LanguageFactor * proximityWeight * scoreProximity(query, hit)
+		hit.score += hit.candidate.LanguageFactor * (proximityWeight*scoreProximity(query, hit) + passageWeight*scoreBestPassage(query, hit.Match))
 	}
 	sortHits(hits)
 	addFeedbackScores(snapshot, query, hits)
@@ -75,6 +78,32 @@ func scoreProximity(query passage.Query, hit *Hit) float64 {
 		score += word.Weight * index.SaturateFrequency(closeness[wordIndex], hit.candidate.LengthNorm)
 	}
 	return score
+}
+
+// scoreBestPassage returns the highest weight of distinct query words in the title and one passage.
+func scoreBestPassage(query passage.Query, match *passage.Match) float64 {
+	var counts [passage.MaxQueryWords]int
+	score := 0.0
+	addOccurrence := func(occurrence passage.Occurrence) {
+		if counts[occurrence.Word]++; counts[occurrence.Word] == 1 {
+			score += query.Words[occurrence.Word].Weight
+		}
+	}
+	for _, occurrence := range match.TitleOccurrences {
+		addOccurrence(occurrence)
+	}
+	bestScore, first := score, 0
+	for _, occurrence := range match.Occurrences {
+		addOccurrence(occurrence)
+		for ; occurrence.Token-match.Occurrences[first].Token >= int32(passageTokenCount); first++ {
+			word := match.Occurrences[first].Word
+			if counts[word]--; counts[word] == 0 {
+				score -= query.Words[word].Weight
+			}
+		}
+		bestScore = max(bestScore, score)
+	}
+	return bestScore
 }
 
 func isTimeSensitive(text string, now time.Time) bool {
