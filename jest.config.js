@@ -20,6 +20,9 @@ function createProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/dev/testing/jest-setup.ts"],
     moduleNameMapper: {
       "\\.css$": "<rootDir>/dev/testing/empty-module.ts",
+      // Jest ignores the "react-native" field, and only this source has its worklets compiled.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@dev/(.*)$": "<rootDir>/dev/$1",
     },

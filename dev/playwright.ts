@@ -26,11 +26,11 @@ export function createLaunchOptions(extraArguments: string[] = []): LaunchOption
 type WebServer = Exclude<PlaywrightTestConfig["webServer"], unknown[] | undefined>;
 
 /** Starts Metro on loopback. Waiting for the bundle's URL keeps its build out of the first test. */
-export function createMetroServer(port: string): WebServer {
+export function createMetroServer(port: string, env: Record<string, string> = {}): WebServer {
   return {
     command: "npm run dev:app",
     cwd: `${__dirname}/..`,
-    env: { RCT_METRO_PORT: port, DEV_HOST: "127.0.0.1" },
+    env: { ...env, RCT_METRO_PORT: port, DEV_HOST: "127.0.0.1" },
     url: `http://localhost:${port}/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&transform.reactCompiler=true&unstable_transformProfile=hermes-stable`,
     timeout: 600_000,
   };

@@ -29,7 +29,7 @@ interface RenderedApp {
  * `findBy` queries and `waitFor` advance them.
  */
 export async function renderApp(options: RenderOptions = {}): Promise<RenderedApp> {
-  jest.useFakeTimers();
+  jest.useFakeTimers({ now: Date.now() });
   const controls = createFakeControls(options.settings);
   const services = { ...createFakeServices(controls, options.stores), ...options.services };
   Object.assign(services.api, options.api);
