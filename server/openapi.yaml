@@ -1003,6 +1003,18 @@ components:
         # Translate mode.
 
         # Homework mode.
+        solution: { $ref: "#/components/schemas/Solution" }
+        answer:
+          type: string
+          description: The answer of `solution`.
+        steps:
+          type: array
+          description: The steps of `solution`, one line of text each.
+          items: { type: string }
+        quiz:
+          type: array
+          description: New problems of the same kind, different in each response.
+          items: { $ref: "#/components/schemas/QuizItem" }
 
     PhotoEffect:
       type: string

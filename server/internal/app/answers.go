@@ -2,6 +2,7 @@ package app
 
 import (
 	"querent/internal/answer"
+	"querent/internal/solver"
 	"querent/internal/thread"
 )
 
@@ -10,5 +11,6 @@ func (a *App) buildAnswerServices() {
 	a.Answers = answer.NewService(a.Search, answer.Options{
 		Chat:           a.Chat,
 		PhotoDescriber: a.Lens,
+		Solver:         solver.NewService(a.Chat),
 	})
 }

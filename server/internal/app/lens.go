@@ -4,6 +4,7 @@ import (
 	"querent/internal/imageindex"
 	"querent/internal/lens"
 	"querent/internal/product"
+	"querent/internal/solver"
 	"querent/internal/vision"
 )
 
@@ -23,6 +24,7 @@ func (a *App) buildLens() error {
 		// Translate mode.
 
 		// Homework mode.
+		Solver: solver.NewService(a.Chat),
 	}
 	return nil
 }

@@ -35,5 +35,6 @@ func (s *Server) AnalyzePhoto(ctx context.Context, request AnalyzePhotoRequestOb
 	}
 	response := LensResult{CaptureID: uuid.NewString(), Matches: []ResultItem{}, RecognizedText: result.RecognizedText}
 	addVisualResult(&response, result.Visual)
+	addHomeworkResult(&response, result.Homework)
 	return AnalyzePhoto200JSONResponse(response), nil
 }

@@ -39,6 +39,7 @@ func (s *Server) Search(ctx context.Context, request SearchRequestObject) (Searc
 	if summary := found.IndexSummary; summary != nil {
 		response.IndexSummary = IndexSummary{PageCount: summary.PageCount, Sites: summary.Sites, ExampleQueries: summary.ExampleQueries}
 	}
+	response.Solution = s.solveQuery(ctx, request.Body, query)
 	return response, nil
 }
 

@@ -10,6 +10,7 @@ import (
 	"querent/internal/imageindex"
 	"querent/internal/photo"
 	"querent/internal/search"
+	"querent/internal/solver"
 	"querent/internal/vision"
 )
 
@@ -44,6 +45,7 @@ type Result struct {
 	// Translate mode.
 
 	// Homework mode.
+	Homework HomeworkResult
 }
 
 // Service runs the modes.
@@ -55,7 +57,9 @@ type Service struct {
 
 	// Translate mode.
 
-	// Homework mode.
+	// Homework mode. ProblemReader is nil without text recognition.
+	Solver        *solver.Service
+	ProblemReader ProblemReader
 }
 
 // Analyze runs the mode of request.
@@ -64,6 +68,9 @@ func (s *Service) Analyze(ctx context.Context, request Request) (Result, error) 
 	switch request.Mode {
 	case ModeSearch, ModeShop, ModeIdentify:
 		return s.searchVisually(ctx, request)
+
+	case ModeHomework:
+		return s.solveHomework(ctx, request)
 
 	default:
 		return Result{}, apperror.NewInvalidField("mode", "%q is not supported", request.Mode)

@@ -20,7 +20,7 @@ var (
 	lcmPattern = regexp.MustCompile(`(?i)^(?:lcm|mcm|ppcm|(?:least|lowest|smallest) common multiple|mínimo común múltiplo|plus petit commun multiple|المضاعف المشترك الأصغر)` +
 		integerList + `|^([\dと, ]+)の最小公倍数$`)
 	denominatorsPattern = regexp.MustCompile(`(?i)^(?:least |lowest )?common denominator of -?\d+(?:/(\d+))? and -?\d+(?:/(\d+))?$`)
-	primeFactorsPattern = regexp.MustCompile(`(?i)^prime factor(?:s|i[sz]ation) of (\d+)$`)
+	primeFactorsPattern = regexp.MustCompile(`(?i)^(?:prime factor(?:s|i[sz]ation) of \d+|(?:write|express) \d+ as a product of (?:its )?prime(?:s| factors))$`)
 	remainderPattern    = regexp.MustCompile(`(?i)^(?:remainder (?:when|of) (\d+) (?:is )?divided by|(\d+) mod(?:ulo)?) (\d+)$`)
 	roundingPattern     = regexp.MustCompile(`(?i)^(?:round )?(.+?),? (?:rounded )?to (?:(\d{1,2}) (?:decimal places?|dps?)|the nearest (.+))$`)
 	digitsPattern       = regexp.MustCompile(`\d+`)
@@ -59,8 +59,8 @@ func readWholeNumberTask(r request) (step.Work, error) {
 	if match := denominatorsPattern.FindStringSubmatch(r.task); match != nil {
 		return numbers.FindLCM(parseIntegers(cmp.Or(match[1], "1") + " " + cmp.Or(match[2], "1")))
 	}
-	if match := primeFactorsPattern.FindStringSubmatch(r.task); match != nil {
-		return numbers.FindPrimeFactors(parseIntegers(match[1])[0])
+	if primeFactorsPattern.MatchString(r.task) {
+		return numbers.FindPrimeFactors(parseIntegers(r.task)[0])
 	}
 	if remainderPattern.MatchString(r.task) {
 		values := parseIntegers(r.task)

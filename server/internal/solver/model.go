@@ -15,11 +15,6 @@ import (
 	"querent/internal/solver/step"
 )
 
-// ChatModel is the part of chat.Client that reads word problems.
-type ChatModel interface {
-	CompleteJSON(ctx context.Context, request chat.Request, schema string, target any) error
-}
-
 const (
 	maxReplyTokenCount = 300
 	maxEquationCount   = 4
@@ -35,9 +30,9 @@ If the message is not a problem that equations can express, return no equations.
 
 var numberPattern = regexp.MustCompile(`\d+(?:[.,]\d+)?`)
 
-// SolveWithModel asks model for the equations of a word problem, and solves and checks them as if
+// solveWithModel asks model for the equations of a word problem, and solves and checks them as if
 // the user had typed them. The model's own arithmetic is never used.
-func SolveWithModel(ctx context.Context, model ChatModel, text, language string) (Solution, error) {
+func solveWithModel(ctx context.Context, model *chat.Client, text, language string) (Solution, error) {
 	var reply struct {
 		Equations []string `json:"equations"`
 		Unknown   string   `json:"unknown"`

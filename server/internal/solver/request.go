@@ -33,7 +33,7 @@ var (
 	exerciseLabelPattern = regexp.MustCompile(`^(?i:(?:exercise|problem|question|ex\.?|q) ?\d+[.:)]?|\d{1,2}[.)]|[a-h]\))\s+`)
 	openingPattern       = regexp.MustCompile(`(?i)^(?:(?:please|can you|what(?: is|'s| are)|whats|how much is|calculate|compute|evaluate|work out|find|determine|give|list|` +
 		`the value of|the|cu[aá]nto (?:es|son)|cu[aá]l es|calcular?|halla|combien (?:font|fait)|quel est|calcule[rz]?|trouve[rz]?|el|la|le|احسب|أوجد|ما|كم يساوي)[:\s]+|¿)+`)
-	closingPattern = regexp.MustCompile(`(?:\s*(?:=\s*(?:\?|_+)?|[.?!]|は(?:いくつ|何)?(?:ですか)?|を(?:計算|求め)(?:しなさい|せよ|して|なさい|よ)?))+\s*$`)
+	closingPattern = regexp.MustCompile(`(?:\s*(?:=\s*(?:\?|_+)?|[.?]|は(?:いくつ|何)?(?:ですか)?|を(?:計算|求め)(?:しなさい|せよ|して|なさい|よ)?))+\s*$`)
 	spacesPattern  = regexp.MustCompile(` {2,}`)
 )
 

@@ -67,7 +67,11 @@ func createDraft(solved step.Work, itemIndex int, solve SolveFunc, random *rand.
 		return newConversionTemplate(solved.Variant[0], solved.Variant[1]).instantiate(solve, random)
 	}
 	candidates := templates[solved.Topic]
-	return candidates[itemIndex%len(candidates)].instantiate(solve, random)
+	result, err := candidates[itemIndex%len(candidates)].instantiate(solve, random)
+	if solved.Topic == step.AdditiveWordProblems || solved.Topic == step.MultiplicativeWordProblems {
+		result.work.PrependStep(result.work.Problem, step.ReadAsMath)
+	}
+	return result, err
 }
 
 func (t template) instantiate(solve SolveFunc, random *rand.Rand) (draft, error) {

@@ -30,9 +30,9 @@ var templates = map[step.Topic][]template{
 		newTemplate(step.AskCalculate, "{a} * ({b} + {c}) - {d}", "{a} * {b} + {c} - {d}", "{a} * ({b} + {c} - {d})", "{a} * ({b} + {c}) + {d}"),
 	},
 	step.Fractions: {
-		newTemplate(step.AskCalculate, "1/{a} + {b}/{c}", "(1 + {b})/({a} + {c})", "(1 + {b})/({a} * {c})", "1/{a} * {b}/{c}"),
-		newTemplate(step.AskCalculate, "{a}/{b} ÷ {c}/{d}", "{a}/{b} * {c}/{d}", "{b}/{a} * {c}/{d}", "{b}/{a} * {d}/{c}"),
-		newTemplate(step.AskCalculate, "({a}/{b}) * ({c}/{d})", "{a*d}/{b*c}", "{a+c}/{b+d}", "{a*c}/{b+d}"),
+		newTemplate(step.AskCalculate, "1/{a} + {b}/{b+1}", "{1+b}/{a+b+1}", "{1+b}/{a*(b+1)}", "{b}/{a*(b+1)}"),
+		newTemplate(step.AskCalculate, "{a}/{a+1} ÷ {b}/{2b+1}", "{a*b}/{(a+1)*(2b+1)}", "{(a+1)*b}/{a*(2b+1)}", "{(a+1)*(2b+1)}/{a*b}"),
+		newTemplate(step.AskCalculate, "({a}/{a+1}) * (1/{b})", "{a*b}/{a+1}", "{a+1}/{a+1+b}", "{a}/{a+1+b}"),
 	},
 	step.Percentages: {
 		newTemplate(step.AskPercent, "{5a}% * {20b}", "{5a}% * {200b}", "{20b} - {5a}% * {20b}", "{20b} + {5a}% * {20b}").withArguments("{5a}", "{20b}"),

@@ -30,9 +30,17 @@ func (p Polynomial) Factor() (Factorization, error) {
 	factors, err := factorPrimitive(primitive)
 	slices.SortStableFunc(factors, func(a, b Factor) int {
 		return cmp.Or(cmp.Compare(a.Base[0].computeDegree(), b.Base[0].computeDegree()),
-			a.Base[len(a.Base)-1].Coefficient.Cmp(b.Base[len(b.Base)-1].Coefficient))
+			a.Base[len(a.Base)-1].Coefficient.Cmp(b.Base[len(b.Base)-1].Coefficient),
+			a.Base.Subtract(b.Base).getLeadingSign())
 	})
 	return Factorization{content, factors}, err
+}
+
+func (p Polynomial) getLeadingSign() int {
+	if len(p) == 0 {
+		return 0
+	}
+	return p[0].Coefficient.Sign()
 }
 
 // ToNode returns the factorization as a product.

@@ -45,8 +45,22 @@ func FormatAmount(value *big.Rat) (text string, isExact bool) {
 	return expr.FormatRounded(approximation, roundedDigitCount), false
 }
 
+// plurals are for the units that have a word in place of a symbol.
+var plurals = map[string]string{
+	"day": "days", "week": "weeks", "month": "months", "year": "years", "decade": "decades", "century": "centuries",
+	"millennium": "millennia", "acre": "acres", "cup": "cups", "bit": "bits",
+}
+
+func inflect(symbol, amount string) string {
+	if plural, isWord := plurals[symbol]; isWord && amount != "1" {
+		return plural
+	}
+	return symbol
+}
+
 func formatEquality(left string, value *big.Rat, symbol string) string {
 	text, isExact := FormatAmount(value)
+	symbol = inflect(symbol, text)
 	if isExact {
 		return left + " = " + text + " " + symbol
 	}
@@ -64,7 +78,7 @@ func Convert(amount *expr.Node, source, target Unit) (step.Work, error) {
 	}
 	work := step.Work{
 		Topic: step.Conversions, Variant: []string{source.Symbol, target.Symbol},
-		Problem: amount.String() + " " + source.Symbol + " → " + target.Symbol,
+		Problem: amount.String() + " " + inflect(source.Symbol, amount.String()) + " → " + inflect(target.Symbol, ""),
 	}
 	ratio := new(big.Rat).Quo(source.Factor, target.Factor)
 	inverse := new(big.Rat).Inv(ratio)

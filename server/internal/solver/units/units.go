@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"math/big"
 	"regexp"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -183,3 +184,11 @@ func (u Unit) FromSI(value *big.Rat) *big.Rat {
 	}
 	return amount.Quo(amount, u.Factor)
 }
+
+// IsName reports whether a lower-case word is a unit or part of the name of one.
+func IsName(word string) bool {
+	_, isKnown := known.find(word)
+	return isKnown || slices.Contains(nameParts, word)
+}
+
+var nameParts = strings.Fields("square cubic degree degrees grados degrés fluid nautical metric into")

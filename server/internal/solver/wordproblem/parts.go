@@ -36,7 +36,8 @@ func readTotal(p problem) *Interpretation {
 	}) {
 		return nil
 	}
-	if stateVerbs[q.verb] && len(facts) < len(p.facts) && !areAll(p.facts, func(current fact) bool { return current.verb == facts[0].verb }) {
+	// Another kind of statement may change the amounts, or say how often each of them occurs.
+	if (stateVerbs[q.verb] || q.words.hasWord("would")) && len(facts) < len(p.facts) && !areAll(p.facts, func(current fact) bool { return current.verb == facts[0].verb }) {
 		return nil
 	}
 	// Without "in all", two amounts that someone "has" may be the same amount at two times.
@@ -100,7 +101,7 @@ func readShortfall(p problem) *Interpretation {
 	isProgress := func(current fact) bool {
 		return current.clause.hasWord("already") || stateVerbs[current.verb] || gainVerbs[current.verb] || productionVerbs[current.verb]
 	}
-	if len(goals) != 1 || len(done) == 0 || goals[0].isAdditional || goals[0].clause.hasWord("still", "just") || !areAll(done, isProgress) {
+	if len(goals) != 1 || len(done) == 0 || p.hasNewWords("buy", "add", "earn", "save") || goals[0].isAdditional || goals[0].clause.hasWord("still", "just") || !areAll(done, isProgress) {
 		return nil
 	}
 	return &Interpretation{step.ReadAsMissingPart, expr.Subtract(goals[0].toNode(), sumFacts(done))}

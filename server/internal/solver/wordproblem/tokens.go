@@ -127,9 +127,9 @@ type noun struct {
 func (p phrase) readNoun() noun {
 	var result noun
 	isAfterOf := false
-	for _, current := range p {
+	for index, current := range p {
 		isModifier := comparatives[current.word] != 0 || slices.Contains([]string{"total", "new", "different", "other", "such", "old", "ones"}, current.word)
-		isPartitive := result.head == "" && (determiners[current.stem] || current.word == "her" || current.word == "those" || current.word == "them" || current.isName)
+		isPartitive := result.head == "" && p[:index+1].hasWord("of") && (determiners[current.stem] || current.word == "her" || current.word == "those" || current.word == "them" || current.isName)
 		switch {
 		case (isModifier && result.head == "") || (isPartitive && current.word != "each" && current.word != "per"):
 		case current.word == "of" && !isAfterOf:
