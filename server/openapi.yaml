@@ -1087,7 +1087,6 @@ components:
         status:
           type: string
           enum: [solved, undefined, too_large, out_of_reach]
-          x-enum-varnames: [SolutionSolved, SolutionUndefined, SolutionTooLarge, SolutionOutOfReach]
           description: |
             `solved` includes equations with no solution or infinitely many. `undefined` is a
             division by zero or an even root of a negative number.

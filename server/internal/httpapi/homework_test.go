@@ -41,7 +41,7 @@ func TestHomeworkReturnsStepsAnAnswerAndAQuiz(t *testing.T) {
 func TestHomeworkOutOfReachReturnsWebLinks(t *testing.T) {
 	result := postHomework(t, startZipperServer(t, apptest.Options{}), "Why does a zipper split?", "en")
 
-	if result.Solution.Status != httpapi.SolutionOutOfReach || result.Answer != "" || len(result.Links) != 1 {
+	if result.Solution.Status != httpapi.SolutionStatusOutOfReach || result.Answer != "" || len(result.Links) != 1 {
 		t.Errorf("result = %+v, expected no answer and the zipper page", result)
 	}
 }
