@@ -39,6 +39,14 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Querent uses the camera when you search with Lens or talk in Live.",
+        barcodeScannerEnabled: false,
+      },
+    ],
+    ["expo-image-picker", { photosPermission: "Querent searches with the photos that you choose." }],
     "expo-localization",
     "expo-secure-store",
     "expo-web-browser",

@@ -2,6 +2,7 @@ import { deviceClipboard } from "@/platform/clipboard";
 import { deviceLocale } from "@/platform/locale";
 import type { Network } from "@/platform/network";
 import { createRecorder } from "@/platform/recorder";
+import { devicePhotos } from "@/platform/photos";
 import type { Services } from "@/platform/services";
 import { deviceStorage } from "@/platform/storage";
 import { showToast } from "@/stores/toast";
@@ -33,6 +34,7 @@ export function createBrowserStandIns(): Partial<Services> {
     },
     network: browserNetwork,
     recorder: createRecorder(browserMicrophone),
+    photos: { ...devicePhotos, openFile: async (uri) => (await fetch(uri)).blob() },
     secureStorage: deviceStorage,
     videos: browserVideos,
     sharing: {

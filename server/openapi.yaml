@@ -989,6 +989,9 @@ components:
         barcodes:
           type: array
           items: { $ref: "#/components/schemas/Barcode" }
+        isTask:
+          type: boolean
+          description: True when `addedWords` ask something, so that `links` are the main result.
         webQuery:
           type: string
           description: The query from which `links` and `overview` come.

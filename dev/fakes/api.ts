@@ -7,6 +7,7 @@ import { createFakeAccountApi } from "./account-api";
 import type { FakeControls } from "./controls";
 import { createHttpError } from "./errors";
 import { createFakeHistoryApi } from "./history-api";
+import { createFakeLensApi } from "./lens-api";
 import { createFakeWebSearchApi } from "./web-search-api";
 
 /** The fake `SearchApi`. Latency, forced errors and offline apply here, to every domain. */
@@ -15,6 +16,7 @@ export function createFakeApi(controls: FakeControls): SearchApi {
   const api: SearchApi = {
     ...historyApi,
     ...createFakeAccountApi(controls),
+    ...createFakeLensApi(controls),
     ...createFakeWebSearchApi(historyApi),
   };
 

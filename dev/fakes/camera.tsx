@@ -55,6 +55,7 @@ export function createFakePhotos(): Photos {
       uri: options?.region ? `${uri}#cropped` : uri,
     }),
     readBase64: async (uri) => `base64:${uri}`,
+    openFile: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }),
   };
 }
 

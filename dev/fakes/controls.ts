@@ -20,6 +20,8 @@ const DEFAULT_SETTINGS = {
   isCameraDenied: false,
   /** The picture that replaces the camera's. */
   cameraScene: null as keyof typeof SCENES | null,
+  /** A Lens result that replaces the one for `cameraScene`. */
+  lensResult: null as "empty" | "qr" | "barcode" | null,
   isMicrophoneDenied: false,
   /** Another app holds the microphone, as during a call. */
   isMicrophoneBusy: false,

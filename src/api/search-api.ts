@@ -1,6 +1,7 @@
 import { createAccountApi, type AccountApi } from "./account-api";
 import { createHistoryApi, type HistoryApi } from "./history-api";
 import { createHttpClient } from "./http-client";
+import { createLensApi, type LensApi } from "./lens-api";
 import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 
 /** The whole server API. Every member is an async method that rejects with an `ApiError`. */
@@ -8,6 +9,7 @@ import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 export type SearchApi =
   & AccountApi
   & HistoryApi
+  & LensApi
   & WebSearchApi;
 
 export function createHttpApi(baseUrl: string, getToken: () => string | null): SearchApi {
@@ -15,6 +17,7 @@ export function createHttpApi(baseUrl: string, getToken: () => string | null): S
   return {
     ...createAccountApi(http),
     ...createHistoryApi(http),
+    ...createLensApi(http),
     ...createWebSearchApi(http),
   };
 }

@@ -4,9 +4,11 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FeatureGate } from "@/components/feature-gate";
 import { MOTION_DURATION_MS } from "@/constants/theme";
 import { HistoryScreen } from "@/features/account/history-screen";
 import { LanguagePickerScreen, RegionPickerScreen } from "@/features/account/picker-screens";
+import { LensResultsScreen } from "@/features/lens/lens-results-screen";
 import { SearchScreen } from "@/features/search/search-screen";
 import { useColors, useColorSchemeName } from "@/hooks/use-colors";
 
@@ -44,6 +46,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="RegionPicker" component={RegionPickerScreen} />
         <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />
+        <Stack.Screen
+          name="LensResults"
+          component={LensResultsScreen}
+          layout={({ children }) => <FeatureGate feature="lens">{children}</FeatureGate>}
+        />
         <Stack.Screen
           name="Search"
           component={SearchScreen}

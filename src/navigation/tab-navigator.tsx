@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { FeatureGate, FeatureUnavailable } from "@/components/feature-gate";
 import type { IconName } from "@/components/ui/icon";
+import { LensScreen } from "@/features/lens/lens-screen";
 import { ResultsScreen } from "@/features/search/results-screen";
 import { useColorSchemeName } from "@/hooks/use-colors";
 import { useServices } from "@/platform/services";
@@ -78,7 +79,7 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Lens"
-        component={UnavailableScreen}
+        component={LensScreen}
         layout={({ children }) => <FeatureGate feature="lens">{children}</FeatureGate>}
         options={createTabOptions(t("tabs.lens"), "center-focus-strong", lensStatus)}
       />

@@ -25,6 +25,9 @@ export interface PhotoOptions {
   region?: Region;
 }
 
+/** A photo in a form that `FormData` can upload. */
+export type PhotoFile = Blob | { uri: string; name: string; type: string };
+
 export interface Photos {
   /** Opens the system picker, which needs no permission. Resolves to null on cancellation. */
   pickPhoto(): Promise<Photo | null>;
@@ -32,6 +35,8 @@ export interface Photos {
   preparePhoto(uri: string, options?: PhotoOptions): Promise<Photo>;
   /** Returns the result of `preparePhoto` as the `imageBase64` of a request. */
   readBase64(uri: string, options?: PhotoOptions): Promise<string>;
+  /** Opens a prepared photo for a multipart request. */
+  openFile(uri: string): Promise<PhotoFile>;
 }
 
 async function renderPhoto(
@@ -73,4 +78,5 @@ export const devicePhotos: Photos = {
     if (!base64) throw new Error(`the image manipulator returned no base64 for ${uri}`);
     return base64;
   },
+  openFile: async (uri) => ({ uri, name: "photo.jpg", type: "image/jpeg" }),
 };

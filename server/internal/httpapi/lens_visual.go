@@ -33,7 +33,7 @@ func (s *Server) expandQueryWithPhoto(ctx context.Context, request *SearchReques
 }
 
 func addVisualResult(response *LensResult, result lens.VisualResult) {
-	response.Labels, response.IsConfident = lens.ListNames(result.Predictions), result.IsConfident
+	response.Labels, response.IsConfident, response.IsTask = lens.ListNames(result.Predictions), result.IsConfident, result.IsTask
 	for _, prediction := range result.Predictions {
 		response.Predictions = append(response.Predictions, LensPrediction{Name: prediction.Name, ScientificName: prediction.ScientificName, Confidence: prediction.Confidence})
 	}

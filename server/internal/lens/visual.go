@@ -29,6 +29,8 @@ type VisualResult struct {
 	IsConfident bool
 	Barcodes    []barcode.Barcode
 	Matches     []Match
+	// IsTask is true when the added words ask something, so that Web is the main result.
+	IsTask bool
 	// WebQuery is the query of Web. Both are empty when the web was not searched.
 	WebQuery string
 	Web      *search.Response
@@ -56,6 +58,7 @@ func (s *Service) searchVisually(ctx context.Context, request Request) (Result, 
 		Predictions: observed.predictions,
 		IsConfident: len(observed.predictions) > 0 && observed.predictions[0].Confidence >= vision.MinCertainConfidence,
 		Barcodes:    observed.barcodes,
+		IsTask:      refined.isTask,
 	}
 	if result.Matches, err = s.findMatches(ctx, observed, refined); err != nil {
 		return Result{}, err

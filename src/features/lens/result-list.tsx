@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { useAppNavigation } from "@/navigation/use-app-navigation";
+import { useIsOnline } from "@/stores/connectivity";
+import { useFeature } from "@/stores/flags";
+
+interface ResultListProps {
+  photoUri: string;
+  /** Scrolls away above `tabs`, which stay at the top. */
+  header?: ReactElement;
+  tabs?: ReactElement;
+  rows: ReactElement[];
+}
+
+/** The scrolling results, above the button that continues in AI Mode. */
+export function ResultList({ photoUri, header, tabs, rows }: ResultListProps): ReactElement {
+  const { t } = useTranslation("lens");
+  const { openAiMode } = useAppNavigation();
+  const hasAiMode = useFeature("ai_mode");
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <SectionList
+        sections={[{ data: rows }]}
+        keyExtractor={(row, index) => row.key ?? String(index)}
+        renderItem={({ item }) => <View className="px-5 pt-4">{item}</View>}
+        renderSectionHeader={() => tabs ?? null}
+        stickySectionHeadersEnabled
+        ListHeaderComponent={header}
+        ListFooterComponent={<View className="h-6" />}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+      />
+      {hasAiMode && (
+        <View className="border-t border-border px-5 py-2">
+          <Button variant="tonal" icon="chat-bubble-outline" label={t("askAboutPhoto")} disabled={!isOnline} onPress={() => openAiMode({ photoUri })} />
+        </View>
+      )}
+    </>
+  );
+}
