@@ -46,7 +46,10 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
-    ["expo-image-picker", { photosPermission: "Querent searches with the photos that you choose." }],
+    [
+      "expo-image-picker",
+      { photosPermission: "Querent searches with the photos that you choose." },
+    ],
     "expo-localization",
     "expo-secure-store",
     "expo-web-browser",

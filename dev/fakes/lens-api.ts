@@ -3,7 +3,16 @@ import type { ResultItem } from "@/api/types";
 
 import { SCENES } from "./camera";
 import type { FakeControls } from "./controls";
-import { BIRD_PAGES, BLUE_SHOES, OTHER_SHOES, PLANT_PAGES, RED_SHOE, ROBIN_PAGE, SHOE_CARE_PAGE, SHOE_SOURCES } from "./lens-matches";
+import {
+  BIRD_PAGES,
+  BLUE_SHOES,
+  OTHER_SHOES,
+  PLANT_PAGES,
+  RED_SHOE,
+  ROBIN_PAGE,
+  SHOE_CARE_PAGE,
+  SHOE_SOURCES,
+} from "./lens-matches";
 
 const EMPTY_RESULT: LensResult = { captureId: "fake-capture", labels: [], matches: [] };
 
@@ -13,19 +22,40 @@ function setType(matchType: MatchType, items: ResultItem[]): ResultItem[] {
 
 function createResult(predictions: LensPrediction[], matches: ResultItem[]): LensResult {
   const isConfident = (predictions[0]?.confidence ?? 0) >= 0.65;
-  return { ...EMPTY_RESULT, labels: predictions.map(({ name }) => name), predictions, isConfident, matches };
+  return {
+    ...EMPTY_RESULT,
+    labels: predictions.map(({ name }) => name),
+    predictions,
+    isConfident,
+    matches,
+  };
 }
 
 function addWebResult(result: LensResult, webQuery: string, page: ResultItem): LensResult {
-  const overview = { id: webQuery, query: webQuery, text: `${page.snippet} [1]`, citations: [page], generatedAt: new Date().toISOString() };
+  const overview = {
+    id: webQuery,
+    query: webQuery,
+    text: `${page.snippet} [1]`,
+    citations: [page],
+    generatedAt: new Date().toISOString(),
+  };
   return { ...result, webQuery, overview, links: [page] };
 }
 
 function searchShoes(addedWords = ""): LensResult {
-  const shoes = /blue/i.test(addedWords) ? [...BLUE_SHOES, ...OTHER_SHOES] : [RED_SHOE, ...OTHER_SHOES, ...BLUE_SHOES];
+  const shoes = /blue/i.test(addedWords)
+    ? [...BLUE_SHOES, ...OTHER_SHOES]
+    : [RED_SHOE, ...OTHER_SHOES, ...BLUE_SHOES];
   const result = createResult(
-    [{ name: "Running shoe", confidence: 0.91 }, { name: "Sandal", confidence: 0.04 }],
-    [...setType("visual", [...shoes, SHOE_CARE_PAGE]), ...setType("shopping", shoes), ...setType("source", SHOE_SOURCES)],
+    [
+      { name: "Running shoe", confidence: 0.91 },
+      { name: "Sandal", confidence: 0.04 },
+    ],
+    [
+      ...setType("visual", [...shoes, SHOE_CARE_PAGE]),
+      ...setType("shopping", shoes),
+      ...setType("source", SHOE_SOURCES),
+    ],
   );
   if (!/how|clean/i.test(addedWords)) return result;
   return { ...addWebResult(result, `${addedWords} running shoe`, SHOE_CARE_PAGE), isTask: true };
@@ -35,18 +65,32 @@ function searchVisually(controls: FakeControls, { mode, addedWords }: LensReques
   const { cameraScene, lensResult } = controls.getState();
   if (lensResult === "empty") return EMPTY_RESULT;
   if (lensResult === "qr") {
-    return { ...EMPTY_RESULT, barcodes: [{ kind: "qr", text: "http://simmer.example/french-onion-soup" }] };
+    return {
+      ...EMPTY_RESULT,
+      barcodes: [{ kind: "qr", text: "http://simmer.example/french-onion-soup" }],
+    };
   }
   if (lensResult === "barcode") {
-    const matches = setType("shopping", [{ ...RED_SHOE, offer: { ...RED_SHOE.offer, isBarcodeMatch: true } }, ...OTHER_SHOES]);
+    const matches = setType("shopping", [
+      { ...RED_SHOE, offer: { ...RED_SHOE.offer, isBarcodeMatch: true } },
+      ...OTHER_SHOES,
+    ]);
     return { ...EMPTY_RESULT, barcodes: [{ kind: "product", text: "2000000000015" }], matches };
   }
   if (cameraScene === "plant") {
-    const predictions = [{ name: "Pot", confidence: 0.41 }, { name: "Vase", confidence: 0.17 }, { name: "Greenhouse", confidence: 0.06 }];
+    const predictions = [
+      { name: "Pot", confidence: 0.41 },
+      { name: "Vase", confidence: 0.17 },
+      { name: "Greenhouse", confidence: 0.06 },
+    ];
     return createResult(predictions, setType("visual", PLANT_PAGES));
   }
   if (cameraScene === "bird") {
-    const robin = { name: "European Robin", scientificName: "Erithacus rubecula", confidence: 0.94 };
+    const robin = {
+      name: "European Robin",
+      scientificName: "Erithacus rubecula",
+      confidence: 0.94,
+    };
     const result = createResult([robin], setType("visual", BIRD_PAGES));
     return mode === "identify" ? addWebResult(result, robin.name, ROBIN_PAGE) : result;
   }

@@ -12,7 +12,10 @@ interface ResultsScenario {
   prepare: (page: Page) => Promise<unknown>;
 }
 
-function defineResultsScenario(name: string, { mode, words, settings, prepare }: ResultsScenario): void {
+function defineResultsScenario(
+  name: string,
+  { mode, words, settings, prepare }: ResultsScenario,
+): void {
   defineScenario(name, {
     route: { name: "Lens", params: { mode } },
     settings: { cameraScene: "shoe", ...settings },
@@ -38,7 +41,10 @@ defineScenario("denied", {
 
 defineResultsScenario("visual", { prepare: (page) => page.getByText("Running shoe ·").waitFor() });
 
-defineResultsScenario("shopping", { words: "blue", prepare: (page) => page.getByText("$64").waitFor() });
+defineResultsScenario("shopping", {
+  words: "blue",
+  prepare: (page) => page.getByText("$64").waitFor(),
+});
 
 defineResultsScenario("sources", {
   async prepare(page) {
@@ -47,21 +53,48 @@ defineResultsScenario("sources", {
   },
 });
 
-defineResultsScenario("task", { words: "how to clean", prepare: (page) => page.getByText("Overview").waitFor() });
+defineResultsScenario("task", {
+  words: "how to clean",
+  prepare: (page) => page.getByText("Overview").waitFor(),
+});
 
-defineResultsScenario("identify", { mode: "identify", settings: { cameraScene: "bird" }, prepare: (page) => page.getByText("Erithacus rubecula").waitFor() });
+defineResultsScenario("identify", {
+  mode: "identify",
+  settings: { cameraScene: "bird" },
+  prepare: (page) => page.getByText("Erithacus rubecula").waitFor(),
+});
 
-defineResultsScenario("identify-unsure", { mode: "identify", settings: { cameraScene: "plant" }, prepare: (page) => page.getByText("Not sure").waitFor() });
+defineResultsScenario("identify-unsure", {
+  mode: "identify",
+  settings: { cameraScene: "plant" },
+  prepare: (page) => page.getByText("Not sure").waitFor(),
+});
 
-defineResultsScenario("qr", { settings: { lensResult: "qr" }, prepare: (page) => page.getByText("QR code").waitFor() });
+defineResultsScenario("qr", {
+  settings: { lensResult: "qr" },
+  prepare: (page) => page.getByText("QR code").waitFor(),
+});
 
-defineResultsScenario("barcode", { mode: "shop", settings: { lensResult: "barcode" }, prepare: (page) => page.getByText("Same barcode").waitFor() });
+defineResultsScenario("barcode", {
+  mode: "shop",
+  settings: { lensResult: "barcode" },
+  prepare: (page) => page.getByText("Same barcode").waitFor(),
+});
 
-defineResultsScenario("empty", { settings: { lensResult: "empty" }, prepare: (page) => page.getByText("No similar images").waitFor() });
+defineResultsScenario("empty", {
+  settings: { lensResult: "empty" },
+  prepare: (page) => page.getByText("No similar images").waitFor(),
+});
 
-defineResultsScenario("loading", { settings: { latencyMs: 20_000 }, prepare: (page) => page.getByRole("progressbar", { name: "Loading" }).first().waitFor() });
+defineResultsScenario("loading", {
+  settings: { latencyMs: 20_000 },
+  prepare: (page) => page.getByRole("progressbar", { name: "Loading" }).first().waitFor(),
+});
 
-defineResultsScenario("offline", { settings: { isOffline: true }, prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor() });
+defineResultsScenario("offline", {
+  settings: { isOffline: true },
+  prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor(),
+});
 
 defineResultsScenario("crop", {
   settings: { cameraScene: "bird" },

@@ -23,7 +23,12 @@ export function createLensApi(http: AxiosInstance): LensApi {
   return {
     analyzePhoto: (request, signal) => postForm(http, "/lens", request, signal),
     async transformPhoto(request, signal) {
-      const photo = await postForm<Schemas["TransformedPhoto"]>(http, "/lens/transforms", request, signal);
+      const photo = await postForm<Schemas["TransformedPhoto"]>(
+        http,
+        "/lens/transforms",
+        request,
+        signal,
+      );
       return `data:image/jpeg;base64,${photo.imageBase64}`;
     },
   };

@@ -1,11 +1,13 @@
 import { account } from "./account";
 import { common } from "./common";
+import { lens } from "./lens";
 import { search } from "./search";
 
 /** One namespace per feature, each with a catalogue per interface language. */
 export const namespaces = {
   account,
   common,
+  lens,
   search,
 };
 

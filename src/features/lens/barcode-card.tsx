@@ -32,9 +32,20 @@ export function BarcodeCard({ barcode: { kind, text } }: { barcode: Barcode }): 
       </Text>
       <View className="flex-row flex-wrap gap-x-2">
         {isWebUrl(text) ? (
-          <Chip variant="filled" icon="open-in-new" label={t("barcode.open")} onPress={() => openLink(text)} />
+          <Chip
+            variant="filled"
+            icon="open-in-new"
+            label={t("barcode.open")}
+            onPress={() => openLink(text)}
+          />
         ) : (
-          <Chip icon="search" label={t("modes.search")} onPress={() => openResults({ query: text.slice(0, MAX_QUERY_LENGTH), inputType: "image" })} />
+          <Chip
+            icon="search"
+            label={t("modes.search")}
+            onPress={() =>
+              openResults({ query: text.slice(0, MAX_QUERY_LENGTH), inputType: "image" })
+            }
+          />
         )}
         <Chip icon="content-copy" label={t("common:actions.copy")} onPress={() => copyText(text)} />
       </View>

@@ -15,7 +15,13 @@ interface CameraTopBarProps {
   onFlip: () => void;
 }
 
-export function CameraTopBar({ mode, hasTorch, isTorchOn, onToggleTorch, onFlip }: CameraTopBarProps): ReactElement {
+export function CameraTopBar({
+  mode,
+  hasTorch,
+  isTorchOn,
+  onToggleTorch,
+  onFlip,
+}: CameraTopBarProps): ReactElement {
   const { t } = useTranslation("lens");
   return (
     <View className="flex-row items-center justify-between gap-2 px-4 pt-3">

@@ -40,7 +40,12 @@ export function WordsField({ words, onChange }: WordsFieldProps): ReactElement {
         className="flex-1 text-[15px]"
       />
       {words !== "" && (
-        <IconButton icon="close" color="foreground" label={t("common:actions.clear")} onPress={() => onChange("")} />
+        <IconButton
+          icon="close"
+          color="foreground"
+          label={t("common:actions.clear")}
+          onPress={() => onChange("")}
+        />
       )}
     </View>
   );
@@ -54,12 +59,24 @@ interface ShutterRowProps {
   onOpenGallery: () => void;
 }
 
-export function ShutterRow({ mode, isReady, isCapturing, onCapture, onOpenGallery }: ShutterRowProps): ReactElement {
+export function ShutterRow({
+  mode,
+  isReady,
+  isCapturing,
+  onCapture,
+  onOpenGallery,
+}: ShutterRowProps): ReactElement {
   const { t } = useTranslation("lens");
   const colors = useColors();
   return (
     <View className="flex-row items-center justify-evenly">
-      <IconButton variant="scrim" icon="photo-library" label={t("gallery")} onPress={onOpenGallery} className="h-12 w-12" />
+      <IconButton
+        variant="scrim"
+        icon="photo-library"
+        label={t("gallery")}
+        onPress={onOpenGallery}
+        className="h-12 w-12"
+      />
       <Pressable
         role="button"
         aria-label={t("shutter")}

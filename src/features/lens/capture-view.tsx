@@ -29,7 +29,13 @@ interface CaptureViewProps {
 }
 
 /** The preview with its controls. */
-export function CaptureView({ mode, onChangeMode, onCapture, onOpenGallery, onCameraError }: CaptureViewProps): ReactElement {
+export function CaptureView({
+  mode,
+  onChangeMode,
+  onCapture,
+  onOpenGallery,
+  onCameraError,
+}: CaptureViewProps): ReactElement {
   const { t } = useTranslation("lens");
   const { haptics } = useServices();
   const safeArea = useSafeAreaInsets();
@@ -50,9 +56,13 @@ export function CaptureView({ mode, onChangeMode, onCapture, onOpenGallery, onCa
     .withTestId("zoom")
     .runOnJS(true)
     .onChange(({ scaleChange }) =>
-      setZoom((previous) => Math.min(1, Math.max(0, previous + Math.log2(scaleChange) * ZOOM_PER_DOUBLING))),
+      setZoom((previous) =>
+        Math.min(1, Math.max(0, previous + Math.log2(scaleChange) * ZOOM_PER_DOUBLING)),
+      ),
     );
-  const dismissKeyboard = Gesture.Tap().runOnJS(true).onEnd(() => Keyboard.dismiss());
+  const dismissKeyboard = Gesture.Tap()
+    .runOnJS(true)
+    .onEnd(() => Keyboard.dismiss());
 
   async function capturePhoto(): Promise<void> {
     haptics.playImpact();
@@ -75,18 +85,52 @@ export function CaptureView({ mode, onChangeMode, onCapture, onOpenGallery, onCa
     <View className="flex-1 overflow-hidden">
       <GestureDetector gesture={Gesture.Race(pinch, dismissKeyboard)}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <CameraPreview ref={cameraRef} facing={facing} isTorchOn={isTorchOn} zoom={zoom} onReady={() => setIsReady(true)} onError={onCameraError} />
+          <CameraPreview
+            ref={cameraRef}
+            facing={facing}
+            isTorchOn={isTorchOn}
+            zoom={zoom}
+            onReady={() => setIsReady(true)}
+            onError={onCameraError}
+          />
         </View>
       </GestureDetector>
-      {PreviewOverlay && isReady && <PreviewOverlay cameraRef={cameraRef} insets={{ top: topInset, bottom: bottomInset }} />}
-      <KeyboardAvoidingView behavior="padding" automaticOffset pointerEvents="box-none" style={{ flex: 1 }}>
-        <View style={{ paddingTop: safeArea.top }} onLayout={(event) => setTopInset(event.nativeEvent.layout.height)}>
-          <CameraTopBar mode={mode} hasTorch={facing === "back"} isTorchOn={isTorchOn} onToggleTorch={() => setIsTorchOn(!isTorchOn)} onFlip={flipCamera} />
+      {PreviewOverlay && isReady && (
+        <PreviewOverlay cameraRef={cameraRef} insets={{ top: topInset, bottom: bottomInset }} />
+      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        pointerEvents="box-none"
+        style={{ flex: 1 }}
+      >
+        <View
+          style={{ paddingTop: safeArea.top }}
+          onLayout={(event) => setTopInset(event.nativeEvent.layout.height)}
+        >
+          <CameraTopBar
+            mode={mode}
+            hasTorch={facing === "back"}
+            isTorchOn={isTorchOn}
+            onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+            onFlip={flipCamera}
+          />
         </View>
-        <View className="pointer-events-none flex-1 justify-center px-8 py-5">{!PreviewOverlay && <ViewfinderFrame />}</View>
-        <View className="gap-3 pb-2" onLayout={(event) => setBottomInset(event.nativeEvent.layout.height)}>
+        <View className="pointer-events-none flex-1 justify-center px-8 py-5">
+          {!PreviewOverlay && <ViewfinderFrame />}
+        </View>
+        <View
+          className="gap-3 pb-2"
+          onLayout={(event) => setBottomInset(event.nativeEvent.layout.height)}
+        >
           {takesWords && <WordsField words={words} onChange={setWords} />}
-          <ShutterRow mode={mode} isReady={isReady} isCapturing={isCapturing} onCapture={() => void capturePhoto()} onOpenGallery={() => onOpenGallery(addedWords)} />
+          <ShutterRow
+            mode={mode}
+            isReady={isReady}
+            isCapturing={isCapturing}
+            onCapture={() => void capturePhoto()}
+            onOpenGallery={() => onOpenGallery(addedWords)}
+          />
           <ModeChips value={mode} onChange={onChangeMode} chipClassName="bg-background/[0.72]" />
         </View>
       </KeyboardAvoidingView>

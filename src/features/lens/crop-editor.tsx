@@ -19,7 +19,11 @@ interface CropEditorProps {
   onApply: (region: Region | undefined) => void;
 }
 
-export function CropEditor({ photoUri, initialRegion = DEFAULT_REGION, onApply }: CropEditorProps): ReactElement {
+export function CropEditor({
+  photoUri,
+  initialRegion = DEFAULT_REGION,
+  onApply,
+}: CropEditorProps): ReactElement {
   const { t } = useTranslation("lens");
   const region = useSharedValue(initialRegion);
   const [space, setSpace] = useState({ width: 0, height: 0 });
@@ -30,7 +34,10 @@ export function CropEditor({ photoUri, initialRegion = DEFAULT_REGION, onApply }
   return (
     <View className="flex-1 gap-3 px-5 pb-3">
       <Text color="muted">{t("crop.hint")}</Text>
-      <View className="m-2 flex-1 items-center justify-center" onLayout={(event) => setSpace(event.nativeEvent.layout)}>
+      <View
+        className="m-2 flex-1 items-center justify-center"
+        onLayout={(event) => setSpace(event.nativeEvent.layout)}
+      >
         {/* A photo is not mirrored in a right-to-left layout. */}
         <View style={{ width, height, direction: "ltr" }}>
           <Image

@@ -32,14 +32,21 @@ export function CropFrame({ region, width, height }: CropFrameProps): ReactEleme
   const { t } = useTranslation("lens");
   const frameStyle = useAnimatedStyle(() => {
     const current = region.get();
-    return { left: current.x * width, top: current.y * height, width: current.width * width, height: current.height * height };
+    return {
+      left: current.x * width,
+      top: current.y * height,
+      width: current.width * width,
+      height: current.height * height,
+    };
   });
 
   function createDrag(target: { x: DragTarget; y: DragTarget }): PanGesture {
     return Gesture.Pan()
       .withTestId(`crop-${target.x}-${target.y}`)
       .minDistance(0)
-      .onChange(({ changeX, changeY }) => region.set(dragRegion(region.get(), target, { x: changeX / width, y: changeY / height })));
+      .onChange(({ changeX, changeY }) =>
+        region.set(dragRegion(region.get(), target, { x: changeX / width, y: changeY / height })),
+      );
   }
 
   function growRegion(step: number): void {
@@ -60,8 +67,15 @@ export function CropFrame({ region, width, height }: CropFrameProps): ReactEleme
             accessible
             accessibilityLabel={t("crop.area")}
             role="group"
-            accessibilityActions={[{ name: "grow", label: t("crop.grow") }, { name: "shrink", label: t("crop.shrink") }]}
-            onAccessibilityAction={({ nativeEvent }) => growRegion(nativeEvent.actionName === "grow" ? ADJUSTMENT_FRACTION : -ADJUSTMENT_FRACTION)}
+            accessibilityActions={[
+              { name: "grow", label: t("crop.grow") },
+              { name: "shrink", label: t("crop.shrink") },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              growRegion(
+                nativeEvent.actionName === "grow" ? ADJUSTMENT_FRACTION : -ADJUSTMENT_FRACTION,
+              )
+            }
             className="flex-1 border-2 border-white"
           />
         </GestureDetector>
@@ -72,7 +86,11 @@ export function CropFrame({ region, width, height }: CropFrameProps): ReactEleme
           };
           return (
             <GestureDetector key={corner.x + corner.y} gesture={createDrag(corner)}>
-              <View collapsable={false} testID={`crop-handle-${corner.x}-${corner.y}`} style={[styles.handle, position]}>
+              <View
+                collapsable={false}
+                testID={`crop-handle-${corner.x}-${corner.y}`}
+                style={[styles.handle, position]}
+              >
                 <View className="h-5 w-5 rounded-full border-[3px] border-white bg-primary" />
               </View>
             </GestureDetector>
@@ -86,6 +104,17 @@ export function CropFrame({ region, width, height }: CropFrameProps): ReactEleme
 const styles = StyleSheet.create({
   frame: { position: "absolute" },
   // A border wider than any photo dims everything outside the frame.
-  scrim: { position: "absolute", inset: -SCRIM_WIDTH, borderWidth: SCRIM_WIDTH, borderColor: "rgba(15, 23, 42, 0.55)" },
-  handle: { position: "absolute", width: HANDLE_SIZE, height: HANDLE_SIZE, alignItems: "center", justifyContent: "center" },
+  scrim: {
+    position: "absolute",
+    inset: -SCRIM_WIDTH,
+    borderWidth: SCRIM_WIDTH,
+    borderColor: "rgba(15, 23, 42, 0.55)",
+  },
+  handle: {
+    position: "absolute",
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });

@@ -10,7 +10,12 @@ function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
-function dragSpan(start: number, length: number, target: DragTarget, change: number): [start: number, length: number] {
+function dragSpan(
+  start: number,
+  length: number,
+  target: DragTarget,
+  change: number,
+): [start: number, length: number] {
   "worklet";
   if (target === "both") return [clamp(start + change, 0, 1 - length), length];
   if (target === "max") return [start, clamp(length + change, MIN_CROP_FRACTION, 1 - start)];

@@ -1,7 +1,10 @@
 import type { Schemas } from "@/api/types";
 
 /** Returns "$64" or "64,50 €", or undefined for an offer without a price. */
-export function formatPrice({ price, currency }: Schemas["Offer"], locale: string): string | undefined {
+export function formatPrice(
+  { price, currency }: Schemas["Offer"],
+  locale: string,
+): string | undefined {
   if (price === undefined) return undefined;
   const amount = Number(price);
   const fractionDigits = Number.isInteger(amount) ? 0 : 2;

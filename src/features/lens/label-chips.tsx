@@ -16,7 +16,11 @@ export function LabelChips({ result }: { result: LensResult }): ReactElement | n
   const { predictions = [], isConfident } = result;
   if (predictions.length === 0) return null;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="items-center gap-2 px-5">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="items-center gap-2 px-5"
+    >
       {!isConfident && (
         <Text variant="label" color="muted">
           {t("unsure.title")}

@@ -42,15 +42,34 @@ export function LensResultsScreen({ route }: ScreenProps<"LensResults">): ReactE
   return (
     <Screen edges={["top", "bottom"]}>
       <ScreenHeader title={mode === "search" ? t("common:tabs.lens") : t(`modes.${mode}`)}>
-        {hasPanel && <IconButton icon="crop" label={t("crop.title")} onPress={() => setOpenSheet("crop")} />}
-        {!hasPanel && hasTransforms && <IconButton icon="auto-fix-high" label={t("transform.title")} onPress={() => setOpenSheet("transform")} />}
+        {hasPanel && (
+          <IconButton icon="crop" label={t("crop.title")} onPress={() => setOpenSheet("crop")} />
+        )}
+        {!hasPanel && hasTransforms && (
+          <IconButton
+            icon="auto-fix-high"
+            label={t("transform.title")}
+            onPress={() => setOpenSheet("transform")}
+          />
+        )}
         <IconButton icon="ios-share" label={t("sharePhoto")} onPress={() => sharePhoto(photoUri)} />
       </ScreenHeader>
-      <ResultsBody photoUri={photoUri} mode={mode} addedWords={addedWords} onChangeWords={setAddedWords} onCrop={() => setOpenSheet("crop")} />
+      <ResultsBody
+        photoUri={photoUri}
+        mode={mode}
+        addedWords={addedWords}
+        onChangeWords={setAddedWords}
+        onCrop={() => setOpenSheet("crop")}
+      />
       <Sheet fullHeight visible={openSheet === "crop"} title={t("crop.title")} onClose={closeSheet}>
         <CropEditor photoUri={originalUri} initialRegion={crop?.region} onApply={applyCrop} />
       </Sheet>
-      <Sheet fullHeight visible={openSheet === "transform"} title={t("transform.title")} onClose={closeSheet}>
+      <Sheet
+        fullHeight
+        visible={openSheet === "transform"}
+        title={t("transform.title")}
+        onClose={closeSheet}
+      >
         <TransformEditor photoUri={photoUri} />
       </Sheet>
     </Screen>

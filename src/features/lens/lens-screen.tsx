@@ -1,5 +1,9 @@
 import type { BottomTabNavigationProp } from "@react-navigation/bottom-tabs";
-import { useIsFocused, useNavigation, type CompositeNavigationProp } from "@react-navigation/native";
+import {
+  useIsFocused,
+  useNavigation,
+  type CompositeNavigationProp,
+} from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -56,7 +60,11 @@ function LensCamera({ mode }: { mode: LensMode }): ReactElement {
   }
 
   if (isUnusable) {
-    const galleryAction: ButtonProps = { label: t("choosePhoto"), icon: "photo-library", onPress: () => void openGallery("") };
+    const galleryAction: ButtonProps = {
+      label: t("choosePhoto"),
+      icon: "photo-library",
+      onPress: () => void openGallery(""),
+    };
     return (
       <Screen>
         {status === "denied" ? (
@@ -66,7 +74,11 @@ function LensCamera({ mode }: { mode: LensMode }): ReactElement {
             icon="no-photography"
             title={t("unavailable.title")}
             message={t("unavailable.message")}
-            action={{ label: t("common:actions.retry"), icon: "refresh", onPress: () => setHasCameraFailed(false) }}
+            action={{
+              label: t("common:actions.retry"),
+              icon: "refresh",
+              onPress: () => setHasCameraFailed(false),
+            }}
             secondaryAction={galleryAction}
           />
         )}
@@ -99,7 +111,8 @@ export function LensScreen({ route }: ScreenProps<"Lens">): ReactElement {
 
   // A link to a hidden mode explains why once. The tab must work on the next visit.
   useEffect(() => {
-    if (!isAvailable) return navigation.addListener("blur", () => navigation.setParams({ mode: "search" }));
+    if (!isAvailable)
+      return navigation.addListener("blur", () => navigation.setParams({ mode: "search" }));
   }, [navigation, isAvailable]);
 
   return (

@@ -12,7 +12,11 @@ import { useOpenLink } from "@/hooks/use-open-link";
 
 import { formatPrice } from "./format";
 
-const AVAILABILITY_COLORS = { in_stock: "success", preorder: "warning", out_of_stock: "muted" } as const;
+const AVAILABILITY_COLORS = {
+  in_stock: "success",
+  preorder: "warning",
+  out_of_stock: "muted",
+} as const;
 
 /** One cell of the grid of visual matches or products. */
 export function MatchCard({ match }: { match: ResultItem }): ReactElement {
@@ -30,16 +34,32 @@ export function MatchCard({ match }: { match: ResultItem }): ReactElement {
       className="flex-1 gap-1.5 active:opacity-70"
     >
       <View>
-        <RemoteImage path={match.imageUrl} className="aspect-square rounded-2xl" fallback={<Monogram name={title} fontSize={40} />} />
-        {price !== undefined && <Badge color="foreground" label={price} className="absolute start-2 top-2" />}
-        {offer?.isBarcodeMatch && <Badge icon="check" label={t("barcodeMatch")} className="absolute bottom-2 start-2 me-2" />}
+        <RemoteImage
+          path={match.imageUrl}
+          className="aspect-square rounded-2xl"
+          fallback={<Monogram name={title} fontSize={40} />}
+        />
+        {price !== undefined && (
+          <Badge color="foreground" label={price} className="absolute start-2 top-2" />
+        )}
+        {offer?.isBarcodeMatch && (
+          <Badge
+            icon="check"
+            label={t("barcodeMatch")}
+            className="absolute bottom-2 start-2 me-2"
+          />
+        )}
       </View>
       <Text numberOfLines={2} className="self-start text-[14px] font-semibold leading-[19px]">
         {title}
       </Text>
       <SourceLine source={source} iconUrl={match.iconUrl} />
       {offer?.availability && (
-        <Text variant="caption" color={AVAILABILITY_COLORS[offer.availability]} className="-mt-0.5 self-start font-semibold">
+        <Text
+          variant="caption"
+          color={AVAILABILITY_COLORS[offer.availability]}
+          className="-mt-0.5 self-start font-semibold"
+        >
           {availability}
         </Text>
       )}

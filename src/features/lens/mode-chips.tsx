@@ -75,7 +75,11 @@ export function ModeChips({ value, onChange, chipClassName }: ModeChipsProps): R
                 mode === value ? "bg-primary" : chipClassName,
               )}
             >
-              <Text variant="label" color={mode === value ? "on-primary" : "foreground"} maxFontSizeMultiplier={1.5}>
+              <Text
+                variant="label"
+                color={mode === value ? "on-primary" : "foreground"}
+                maxFontSizeMultiplier={1.5}
+              >
                 {t(`modes.${mode}`)}
               </Text>
             </View>

@@ -17,7 +17,12 @@ interface PhotoQueryBoxProps {
 }
 
 /** The photo with its words, both of which the user can change. */
-export function PhotoQueryBox({ photoUri, addedWords, onSubmitWords, onCrop }: PhotoQueryBoxProps): ReactElement {
+export function PhotoQueryBox({
+  photoUri,
+  addedWords,
+  onSubmitWords,
+  onCrop,
+}: PhotoQueryBoxProps): ReactElement {
   const { t } = useTranslation(["lens", "common"]);
   const [text, setText] = useState(addedWords);
 
@@ -28,8 +33,17 @@ export function PhotoQueryBox({ photoUri, addedWords, onSubmitWords, onCrop }: P
 
   return (
     <View className="mx-5 flex-row items-center rounded-3xl border border-border bg-surface p-2 pe-1">
-      <Pressable role="button" aria-label={t("crop.title")} onPress={onCrop} className="me-3 active:opacity-70">
-        <Image source={photoUri} accessibilityLabel="" style={{ width: 56, height: 56, borderRadius: 16 }} />
+      <Pressable
+        role="button"
+        aria-label={t("crop.title")}
+        onPress={onCrop}
+        className="me-3 active:opacity-70"
+      >
+        <Image
+          source={photoUri}
+          accessibilityLabel=""
+          style={{ width: 56, height: 56, borderRadius: 16 }}
+        />
         <View className="absolute -bottom-1 -end-1 rounded-full border border-border bg-background p-1">
           <Icon name="crop" size={14} color="primary" />
         </View>
@@ -44,7 +58,13 @@ export function PhotoQueryBox({ photoUri, addedWords, onSubmitWords, onCrop }: P
         enterKeyHint="search"
         className="flex-1 text-[17px]"
       />
-      {text !== "" && <IconButton icon="close" label={t("common:actions.clear")} onPress={() => submitWords("")} />}
+      {text !== "" && (
+        <IconButton
+          icon="close"
+          label={t("common:actions.clear")}
+          onPress={() => submitWords("")}
+        />
+      )}
       <VoiceButton onTranscript={submitWords} />
     </View>
   );

@@ -36,7 +36,13 @@ export function ResultList({ photoUri, header, tabs, rows }: ResultListProps): R
       />
       {hasAiMode && (
         <View className="border-t border-border px-5 py-2">
-          <Button variant="tonal" icon="chat-bubble-outline" label={t("askAboutPhoto")} disabled={!isOnline} onPress={() => openAiMode({ photoUri })} />
+          <Button
+            variant="tonal"
+            icon="chat-bubble-outline"
+            label={t("askAboutPhoto")}
+            disabled={!isOnline}
+            onPress={() => openAiMode({ photoUri })}
+          />
         </View>
       )}
     </>

@@ -17,7 +17,12 @@ import type { ResultTab } from "./result-tabs";
 import { SourcePageRow } from "./source-page-row";
 import { SubjectCard } from "./subject-card";
 
-const EMPTY_ICONS = { visual: "image-search", shopping: "shopping-bag", source: "travel-explore", web: "search-off" } as const;
+const EMPTY_ICONS = {
+  visual: "image-search",
+  shopping: "shopping-bag",
+  source: "travel-explore",
+  web: "search-off",
+} as const;
 
 export interface RowOptions {
   tab: Exclude<ResultTab, "panel">;
@@ -47,7 +52,10 @@ function GridSkeleton(): ReactElement {
   );
 }
 
-function createEmptyRow(tab: MatchType | "web", { addedWords, onClearWords, onCrop, t }: RowOptions): ReactElement {
+function createEmptyRow(
+  tab: MatchType | "web",
+  { addedWords, onClearWords, onCrop, t }: RowOptions,
+): ReactElement {
   const isNarrowed = addedWords !== "" && tab !== "source";
   return (
     <StateView
@@ -55,8 +63,14 @@ function createEmptyRow(tab: MatchType | "web", { addedWords, onClearWords, onCr
       inline
       icon={EMPTY_ICONS[tab]}
       title={t(`empty.${tab}`)}
-      message={isNarrowed ? t("empty.withWords") : t(tab === "source" ? "empty.sourceHint" : "empty.hint")}
-      secondaryAction={isNarrowed ? { label: t("empty.clearWords"), onPress: onClearWords } : { label: t("crop.title"), icon: "crop", onPress: onCrop }}
+      message={
+        isNarrowed ? t("empty.withWords") : t(tab === "source" ? "empty.sourceHint" : "empty.hint")
+      }
+      secondaryAction={
+        isNarrowed
+          ? { label: t("empty.clearWords"), onPress: onClearWords }
+          : { label: t("crop.title"), icon: "crop", onPress: onCrop }
+      }
     />
   );
 }
@@ -64,7 +78,9 @@ function createEmptyRow(tab: MatchType | "web", { addedWords, onClearWords, onCr
 function createGridRows(matches: ResultItem[]): ReactElement[] {
   return matches.flatMap((match, index) => {
     const next = matches[index + 1];
-    return index % 2 === 1 ? [] : (
+    return index % 2 === 1 ? (
+      []
+    ) : (
       <View key={match.id} className="flex-row gap-3">
         <MatchCard match={match} />
         {next ? <MatchCard match={next} /> : <View className="flex-1" />}
@@ -86,17 +102,29 @@ export function createResultRows(options: RowOptions): ReactElement[] {
     return [<ErrorView key="error" inline error={search.error} onRetry={search.refetch} />];
   }
   if (!result) {
-    return [tab === "about" ? <ResultsSkeleton key="loading" withOverview rowCount={2} /> : <GridSkeleton key="loading" />];
+    return [
+      tab === "about" ? (
+        <ResultsSkeleton key="loading" withOverview rowCount={2} />
+      ) : (
+        <GridSkeleton key="loading" />
+      ),
+    ];
   }
   if (tab === "about") {
-    return [<SubjectCard key="subject" photoUri={photoUri} result={result} />, ...createWebRows(result)];
+    return [
+      <SubjectCard key="subject" photoUri={photoUri} result={result} />,
+      ...createWebRows(result),
+    ];
   }
   const matches = result.matches.filter((match) => match.matchType === tab);
   const createRows = {
     web: () => createWebRows(result),
     visual: () => createGridRows(matches),
     shopping: () => createGridRows(matches),
-    source: () => matches.map((page, index) => <SourcePageRow key={page.id} page={page} isOldest={index === 0 && matches.length > 1} />),
+    source: () =>
+      matches.map((page, index) => (
+        <SourcePageRow key={page.id} page={page} isOldest={index === 0 && matches.length > 1} />
+      )),
   };
   const rows = createRows[tab]();
   return rows.length > 0 ? rows : [createEmptyRow(tab, options)];

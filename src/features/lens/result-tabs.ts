@@ -12,7 +12,11 @@ export function listTabs(mode: LensMode, result: LensResult | undefined): Result
 }
 
 /** Returns the tab that best answers the search, to show until the user picks one. */
-export function pickDefaultTab(mode: LensMode, addedWords: string, result: LensResult | undefined): ResultTab {
+export function pickDefaultTab(
+  mode: LensMode,
+  addedWords: string,
+  result: LensResult | undefined,
+): ResultTab {
   if (mode === "identify") return "about";
   const hasProducts = result?.matches.some((match) => match.matchType === "shopping");
   if (result?.isTask || (result?.links?.length && result.matches.length === 0)) return "web";

@@ -21,14 +21,24 @@ interface ResultsBodyProps extends Required<LensResultsParams> {
 }
 
 /** The tabs of one capture. A mode with a panel searches for matches only when their tab opens. */
-export function ResultsBody({ photoUri, mode, addedWords, onChangeWords, onCrop }: ResultsBodyProps): ReactElement {
+export function ResultsBody({
+  photoUri,
+  mode,
+  addedWords,
+  onChangeWords,
+  onCrop,
+}: ResultsBodyProps): ReactElement {
   const { t } = useTranslation("lens");
   const Panel = RESULT_PANELS[mode];
   const [pickedTab, setPickedTab] = useState<ResultTab | undefined>(Panel ? "panel" : undefined);
-  const search = useVisualSearch({ photoUri, mode: Panel ? "search" : mode, addedWords }, pickedTab !== "panel");
+  const search = useVisualSearch(
+    { photoUri, mode: Panel ? "search" : mode, addedWords },
+    pickedTab !== "panel",
+  );
   const result = search.data;
   const tabs: ResultTab[] = Panel ? ["panel", ...MATCH_TABS] : listTabs(mode, result);
-  const tab = pickedTab && tabs.includes(pickedTab) ? pickedTab : pickDefaultTab(mode, addedWords, result);
+  const tab =
+    pickedTab && tabs.includes(pickedTab) ? pickedTab : pickDefaultTab(mode, addedWords, result);
 
   function changeWords(words: string): void {
     setPickedTab(undefined);
@@ -36,13 +46,27 @@ export function ResultsBody({ photoUri, mode, addedWords, onChangeWords, onCrop 
   }
 
   const panelLabel = t(mode === "translate" ? "tabs.translation" : "tabs.solution");
-  const options = tabs.map((value) => ({ value, label: value === "panel" ? panelLabel : t(`tabs.${value}`) }));
+  const options = tabs.map((value) => ({
+    value,
+    label: value === "panel" ? panelLabel : t(`tabs.${value}`),
+  }));
   const tabBar = (
     <View className="bg-background px-5">
       <Tabs options={options} value={tab} onChange={setPickedTab} />
     </View>
   );
-  const rows = tab === "panel" ? [] : createResultRows({ tab, search, photoUri, addedWords, onCrop, onClearWords: () => changeWords(""), t });
+  const rows =
+    tab === "panel"
+      ? []
+      : createResultRows({
+          tab,
+          search,
+          photoUri,
+          addedWords,
+          onCrop,
+          onClearWords: () => changeWords(""),
+          t,
+        });
 
   if (Panel) {
     return (
@@ -58,7 +82,13 @@ export function ResultsBody({ photoUri, mode, addedWords, onChangeWords, onCrop 
   }
   const header = (
     <View className="gap-2 pb-1">
-      <PhotoQueryBox key={addedWords} photoUri={photoUri} addedWords={addedWords} onSubmitWords={changeWords} onCrop={onCrop} />
+      <PhotoQueryBox
+        key={addedWords}
+        photoUri={photoUri}
+        addedWords={addedWords}
+        onSubmitWords={changeWords}
+        onCrop={onCrop}
+      />
       {mode !== "identify" && search.isLoading && (
         <SkeletonGroup className="flex-row gap-2 px-5 py-1">
           <Skeleton className="h-9 w-40 rounded-full" />

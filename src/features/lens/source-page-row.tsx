@@ -19,10 +19,20 @@ interface SourcePageRowProps {
 export function SourcePageRow({ page, isOldest }: SourcePageRowProps): ReactElement {
   const { t, i18n } = useTranslation("lens");
   const openLink = useOpenLink();
-  const date = page.publishedAt && new Date(page.publishedAt).toLocaleDateString(i18n.language, { dateStyle: "medium" });
+  const date =
+    page.publishedAt &&
+    new Date(page.publishedAt).toLocaleDateString(i18n.language, { dateStyle: "medium" });
   return (
-    <Pressable role="link" onPress={() => openLink(page.url)} className="flex-row items-center gap-3 active:opacity-70">
-      <RemoteImage path={page.imageUrl} className="h-24 w-24 rounded-xl" fallback={<Monogram name={page.source} fontSize={28} />} />
+    <Pressable
+      role="link"
+      onPress={() => openLink(page.url)}
+      className="flex-row items-center gap-3 active:opacity-70"
+    >
+      <RemoteImage
+        path={page.imageUrl}
+        className="h-24 w-24 rounded-xl"
+        fallback={<Monogram name={page.source} fontSize={28} />}
+      />
       <View className="flex-1 items-start gap-1">
         <SourceLine source={page.source} iconUrl={page.iconUrl} />
         <Text variant="button" color="primary" numberOfLines={2}>

@@ -34,7 +34,14 @@ export function SubjectCard({ photoUri, result }: SubjectCardProps): ReactElemen
               {subject?.name ?? t("unsure.title")}
             </Text>
             {subject && (
-              <Badge color="secondary" icon="auto-awesome" label={t("confidence", { percent: formatConfidence(subject.confidence, i18n.language) })} className="self-center" />
+              <Badge
+                color="secondary"
+                icon="auto-awesome"
+                label={t("confidence", {
+                  percent: formatConfidence(subject.confidence, i18n.language),
+                })}
+                className="self-center"
+              />
             )}
           </View>
           {subject?.scientificName !== undefined && (

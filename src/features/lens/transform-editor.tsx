@@ -33,7 +33,11 @@ export function TransformEditor({ photoUri }: { photoUri: string }): ReactElemen
   const transform = useQuery({
     queryKey: ["transform", photoUri, effect],
     queryFn: effect
-      ? async ({ signal }) => api.transformPhoto({ image: await photos.openFile(photoUri), effect, ...getRequestLocale() }, signal)
+      ? async ({ signal }) =>
+          api.transformPhoto(
+            { image: await photos.openFile(photoUri), effect, ...getRequestLocale() },
+            signal,
+          )
       : skipToken,
     staleTime: Infinity,
     gcTime: 60_000,
@@ -46,16 +50,29 @@ export function TransformEditor({ photoUri }: { photoUri: string }): ReactElemen
         {transform.isError && !transform.isFetching ? (
           <ErrorView error={transform.error} onRetry={transform.refetch} />
         ) : (
-          <Image source={shownUri} accessibilityLabel={t("yourPhoto")} contentFit="contain" transition={MOTION_DURATION_MS} style={{ flex: 1 }} />
+          <Image
+            source={shownUri}
+            accessibilityLabel={t("yourPhoto")}
+            contentFit="contain"
+            transition={MOTION_DURATION_MS}
+            style={{ flex: 1 }}
+          />
         )}
         {transform.isFetching && (
           <View className="absolute inset-0 items-center justify-center gap-2 bg-background/[0.72]">
             <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-            <Text role="status" variant="label">{t("transform.working")}</Text>
+            <Text role="status" variant="label">
+              {t("transform.working")}
+            </Text>
           </View>
         )}
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0" contentContainerClassName="gap-2 px-5">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="shrink-0 grow-0"
+        contentContainerClassName="gap-2 px-5"
+      >
         {EFFECTS.map((option) => (
           <Chip
             key={option.effect}
@@ -66,7 +83,13 @@ export function TransformEditor({ photoUri }: { photoUri: string }): ReactElemen
           />
         ))}
       </ScrollView>
-      <Button icon="ios-share" label={t("transform.share")} disabled={!transform.data} onPress={() => sharePhoto(shownUri)} className="mx-5" />
+      <Button
+        icon="ios-share"
+        label={t("transform.share")}
+        disabled={!transform.data}
+        onPress={() => sharePhoto(shownUri)}
+        className="mx-5"
+      />
     </View>
   );
 }

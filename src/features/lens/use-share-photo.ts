@@ -1,5 +1,5 @@
+import { showErrorToast } from "@/lib/error-message";
 import { useServices } from "@/platform/services";
-import { showErrorToast } from "@/stores/toast";
 
 /** Returns a function that shares a file or data URI. The share sheet takes only a file. */
 export function useSharePhoto(): (uri: string) => void {

@@ -27,7 +27,10 @@ export function useVisualSearch(
   return useQuery({
     queryKey: ["lens", photoUri, mode, addedWords],
     async queryFn({ signal }) {
-      const result = await analyzePhoto({ photoUri, mode, addedWords: addedWords || undefined }, signal);
+      const result = await analyzePhoto(
+        { photoUri, mode, addedWords: addedWords || undefined },
+        signal,
+      );
       const subject = result.isConfident ? result.labels[0] : undefined;
       const query = [subject, addedWords].filter(Boolean).join(" ") || t("historyEntry");
       recordSearch({ query: query.slice(0, MAX_QUERY_LENGTH), inputType: "image" });
