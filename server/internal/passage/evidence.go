@@ -5,28 +5,33 @@ import (
 	"math"
 	"slices"
 	"strings"
+
+	"querent/internal/analysis"
 )
 
 // A query word that a sentence lacks counts this much when its context has it.
 var (
 	headingCredit          = 0.7
-	titleCredit            = 0.5
-	previousSentenceCredit = 0.5
-	paragraphCredit        = 0.35
+	titleCredit            = 0.75
+	previousSentenceCredit = 0.4
+	paragraphCredit        = 0.2
 )
 
 // The parts of Evidence.Score beside coverage.
 var (
-	adjacencyBonus   = 0.15
-	answerTypeBonus  = 0.12
-	relevanceBonus   = 0.2
-	leadBonus        = 0.2
-	localWeightShare = 0.6
+	adjacencyBonus  = 0.15
+	answerTypeBonus = 0.12
+	relevanceBonus  = 0.3
+	openingBonus    = 0.5
+	// lengthPenalty is per token: of two equal matches, the shorter leaves room for more evidence.
+	lengthPenalty    = 0.002
+	localWeightShare = 0.8
 )
 
 const (
 	minSentenceTokens = 4
 	maxEvidenceCount  = 40
+	minDirectOpening  = 0.6
 )
 
 // Evidence is a sentence that may answer a query.
@@ -40,6 +45,8 @@ type Evidence struct {
 
 	words, contextWords wordSet
 	adjacentPairCount   int
+	// isDirectAnswer is true for the opening of a page or section whose title is the query.
+	isDirectAnswer bool
 }
 
 // GetText returns the sentence.
@@ -139,15 +146,8 @@ func (r evidenceRanker) appendEvidence(ranked []Evidence, match *Match, groups [
 		if index > 0 && sentences[index-1].Block == sentence.Block {
 			context.previous = collectWords(groups[index-1])
 		}
-		// The opening of a page or section answers a query that its title or heading repeats.
-		var announcedWords wordSet
-		switch index {
-		case 0:
-			announcedWords = titleWords
-		case sentence.Heading + 1:
-			announcedWords = context.heading
-		}
-		if context.own|context.previous|announcedWords == 0 || !isQuotable(match.Document, sentence) {
+		opening := r.scoreOpening(match.Document, index, context, groups)
+		if (context.own|context.previous == 0 && opening == 0) || !isQuotable(match.Document, sentence) {
 			continue
 		}
 
@@ -155,6 +155,7 @@ func (r evidenceRanker) appendEvidence(ranked []Evidence, match *Match, groups [
 			Match:             match,
 			SentenceIndex:     index,
 			Coverage:          context.computeCoverage(r.globalWeights),
+			isDirectAnswer:    opening >= minDirectOpening,
 			words:             context.own,
 			contextWords:      context.own | context.heading | context.title | context.paragraph,
 			adjacentPairCount: countAdjacentPairs(groups[index]),
@@ -162,13 +163,37 @@ func (r evidenceRanker) appendEvidence(ranked []Evidence, match *Match, groups [
 		evidence.Score = context.computeCoverage(r.weights) +
 			adjacencyBonus*float64(evidence.adjacentPairCount)/float64(max(1, len(r.weights)-1)) +
 			relevanceBonus*match.Relevance +
-			leadBonus*math.Pow(announcedWords.sumWeights(r.globalWeights), 3)
+			openingBonus*opening -
+			lengthPenalty*float64(sentence.EndToken-sentence.FirstToken)
 		if r.answerType != anyAnswer && containsAnswerType(r.answerType, match.Document, index, groups[index]) {
 			evidence.Score += answerTypeBonus
 		}
 		ranked = append(ranked, evidence)
 	}
 	return ranked
+}
+
+// scoreOpening is 1 for the first sentence of a page whose title has every query word, and of a
+// section whose heading has just those words. It is 0 for any sentence that opens neither.
+func (r evidenceRanker) scoreOpening(document *Document, sentenceIndex int, context sentenceContext, groups [][]Occurrence) float64 {
+	const strictness = 3
+	heading := document.ListSentences()[sentenceIndex].Heading
+	switch {
+	case sentenceIndex == 0:
+		return math.Pow(context.title.sumWeights(r.globalWeights), strictness)
+	case sentenceIndex == heading+1 && context.heading != 0:
+		contentCount := 0
+		for _, token := range document.getSentenceTokens(heading) {
+			if token.Kind != analysis.StopWord {
+				contentCount++
+			}
+		}
+		precision := min(1, float64(len(groups[heading]))/float64(contentCount))
+		recall := (context.heading | context.title).sumWeights(r.globalWeights)
+		return math.Pow(recall, strictness) * precision
+	default:
+		return 0
+	}
 }
 
 // countAdjacentPairs counts the pairs of consecutive query words that are also neighbours in the sentence.

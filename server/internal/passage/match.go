@@ -3,6 +3,7 @@ package passage
 import (
 	"math/bits"
 	"slices"
+	"sort"
 
 	"querent/internal/analysis"
 )
@@ -117,4 +118,12 @@ func (m *Match) groupBySentence() [][]Occurrence {
 		groups[index] = m.Occurrences[first:next]
 	}
 	return groups
+}
+
+// collectWordsBetween returns the query words in a range of bytes of the document's text.
+func (m *Match) collectWordsBetween(start, end int) wordSet {
+	findOccurrenceAt := func(offset int) int {
+		return sort.Search(len(m.Occurrences), func(index int) bool { return int(m.Document.Tokens[m.Occurrences[index].Token].Start) >= offset })
+	}
+	return collectWords(m.Occurrences[findOccurrenceAt(start):findOccurrenceAt(end)])
 }

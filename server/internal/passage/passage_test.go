@@ -40,6 +40,7 @@ func TestSentenceBoundaries(t *testing.T) {
 		{"wrapped line", "The slider\r\nis worn.\r\nReplace it.", []string{"The slider is worn.", "Replace it."}},
 		{"block markers", "## Tools\n- Pliers\n1. Squeeze.", []string{"Tools", "Pliers", "Squeeze."}},
 		{"footnote markers", "Zippers jam.[3] Wax helps.[citation needed]", []string{"Zippers jam.", "Wax helps."}},
+		{"question mark inside a sentence", `"Why?" is a song.`, []string{`"Why?" is a song.`}},
 		{"Chinese full stop", "今天下雨。明天晴。", []string{"今天下雨。", "明天晴。"}},
 	}
 	for _, test := range tests {
@@ -77,7 +78,7 @@ func TestSelectQuotes(t *testing.T) {
 		{
 			"a near-duplicate is dropped", "zipper slider", "",
 			"The zipper slider joins the teeth.\nA zipper slider joins teeth.", 80,
-			[]string{"The zipper slider joins the teeth."},
+			[]string{"A zipper slider joins teeth."},
 		},
 		{
 			"a pronoun brings the sentence that it refers to", "patented fastener", "",
@@ -93,6 +94,11 @@ func TestSelectQuotes(t *testing.T) {
 		{
 			"a factual question gets no steps", "what fixes a zipper", "Fix a zipper", steps, 80,
 			[]string{"Open the zipper fully."},
+		},
+		{
+			"a page about the query is answered by its opening paragraph", "boil eggs", "How to boil eggs",
+			"Simmer them for seven minutes. Cool in ice water afterwards.\n## Storage\nBoiled eggs keep for a week.", 80,
+			[]string{"Simmer them for seven minutes.", "Cool in ice water afterwards."},
 		},
 		{
 			"a question about a quantity prefers a number", "how long to boil eggs", "",

@@ -92,3 +92,9 @@ func isOfAnswerType(expected answerType, word string, kind analysis.Kind) bool {
 		return false
 	}
 }
+
+// isName reports whether word is capitalized other than as the first word of the query.
+func isName(query Query, word Word) bool {
+	first, _ := utf8.DecodeRuneInString(word.Text)
+	return unicode.IsUpper(first) && !strings.HasPrefix(query.Text, word.Text)
+}

@@ -9,7 +9,7 @@ import (
 
 var (
 	// minRelativeScore is the fraction of the best sentence's score that a further sentence needs.
-	minRelativeScore = 0.5
+	minRelativeScore = 0.35
 )
 
 const (
@@ -20,7 +20,7 @@ const (
 )
 
 // anaphoricOpeners start a sentence that cannot be understood without the one before it.
-var anaphoricOpeners = newWordSet("he she it they his her its their this these those that such however but also then thus therefore instead otherwise")
+var anaphoricOpeners = newWordSet("he she it they his her its their this these those that such then instead otherwise")
 
 // Quote is a sentence of an extractive answer.
 type Quote struct {
@@ -55,29 +55,59 @@ func SelectQuotes(query Query, ranked []Evidence, maxWords int) []Quote {
 	return SelectSentences(ranked, maxWords)
 }
 
+// focusOnDirectAnswers keeps an answer on its subject. When the best sentence is a direct answer,
+// it returns that sentence's paragraph followed by the direct answers of other pages.
+func focusOnDirectAnswers(ranked []Evidence) []Evidence {
+	if len(ranked) == 0 || !ranked[0].isDirectAnswer {
+		return ranked
+	}
+	best, sentences := ranked[0], ranked[0].Match.Document.ListSentences()
+	var focused []Evidence
+	for next := best; next.SentenceIndex < len(sentences) && sentences[next.SentenceIndex].Block == sentences[best.SentenceIndex].Block; next.SentenceIndex++ {
+		focused = append(focused, next)
+	}
+	for _, evidence := range ranked {
+		if evidence.isDirectAnswer && !slices.ContainsFunc(focused, func(kept Evidence) bool { return kept.Match == evidence.Match }) {
+			focused = append(focused, evidence)
+		}
+	}
+	return focused
+}
+
 // SelectSentences returns the best sentences of ranked that fit in maxWords words, without
 // near-duplicates. A sentence that refers back to another is quoted together with it.
 func SelectSentences(ranked []Evidence, maxWords int) []Quote {
 	var quotes []Quote
 	remainingWords := maxWords
-	for _, evidence := range ranked {
-		if evidence.Score < minRelativeScore*ranked[0].Score {
+	for _, evidence := range focusOnDirectAnswers(ranked) {
+		if evidence.Score < minRelativeScore*ranked[0].Score || remainingWords < minSentenceTokens {
 			break
 		}
-		if slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {
+		// A step reads wrongly outside its list, unless it is the answer itself.
+		isStep := evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Kind == Step
+		if (isStep && len(quotes) > 0) || slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {
 			continue
 		}
 		additions, position := listAdditions(evidence, quotes)
-		wordCount := 0
-		for _, addition := range additions {
-			wordCount += CountWords(addition.Text)
+		if len(additions) > 0 && countQuotedWords(additions) > remainingWords {
+			last := &additions[len(additions)-1]
+			last.Text = dropTrailingClauses(*last, remainingWords-countQuotedWords(additions[:len(additions)-1]))
 		}
-		if wordCount <= remainingWords {
+		if countQuotedWords(additions) <= remainingWords {
 			quotes = slices.Insert(quotes, position, additions...)
-			remainingWords -= wordCount
+			remainingWords -= countQuotedWords(additions)
 		}
 	}
 	return quotes
+}
+
+// countQuotedWords counts each step's number as a word.
+func countQuotedWords(quotes []Quote) int {
+	count := 0
+	for _, quote := range quotes {
+		count += CountWords(quote.Text) + min(1, quote.StepNumber)
+	}
+	return count
 }
 
 // listAdditions returns the evidence's sentence, preceded by those that it refers back to, and

@@ -56,8 +56,8 @@ func splitSentences(text string, tokens []analysis.Token) []Sentence {
 		start := 0
 		for segments := sentences.FromString(blockText); segments.Next(); {
 			end := len(strings.TrimRightFunc(blockText[:segments.End()], unicode.IsSpace))
-			isLast := segments.End() == len(blockText)
-			if !isLast && (current.kind == Heading || endsWithAbbreviation(blockText[:end])) {
+			next, nextSize := utf8.DecodeRuneInString(blockText[segments.End():])
+			if nextSize > 0 && (current.kind == Heading || unicode.IsLower(next) || endsWithAbbreviation(blockText[:end])) {
 				continue
 			}
 			sentence := Sentence{Start: current.start + start, End: current.start + end, Kind: current.kind, Block: blockIndex, Heading: heading}

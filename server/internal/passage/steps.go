@@ -38,39 +38,45 @@ func ListSteps(query Query, match *Match) []Quote {
 	return best
 }
 
-// selectSteps returns the steps of the most relevant page whose list fits whole in maxWords,
-// after the best sentences that also fit. A list that stops early would mislead.
+// selectSteps returns the steps of the most relevant page whose list fits whole in maxWords: a list
+// that stops early would mislead. That page's best sentence goes before them, and another page's
+// direct answer after them, where they fit.
 func selectSteps(query Query, ranked []Evidence, maxWords int) []Quote {
-	const minRelevance, maxLeadWords = 0.7, 35
+	const minRelevance = 0.85
 	if len(query.Words) < 2 || asksForFact(query.Text) {
 		return nil
 	}
-	var best []Quote
+	var steps []Quote
 	var visited []*Match
 	for _, evidence := range ranked {
 		match := evidence.Match
-		if slices.Contains(visited, match) || match.Relevance < minRelevance || (best != nil && match.Relevance <= best[0].Match.Relevance) {
+		if slices.Contains(visited, match) || match.Relevance < minRelevance || (steps != nil && match.Relevance <= steps[0].Match.Relevance) {
 			continue
 		}
 		visited = append(visited, match)
-		if steps := ListSteps(query, match); steps != nil && countStepWords(steps) <= maxWords {
-			best = steps
+		if listed := ListSteps(query, match); listed != nil && countQuotedWords(listed) <= maxWords {
+			steps = listed
 		}
 	}
-	if best == nil {
+	if steps == nil {
 		return nil
 	}
-	prose := slices.DeleteFunc(slices.Clone(ranked), func(evidence Evidence) bool {
-		return evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Kind != Paragraph || evidence.Coverage < minStepsCoverage
-	})
-	return append(SelectSentences(prose, min(maxLeadWords, maxWords-countStepWords(best))), best...)
-}
 
-// countStepWords counts each step's number as a word.
-func countStepWords(steps []Quote) int {
-	count := len(steps)
-	for _, step := range steps {
-		count += CountWords(step.Text)
+	remainingWords := maxWords - countQuotedWords(steps)
+	selectProse := func(isEligible func(Evidence) bool) []Quote {
+		for _, evidence := range ranked {
+			quote := newQuote(evidence.Match, evidence.SentenceIndex)
+			isProse := evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Kind == Paragraph
+			if isProse && isEligible(evidence) && !IsAnaphoric(quote.Text) && CountWords(quote.Text) <= remainingWords {
+				remainingWords -= CountWords(quote.Text)
+				return []Quote{quote}
+			}
+		}
+		return nil
 	}
-	return count
+	before := selectProse(func(evidence Evidence) bool {
+		return evidence.Match == steps[0].Match && evidence.Coverage >= minStepsCoverage
+	})
+	after := selectProse(func(evidence Evidence) bool { return evidence.Match != steps[0].Match && evidence.isDirectAnswer })
+	return slices.Concat(before, steps, after)
 }

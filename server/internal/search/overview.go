@@ -33,15 +33,18 @@ func (s *Service) composeOverview(retrieval *Retrieval) *Overview {
 	var text strings.Builder
 	var citedMatches []*passage.Match
 	quotedTexts := map[*passage.Match][]string{}
-	for _, quote := range quotes {
+	for position, quote := range quotes {
 		if !slices.Contains(citedMatches, quote.Match) {
 			citedMatches = append(citedMatches, quote.Match)
 		}
 		quotedTexts[quote.Match] = append(quotedTexts[quote.Match], quote.Text)
+		separator := " "
 		if quote.StepNumber > 0 {
-			fmt.Fprintf(&text, "\n%d.", quote.StepNumber)
+			separator = fmt.Sprintf("\n%d. ", quote.StepNumber)
+		} else if position > 0 && quotes[position-1].StepNumber > 0 {
+			separator = "\n"
 		}
-		fmt.Fprintf(&text, " %s [%d]", quote.Text, slices.Index(citedMatches, quote.Match)+1)
+		fmt.Fprintf(&text, "%s%s [%d]", separator, quote.Text, slices.Index(citedMatches, quote.Match)+1)
 	}
 
 	overview := &Overview{Query: retrieval.request.Query, Text: strings.TrimSpace(text.String()), GeneratedAt: s.now()}

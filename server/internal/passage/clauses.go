@@ -1,0 +1,48 @@
+package passage
+
+import (
+	"math/bits"
+	"regexp"
+	"slices"
+	"strings"
+)
+
+// additiveClause matches the start of a clause that adds to a sentence. A clause that qualifies
+// it, such as one with "but" or "unless", is never dropped.
+var (
+	additiveClause   = regexp.MustCompile(`; | \(|, (and|with|which|while|whose|where|including|making|leading|resulting) `)
+	qualifyingClause = regexp.MustCompile(`\b(but|unless|except|although|however|if|not|never)\b`)
+)
+
+const minKeptWords = 8
+
+// minKeptWordShare is the share of the sentence's query words that its shortened form must keep.
+var minKeptWordShare = 0.7
+
+// dropTrailingClauses returns the longest beginning of the quoted sentence that has at most
+// maxWords words and ends a clause. It returns the whole sentence when there is none.
+func dropTrailingClauses(quote Quote, maxWords int) string {
+	if maxWords < minKeptWords {
+		return quote.Text
+	}
+	document := quote.Match.Document
+	sentence := document.ListSentences()[quote.SentenceIndex]
+	text := document.Text[sentence.Start:sentence.End]
+	countQueryWords := func(end int) float64 {
+		return float64(bits.OnesCount64(uint64(quote.Match.collectWordsBetween(sentence.Start, sentence.Start+end))))
+	}
+	for _, clause := range slices.Backward(additiveClause.FindAllStringIndex(text, -1)) {
+		kept, dropped := text[:clause[0]], text[clause[0]:]
+		wordCount := CountWords(kept)
+		if wordCount < minKeptWords || qualifyingClause.MatchString(dropped) || countQueryWords(len(kept)) < minKeptWordShare*countQueryWords(len(text)) {
+			break
+		}
+		// A parenthesis ends the clause only when nothing but another clause follows it.
+		_, afterParenthesis, _ := strings.Cut(dropped, ")")
+		isClauseEnd := !strings.HasPrefix(dropped, " (") || strings.HasPrefix(afterParenthesis, ".") || strings.HasPrefix(afterParenthesis, ";") || strings.HasPrefix(afterParenthesis, ", and ")
+		if wordCount <= maxWords && isClauseEnd && strings.Count(kept, "(") == strings.Count(kept, ")") {
+			return strings.Join(strings.Fields(kept), " ")
+		}
+	}
+	return quote.Text
+}
