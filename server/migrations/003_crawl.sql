@@ -26,10 +26,8 @@ CREATE TABLE crawl_hosts (
     -- Links are followed to URLs that start with one of these. A host of feed items only has none.
     prefixes          text[] NOT NULL DEFAULT '{}',
     max_pages         integer NOT NULL DEFAULT 0,
-    -- True when max_pages is reached: only known pages and feed items are still visited.
-    is_full           boolean NOT NULL DEFAULT false,
-    -- True from the start of `querent crawl` to its end, so that the next run resumes.
-    is_unfinished     boolean NOT NULL DEFAULT false,
+    -- Set from the start of `querent crawl` to its end, so that the next run resumes.
+    unfinished_since  timestamptz,
     delay             interval NOT NULL,
     next_request_at   timestamptz NOT NULL DEFAULT now(),
     robots_txt        bytea NOT NULL DEFAULT '',
@@ -44,20 +42,21 @@ CREATE TABLE crawl_urls (
     depth            integer NOT NULL,
     -- A failed visit leaves the state as it was and sets failure_count.
     state            text NOT NULL DEFAULT 'new' CHECK (state IN ('new', 'indexed', 'duplicate', 'redirect', 'gone', 'disallowed', 'skipped')),
+    -- Infinite for a new URL beyond the host's max_pages.
     due_at           timestamptz NOT NULL DEFAULT now(),
     visited_at       timestamptz,
     revisit_interval interval NOT NULL DEFAULT '0',
     etag             text NOT NULL DEFAULT '',
     last_modified    text NOT NULL DEFAULT '',
     content_hash     bigint NOT NULL DEFAULT 0,
-    -- The URL under which the content of a duplicate is indexed.
-    canonical_url    text COLLATE "C" NOT NULL DEFAULT '',
+    -- The original of a duplicate, or the target of a redirect.
+    target_url       text COLLATE "C" NOT NULL DEFAULT '',
     failure_count    integer NOT NULL DEFAULT 0,
     failure          text NOT NULL DEFAULT ''
 );
-CREATE INDEX crawl_urls_due ON crawl_urls (host_id, due_at);
+CREATE INDEX crawl_urls_due ON crawl_urls (host_id, due_at, depth);
 CREATE INDEX crawl_urls_content ON crawl_urls (host_id, content_hash) WHERE state = 'indexed';
-CREATE INDEX crawl_urls_canonical ON crawl_urls (canonical_url) WHERE state = 'duplicate';
+CREATE INDEX crawl_urls_duplicates ON crawl_urls (target_url) WHERE state = 'duplicate';
 
 -- What `querent remove pages` has removed. The crawler does not add it again.
 CREATE TABLE crawl_exclusions (

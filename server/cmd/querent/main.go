@@ -41,6 +41,7 @@ func newRootCommand() *cobra.Command {
 			newRemovePagesCommand(),
 			newRemoveProductsCommand(),
 		),
+		newCrawlCommand(),
 		newBusinessCommand(),
 		newHostCommand(),
 		newFlagCommand(),

@@ -34,14 +34,11 @@ func newRemovePagesCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			urls, err := application.Pages.ListURLs(command.Context(), selector)
+			removedCount, err := application.Crawler.RemovePages(command.Context(), selector)
 			if err != nil {
 				return err
 			}
-			if err := application.Pages.DeletePages(command.Context(), urls); err != nil {
-				return err
-			}
-			fmt.Fprintf(command.OutOrStdout(), "Removed pages: %d\n", len(urls))
+			fmt.Fprintf(command.OutOrStdout(), "Removed pages: %d\n", removedCount)
 			return nil
 		}),
 	}

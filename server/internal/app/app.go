@@ -14,6 +14,7 @@ import (
 	"querent/internal/answer"
 	"querent/internal/chat"
 	"querent/internal/config"
+	"querent/internal/crawl"
 	"querent/internal/database"
 	"querent/internal/fetch"
 	"querent/internal/history"
@@ -58,6 +59,7 @@ type App struct {
 	Fetcher *fetch.Fetcher
 	Images  *imagestore.Store
 	Pages   *ingest.Service
+	Crawler *crawl.Crawler
 
 	// Chat and ImageGenerator are nil when their server is not configured.
 	Chat           *chat.Client

@@ -8,9 +8,11 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/maypok86/otter/v2"
 
 	"querent/internal/fetch"
 	"querent/internal/ingest"
+	"querent/internal/robots"
 	"querent/internal/weburl"
 )
 
@@ -41,11 +43,13 @@ type Crawler struct {
 	pool    *pgxpool.Pool
 	fetcher *fetch.Fetcher
 	pages   *ingest.Service
+
+	imageHostRules *otter.Cache[string, robots.Rules]
 }
 
 // New returns a Crawler.
 func New(pool *pgxpool.Pool, fetcher *fetch.Fetcher, pages *ingest.Service) *Crawler {
-	return &Crawler{pool: pool, fetcher: fetcher, pages: pages}
+	return &Crawler{pool: pool, fetcher: fetcher, pages: pages, imageHostRules: newImageHostRulesCache()}
 }
 
 // Crawl indexes the pages in the directory of each seed URL, and returns when none is left. After

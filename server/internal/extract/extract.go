@@ -3,6 +3,7 @@ package extract
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
@@ -19,6 +20,9 @@ import (
 
 // MaxBytes is the size limit of an HTML file.
 const MaxBytes = 10 << 20
+
+// ErrUnparsable wraps every error of Parse.
+var ErrUnparsable = errors.New("the HTML cannot be parsed")
 
 // Document is what a page contains. Every URL in it is absolute and normalized, or nil.
 type Document struct {
@@ -43,6 +47,11 @@ type Document struct {
 	Body Body
 }
 
+// IsEmpty reports whether the page has nothing to index.
+func (d *Document) IsEmpty() bool {
+	return d.Text == "" && d.Product == nil && d.Business == nil
+}
+
 // IsHTML reports whether a response with the Content-Type contentType is a page.
 func IsHTML(contentType string) bool {
 	mediaType, _, _ := strings.Cut(strings.ToLower(contentType), ";")
@@ -51,14 +60,20 @@ func IsHTML(contentType string) bool {
 }
 
 // Parse extracts the page at pageURL. header is that of the HTTP response, or nil for a file.
-func Parse(content []byte, pageURL *url.URL, header http.Header) (*Document, error) {
+func Parse(content []byte, pageURL *url.URL, header http.Header) (document *Document, err error) {
+	// One page that makes a library panic must not stop every attempt to crawl or import its site.
+	defer func() {
+		if recovered := recover(); recovered != nil {
+			document, err = nil, fmt.Errorf("%w: %v", ErrUnparsable, recovered)
+		}
+	}()
 	root, err := parseHTML(content, header.Get("Content-Type"))
 	if err != nil {
-		return nil, fmt.Errorf("parse HTML: %w", err)
+		return nil, fmt.Errorf("%w: %w", ErrUnparsable, err)
 	}
 	head := readHead(root, pageURL)
 	items := readItems(root)
-	document := &Document{URL: pageURL, Body: readBody(root, head.baseURL)}
+	document = &Document{URL: pageURL, Body: readBody(root, head.baseURL)}
 	document.setDirectives(head, header)
 	document.setMetadata(head, items)
 	document.Product = findProduct(items, head, document.Title)

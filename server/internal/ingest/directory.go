@@ -125,7 +125,7 @@ func (s *Service) prepareHTML(ctx context.Context, content []byte, pageURL *url.
 	if err != nil {
 		return Page{}, err
 	}
-	if document.RedirectURL != nil || document.IsNoIndex || document.Text == "" {
+	if document.RedirectURL != nil || document.IsNoIndex || document.IsEmpty() {
 		return Page{}, errNotAPage
 	}
 	return s.NewHTMLPage(ctx, document, loadImage)

@@ -40,6 +40,9 @@ func NewService(pool *pgxpool.Pool, textIndex *index.Index, images *imagestore.S
 
 // PutPages makes pages searchable and replaces earlier versions of their URLs.
 func (s *Service) PutPages(ctx context.Context, pages []Page) error {
+	if len(pages) == 0 {
+		return nil
+	}
 	copiedShares, err := s.measureCopiedShares(ctx, pages)
 	if err != nil {
 		return err

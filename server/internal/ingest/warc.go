@@ -4,6 +4,7 @@ import (
 	"bufio"
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"iter"
@@ -20,7 +21,7 @@ import (
 
 // importWARC indexes the HTML of successful response records and of resource records.
 func (s *Service) importWARC(ctx context.Context, content io.Reader, reporter Reporter) error {
-	reader, err := gowarc.NewWarcFileReaderFromStream(content, 0, gowarc.WithNoValidation(), gowarc.WithSkipParseBlock())
+	reader, err := gowarc.NewWarcFileReaderFromStream(content, 0, gowarc.WithSkipParseBlock())
 	if err != nil {
 		return fmt.Errorf("open WARC: %w", err)
 	}
@@ -39,6 +40,9 @@ func (s *Service) readWARC(reader *gowarc.WarcFileReader) iter.Seq2[item, error]
 			}
 			targetURL := strings.Trim(record.WarcRecord.WarcHeader().Get(gowarc.WarcTargetURI), "<>")
 			header, body, readError := readPayload(record.WarcRecord)
+			if _, isTruncated := errors.AsType[*gowarc.ContentLengthError](errors.Join(record.Validation...)); isTruncated {
+				readError = errors.New("the record is truncated")
+			}
 			_ = record.Close() // Closing only releases the record's buffer.
 			prepare := func(ctx context.Context) (Page, error) {
 				if !strings.HasPrefix(targetURL, "http") {

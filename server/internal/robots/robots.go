@@ -19,6 +19,9 @@ type Rules struct {
 	rules []rule
 }
 
+// DisallowAll applies to a host whose robots.txt is unreachable.
+var DisallowAll = Rules{rules: []rule{{pattern: "/"}}}
+
 type rule struct {
 	pattern string
 	isAllow bool

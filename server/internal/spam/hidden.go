@@ -2,12 +2,17 @@ package spam
 
 import "querent/internal/extract"
 
+const maxLabelLength = 4
+
 // scoreHiddenText detects text that is meant for search engines only. Ordinary pages hide menus
 // and dialogs, so text that a script could reveal counts only when it is a list of keywords.
 func scoreHiddenText(body extract.Body) float64 {
 	concealedWordCount := 0
 	for line := range splitLines(body.ConcealedText) {
-		concealedWordCount += len(line) - countWords(line, symbolicWord)
+		// Diagrams and icons conceal their labels, which are short.
+		if len(line) > maxLabelLength {
+			concealedWordCount += len(line) - countWords(line, symbolicWord)
+		}
 	}
 	longestKeywordList := 0
 	for line := range splitLines(body.CollapsedText + "\n" + body.ConcealedText) {
