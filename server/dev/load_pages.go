@@ -2,9 +2,7 @@ package main
 
 import (
 	"context"
-	"errors"
-	"fmt"
-	"sync"
+	"log/slog"
 
 	"querent/dev/fixtures"
 	"querent/internal/app"
@@ -17,21 +15,14 @@ func loadPages(ctx context.Context, application *app.App, catalog *fixtures.Cata
 	for _, site := range catalog.Sites {
 		seedURLs = append(seedURLs, site.URL)
 	}
-	var rejections rejectionCollector
-	err := application.Crawler.Crawl(ctx, seedURLs, crawl.Options{MaxPages: crawl.DefaultMaxPages}, &rejections)
-	return errors.Join(err, rejections.err)
+	return application.Crawler.Crawl(ctx, seedURLs, crawl.Options{MaxPages: crawl.DefaultMaxPages}, rejectionLogger{})
 }
 
-// rejectionCollector turns the items that a load step rejects into one error.
-type rejectionCollector struct {
-	mutex sync.Mutex
-	err   error
-}
+// rejectionLogger only warns, so that the server still starts after a fixture host was blocked.
+type rejectionLogger struct{}
 
-func (c *rejectionCollector) ReportImported(int) {}
+func (rejectionLogger) ReportImported(int) {}
 
-func (c *rejectionCollector) ReportRejected(location string, cause error) {
-	c.mutex.Lock()
-	defer c.mutex.Unlock()
-	c.err = errors.Join(c.err, fmt.Errorf("%s: %w", location, cause))
+func (rejectionLogger) ReportRejected(location string, cause error) {
+	slog.Warn("fixture not loaded", "location", location, "error", cause)
 }

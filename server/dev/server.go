@@ -28,7 +28,8 @@ type options struct {
 // runServer serves until ctx is done. The API port opens only after the fixtures are loaded, so an
 // open port means that the server is ready.
 func runServer(ctx context.Context, options options) error {
-	catalog, err := fixtures.Load(os.DirFS(options.sitesDirectory), time.Now())
+	// The pages' dates change once an hour, so the crawl of most restarts only gets 304 responses.
+	catalog, err := fixtures.Load(os.DirFS(options.sitesDirectory), time.Now().Truncate(time.Hour))
 	if err != nil {
 		return fmt.Errorf("load fixture sites from %s: %w", options.sitesDirectory, err)
 	}

@@ -134,6 +134,12 @@ func TestRunningServer(t *testing.T) {
 		}
 	})
 
+	t.Run("hides the fixture spam site", func(t *testing.T) {
+		if results := server.search(t, "fix zipper site:zipperdeals.example").Results; len(results) > 0 {
+			t.Errorf("results = %+v, expected none", results)
+		}
+	})
+
 	t.Run("verifies the fixture business", func(t *testing.T) {
 		results := server.search(t, "zipper repair").Results
 		if !slices.ContainsFunc(results, func(result httpapi.ResultItem) bool { return result.IsVerifiedBusiness }) {

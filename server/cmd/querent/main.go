@@ -42,6 +42,7 @@ func newRootCommand() *cobra.Command {
 			newRemoveProductsCommand(),
 		),
 		newCrawlCommand(),
+		newStatusCommand(),
 		newBusinessCommand(),
 		newHostCommand(),
 		newFlagCommand(),

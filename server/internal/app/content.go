@@ -1,8 +1,6 @@
 package app
 
 import (
-	"context"
-
 	"querent/internal/crawl"
 	"querent/internal/ingest"
 )

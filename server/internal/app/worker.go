@@ -14,7 +14,6 @@ func (a *App) RunWorker(ctx context.Context) error {
 		{Name: "index:merge", Interval: time.Minute, Run: a.Index.Merge},
 		{Name: "accounts:retention", Interval: retentionInterval, Run: a.deleteExpiredData},
 		{Name: "images:embed", Interval: time.Hour, Run: a.ImageIndex.EmbedMissing},
-		{Name: "images:cleanup", Interval: time.Hour, Run: a.Images.RemoveUnreferenced},
 		{Name: "crawl:revisit", Interval: crawl.RevisitInterval, Run: a.Crawler.Revisit},
 		{Name: "images:cleanup", Interval: 6 * time.Hour, Run: a.Images.RemoveUnreferenced},
 	})
