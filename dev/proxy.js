@@ -19,7 +19,6 @@ function createApiProxy() {
     xfwd: true,
     headers: { "X-Forwarded-Prefix": "/api" },
     pathRewrite: { "^/api": "" },
-    // The server can write its certificate after Metro has started, so each request reads it.
     agent: new https.Agent({ ca: fs.readFileSync(CERTIFICATE_PATH) }),
     on: { error: closeConnection },
   });
@@ -28,12 +27,15 @@ function createApiProxy() {
 /** Wraps Metro's middleware: /api goes to the TLS server, and /sites to the fixture sites. */
 function createProxy(metroMiddleware) {
   const sitesProxy = createProxyMiddleware({ target: `http://127.0.0.1:${DEV_SITES_PORT}` });
+  let apiProxy;
 
   return (request, response, next) => {
     if (request.url.startsWith("/sites/")) return sitesProxy(request, response, next);
     if (!request.url.startsWith("/api/")) return metroMiddleware(request, response, next);
     if (!fs.existsSync(CERTIFICATE_PATH)) return closeConnection(null, request);
-    return createApiProxy()(request, response, next);
+    // The server can write its certificate after Metro has started.
+    apiProxy ??= createApiProxy();
+    return apiProxy(request, response, next);
   };
 }
 

@@ -25,6 +25,7 @@ export default defineConfig({
     baseURL: `http://localhost:${RCT_METRO_PORT}`,
     launchOptions: createLaunchOptions(),
     permissions: ["camera", "microphone"],
+    actionTimeout: 60_000,
     locale: "en-US",
     viewport: { width: 390, height: 844 },
     screenshot: "only-on-failure",

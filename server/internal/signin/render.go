@@ -68,7 +68,8 @@ func renderPage(w http.ResponseWriter, r *http.Request, page page, err error) {
 	}
 	w.Header().Set("Content-Type", "text/html; charset=utf-8")
 	w.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'nonce-"+page.StyleNonce+"'; base-uri 'none'; frame-ancestors 'none'")
-	w.Header().Set("Referrer-Policy", "no-referrer")
+	// With no-referrer, browsers post the forms with "Origin: null", which proxies can reject.
+	w.Header().Set("Referrer-Policy", "same-origin")
 	w.WriteHeader(status)
 	_ = templates.ExecuteTemplate(w, page.Name+".html", page) // A failed write means that the client is gone.
 }

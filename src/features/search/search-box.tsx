@@ -41,7 +41,7 @@ export function SearchBox({ text, onChangeText, onSubmit }: SearchBoxProps): Rea
           blurOnSubmit
           autoCapitalize="none"
           enterKeyHint="search"
-          className="max-h-36 flex-1 text-[17px]"
+          className="max-h-36 flex-1 text-xl"
           style={{ height: Math.max(MIN_INPUT_HEIGHT, text ? contentHeight : 0) }}
         />
         {text !== "" && (
