@@ -418,6 +418,29 @@ paths:
 
   # ---- Songs ----
 
+  /song:
+    post:
+      operationId: identifySong
+      summary: Identify a song from a hum or from music that is playing nearby.
+      description: |
+        A bad clip is refused with `empty_audio`, `unsupported_audio` or `audio_too_long`. The clip
+        is not stored.
+      x-feature: song
+      x-compute-intensive: true
+      x-max-body-bytes: 10551296
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: "#/components/schemas/SongRequest" }
+      responses:
+        "200":
+          description: The closest songs, best first. Only a confidence of 0.5 or more is a match.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/SongResponse" }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- Voice ----
 
 components:
@@ -1135,5 +1158,45 @@ components:
         explanation: { type: string }
 
     # ---- Songs ----
+
+    SongSourceType:
+      type: string
+      enum: [hum, nearby]
+
+    SongRequest:
+      type: object
+      required: [audio, sourceType, region, language]
+      properties:
+        audio:
+          type: string
+          format: binary
+          description: At most 30 s of M4A, WebM, Ogg, WAV, FLAC or MP3.
+        sourceType: { $ref: "#/components/schemas/SongSourceType" }
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+
+    SongResponse:
+      type: object
+      required: [matches]
+      properties:
+        matches:
+          type: array
+          maxItems: 5
+          items: { $ref: "#/components/schemas/SongMatch" }
+
+    SongMatch:
+      type: object
+      required: [id, title, artist, confidence, sourceType]
+      properties:
+        id: { type: string }
+        title: { type: string }
+        artist:
+          type: string
+          description: Empty when the catalogue names none.
+        confidence: { type: number, format: double, minimum: 0, maximum: 1 }
+        sourceType: { $ref: "#/components/schemas/SongSourceType" }
+        coverUrl:
+          type: string
+          description: Path of the cover, relative to the API address.
 
     # ---- Voice ----

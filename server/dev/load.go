@@ -20,6 +20,7 @@ type loadStep struct {
 var loadSteps = []loadStep{
 	{"pages", loadPages},
 	{"businesses", verifyBusinesses},
+	{"songs", loadSongs},
 }
 
 func loadFixtures(ctx context.Context, application *app.App, catalog *fixtures.Catalog) error {

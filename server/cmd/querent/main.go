@@ -36,15 +36,18 @@ func newRootCommand() *cobra.Command {
 		newCommandGroup("import", "Add content from files",
 			newImportPagesCommand(),
 			newImportProductsCommand(),
+			newImportSongsCommand(),
 		),
 		newCommandGroup("remove", "Take content out",
 			newRemovePagesCommand(),
 			newRemoveProductsCommand(),
+			newRemoveSongsCommand(),
 		),
 		newCrawlCommand(),
 		newStatusCommand(),
 		newBusinessCommand(),
 		newHostCommand(),
+		newSongCommand(),
 		newFlagCommand(),
 	)
 	return root

@@ -12,6 +12,7 @@ import (
 
 	"querent/internal/account"
 	"querent/internal/answer"
+	"querent/internal/audio"
 	"querent/internal/chat"
 	"querent/internal/config"
 	"querent/internal/crawl"
@@ -29,6 +30,7 @@ import (
 	"querent/internal/runner"
 	"querent/internal/search"
 	"querent/internal/signin"
+	"querent/internal/song"
 	"querent/internal/thread"
 )
 
@@ -60,6 +62,9 @@ type App struct {
 	Images  *imagestore.Store
 	Pages   *ingest.Service
 	Crawler *crawl.Crawler
+
+	AudioDecoder *audio.Decoder
+	Songs        *song.Service
 
 	// Chat and ImageGenerator are nil when their server is not configured.
 	Chat           *chat.Client
@@ -96,6 +101,8 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	a.Search = search.NewService(a.Index, time.Now)
 	a.Fetcher = fetch.New(fetch.Options{AllowedCIDRs: a.Config.CrawlAllowedCIDRs, WrapDial: overrides.WrapDial})
 	a.Images = imagestore.New(a.Pool)
+	a.AudioDecoder = audio.NewDecoder(a.Runner)
+	a.Songs = song.NewService(a.Pool, a.AudioDecoder, a.Images)
 	a.buildContentServices()
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
@@ -111,6 +118,8 @@ func (a *App) NewHandler() (http.Handler, error) {
 	server := &httpapi.Server{
 		Pool:      a.Pool,
 		WebSearch: a.Search,
+
+		Songs: a.Songs,
 
 		Accounts: a.Accounts,
 		SignIn:   a.SignIn,

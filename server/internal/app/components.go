@@ -1,5 +1,10 @@
 package app
 
+import (
+	"querent/internal/audio"
+	"querent/internal/runner"
+)
+
 // Component is an optional dependency of the server.
 type Component struct {
 	// Name says what the component provides, such as "song search".
@@ -18,6 +23,7 @@ func (a *App) ListComponents() []Component {
 	return []Component{
 		{Name: "sign-in", IsAvailable: a.SignIn.IsConfigured(), Requirement: "set SMTP_URL and MAIL_FROM"},
 		{Name: "object recognition", FeatureKeys: []string{"identify"}, IsAvailable: a.Lens.Recognizer != nil, Requirement: "set VISION_MODEL_DIR"},
+		{Name: "song search", FeatureKeys: []string{"song"}, IsAvailable: runner.IsInstalled(audio.Program), Requirement: "install ffmpeg"},
 		{Name: "generated answers", IsAvailable: a.Chat != nil, Requirement: "set CHAT_URL and CHAT_MODEL"},
 		{Name: "image creation", FeatureKeys: []string{"image_create"}, IsAvailable: a.ImageGenerator != nil, Requirement: "set IMAGE_GENERATION_URL"},
 	}

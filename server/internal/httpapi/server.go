@@ -22,6 +22,7 @@ import (
 	"querent/internal/lens"
 	"querent/internal/search"
 	"querent/internal/signin"
+	"querent/internal/song"
 	"querent/internal/thread"
 )
 
@@ -29,6 +30,8 @@ import (
 type Server struct {
 	Pool      *pgxpool.Pool
 	WebSearch *search.Service
+
+	Songs *song.Service
 
 	Accounts *account.Service
 	SignIn   *signin.Service
