@@ -8,6 +8,7 @@ import type { FakeControls } from "./controls";
 import { createHttpError } from "./errors";
 import { createFakeHistoryApi } from "./history-api";
 import { createFakeLensApi } from "./lens-api";
+import { createFakeSongApi } from "./song-api";
 import { createFakeWebSearchApi } from "./web-search-api";
 
 /** The fake `SearchApi`. Latency, forced errors and offline apply here, to every domain. */
@@ -17,6 +18,7 @@ export function createFakeApi(controls: FakeControls): SearchApi {
     ...historyApi,
     ...createFakeAccountApi(controls),
     ...createFakeLensApi(controls),
+    ...createFakeSongApi(controls),
     ...createFakeWebSearchApi(historyApi),
   };
 

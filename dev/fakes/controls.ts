@@ -26,6 +26,7 @@ const DEFAULT_SETTINGS = {
   /** Another app holds the microphone, as during a call. */
   isMicrophoneBusy: false,
   isMicrophoneSilent: false,
+  isSongUnknown: false,
 };
 
 export type FakeSettings = typeof DEFAULT_SETTINGS;
@@ -50,4 +51,5 @@ export const TOGGLES = [
   { key: "isMicrophoneDenied", label: "Microphone denied" },
   { key: "isMicrophoneBusy", label: "Microphone busy" },
   { key: "isMicrophoneSilent", label: "Microphone silent" },
+  { key: "isSongUnknown", label: "Song at confidence 0.3" },
 ] as const;

@@ -2,6 +2,7 @@ import { createAccountApi, type AccountApi } from "./account-api";
 import { createHistoryApi, type HistoryApi } from "./history-api";
 import { createHttpClient } from "./http-client";
 import { createLensApi, type LensApi } from "./lens-api";
+import { createSongApi, type SongApi } from "./song-api";
 import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 
 /** The whole server API. Every member is an async method that rejects with an `ApiError`. */
@@ -10,6 +11,7 @@ export type SearchApi =
   & AccountApi
   & HistoryApi
   & LensApi
+  & SongApi
   & WebSearchApi;
 
 export function createHttpApi(baseUrl: string, getToken: () => string | null): SearchApi {
@@ -18,6 +20,7 @@ export function createHttpApi(baseUrl: string, getToken: () => string | null): S
     ...createAccountApi(http),
     ...createHistoryApi(http),
     ...createLensApi(http),
+    ...createSongApi(http),
     ...createWebSearchApi(http),
   };
 }

@@ -2,6 +2,7 @@ import { account } from "./account";
 import { common } from "./common";
 import { lens } from "./lens";
 import { search } from "./search";
+import { song } from "./song";
 
 /** One namespace per feature, each with a catalogue per interface language. */
 export const namespaces = {
@@ -9,6 +10,7 @@ export const namespaces = {
   common,
   lens,
   search,
+  song,
 };
 
 export const INTERFACE_LANGUAGES = ["en", "es", "fr", "ja", "ar"] as const;

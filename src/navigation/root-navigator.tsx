@@ -10,6 +10,7 @@ import { HistoryScreen } from "@/features/account/history-screen";
 import { LanguagePickerScreen, RegionPickerScreen } from "@/features/account/picker-screens";
 import { LensResultsScreen } from "@/features/lens/lens-results-screen";
 import { SearchScreen } from "@/features/search/search-screen";
+import { SongScreen } from "@/features/song/song-screen";
 import { useColors, useColorSchemeName } from "@/hooks/use-colors";
 
 import type { RootStackParamList } from "./routes";
@@ -43,6 +44,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
     >
       <Stack.Navigator initialRouteName="Tabs" screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="Song"
+          component={SongScreen}
+          layout={({ children }) => <FeatureGate feature="song">{children}</FeatureGate>}
+        />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="RegionPicker" component={RegionPickerScreen} />
         <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />
