@@ -1,0 +1,93 @@
+// Package ocr recognizes the text in a photo. It detects text lines itself and sends Tesseract one
+// normalized crop per line, because Tesseract's own layout analysis misses most signs.
+package ocr
+
+import (
+	"context"
+	"image"
+	"image/color"
+	"sync"
+
+	"querent/internal/runner"
+)
+
+const (
+	// Program is the external program that the package needs.
+	Program = "tesseract"
+	// MaxUsefulEdge is the long edge, in pixels, above which a photo is not read better.
+	MaxUsefulEdge = 2048
+)
+
+// Line is a run of words on one baseline. Columns are separate lines.
+type Line struct {
+	Text string
+	Box  Box
+	// Confidence is from 0 to 1.
+	Confidence      float64
+	TextColor       color.NRGBA
+	BackgroundColor color.NRGBA
+}
+
+// Options select the recognition model.
+type Options struct {
+	// Language is the probable language of the text, as a BCP 47 tag. Without an installed model for
+	// it, or when it reads the photo badly, the other installed scripts are tried.
+	Language string
+	// DetectLanguage, when set, receives the first reading. If it returns another installed language,
+	// the lines are read again, since each model knows only the accents of its own language.
+	DetectLanguage func(text string) string
+}
+
+// Recognizer reads photos. It is safe for concurrent use.
+type Recognizer struct {
+	runner     *runner.Runner
+	listModels func() ([]model, error)
+}
+
+// New returns a Recognizer, or nil when Tesseract is not on PATH.
+func New(programRunner *runner.Runner) *Recognizer {
+	if !runner.IsInstalled(Program) {
+		return nil
+	}
+	return &Recognizer{
+		runner:     programRunner,
+		listModels: sync.OnceValues(func() ([]model, error) { return listInstalledModels(programRunner) }),
+	}
+}
+
+// Recognize returns the text lines of picture in reading order.
+func (r *Recognizer) Recognize(ctx context.Context, picture *image.NRGBA, options Options) ([]Line, error) {
+	readings, err := r.readCandidates(ctx, detectLines(buildPyramid(picture)), options)
+	if err != nil {
+		return nil, err
+	}
+	return toLines(readings, picture), nil
+}
+
+// readCandidates returns the legible candidates, read with the model that suits them best.
+func (r *Recognizer) readCandidates(ctx context.Context, candidates []candidate, options Options) ([]reading, error) {
+	models, err := r.listModels()
+	if err != nil || len(candidates) == 0 {
+		return nil, err
+	}
+	firstModel := selectFirstModel(models, options.Language)
+	readings, err := r.runTesseract(ctx, candidates, firstModel)
+	if err != nil {
+		return nil, err
+	}
+	bestModel, err := r.probeOtherScripts(ctx, readings, models, firstModel)
+	if err != nil {
+		return nil, err
+	}
+	if bestModel == firstModel && options.DetectLanguage != nil {
+		if detected, isInstalled := findModel(models, options.DetectLanguage(joinReadings(selectLegible(readings)))); isInstalled {
+			bestModel = detected
+		}
+	}
+	if bestModel != firstModel {
+		if readings, err = r.runTesseract(ctx, candidates, bestModel); err != nil {
+			return nil, err
+		}
+	}
+	return selectLegible(readings), nil
+}

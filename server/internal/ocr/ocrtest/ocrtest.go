@@ -1,0 +1,125 @@
+// Package ocrtest renders text and formulas as photos.
+package ocrtest
+
+import (
+	"cmp"
+	"image"
+	"image/color"
+	"image/draw"
+	"math/rand/v2"
+	"regexp"
+	"strings"
+
+	"github.com/disintegration/imaging"
+	"golang.org/x/image/font"
+	"golang.org/x/image/font/gofont/gomedium"
+	"golang.org/x/image/font/opentype"
+	"golang.org/x/image/math/fixed"
+)
+
+// Style describes a photo. The zero value is sharp, black on white, in Go Medium at 40 pixels.
+type Style struct {
+	Font       []byte
+	Size       float64
+	Ink, Paper color.Color
+	// Degrees is the counterclockwise tilt.
+	Degrees float64
+	// Blur and Noise are standard deviations, in pixels and in gray levels.
+	Blur, Noise float64
+}
+
+var (
+	tokenPattern    = regexp.MustCompile(`\[[^]]*]|\^(\{[^}]*}|.)|\t|.`)
+	fractionPattern = regexp.MustCompile(`\[([^|]*)\|([^]]*)]`)
+	atomPattern     = regexp.MustCompile(`^(\d+|\pL)$`)
+)
+
+// Render draws lines. In a line, x^2 and x^{10} are superscripts, [a|b] is a stacked fraction, and a
+// tab starts the second column. It panics when style.Font is not a font.
+func Render(style Style, lines ...string) *image.NRGBA {
+	if style.Font == nil {
+		style.Font = gomedium.TTF
+	}
+	parsed, err := opentype.Parse(style.Font)
+	if err != nil {
+		panic(err)
+	}
+	size, paper := cmp.Or(style.Size, 40), cmp.Or[color.Color](style.Paper, color.White)
+	writer := pen{font: parsed, ink: image.NewUniform(cmp.Or[color.Color](style.Ink, color.Black)), canvas: &image.NRGBA{}}
+	width, pitch := 0.0, 1.4*size
+	if strings.Contains(strings.Join(lines, ""), "[") {
+		pitch = 3 * size
+	}
+	for _, line := range lines {
+		width = max(width, writer.write(line, 2*size, 0, size))
+	}
+	writer.canvas = imaging.New(int(width+2*size), int(float64(len(lines)-1)*pitch+5*size), paper)
+	for index, line := range lines {
+		writer.write(line, 2*size, 2.8*size+float64(index)*pitch, size)
+	}
+	return addNoise(imaging.Blur(imaging.Rotate(writer.canvas, style.Degrees, paper), style.Blur), style.Noise)
+}
+
+// ToPlainText returns what ReadProblem should read in the rendering of line.
+func ToPlainText(line string) string {
+	parenthesize := func(text string) string {
+		if atomPattern.MatchString(text) {
+			return text
+		}
+		return "(" + text + ")"
+	}
+	line = fractionPattern.ReplaceAllStringFunc(line, func(fraction string) string {
+		parts := fractionPattern.FindStringSubmatch(fraction)
+		return parenthesize(parts[1]) + "/" + parenthesize(parts[2])
+	})
+	return strings.ReplaceAll(line, "−", "-")
+}
+
+type pen struct {
+	font   *opentype.Font
+	ink    image.Image
+	canvas *image.NRGBA
+}
+
+// write draws markup from x on baseline, and returns where it ends.
+func (p pen) write(markup string, x, baseline, size float64) float64 {
+	const secondColumnStart = 18 // In font sizes.
+	face, _ := opentype.NewFace(p.font, &opentype.FaceOptions{Size: size, DPI: 72})
+	for _, token := range tokenPattern.FindAllString(markup, -1) {
+		switch token[0] {
+		case '\t':
+			x = secondColumnStart * size
+		case '^':
+			x = p.write(strings.Trim(token[1:], "{}"), x+0.04*size, baseline-0.38*size, 0.68*size)
+		case '[':
+			x = p.writeFraction(token, x, baseline-0.3*size, size)
+		default:
+			drawer := font.Drawer{Dst: p.canvas, Src: p.ink, Face: face, Dot: fixed.Point26_6{X: fixed.Int26_6(x * 64), Y: fixed.Int26_6(baseline * 64)}}
+			drawer.DrawString(token)
+			x = float64(drawer.Dot.X) / 64
+		}
+	}
+	return x
+}
+
+func (p pen) writeFraction(markup string, x, axis, size float64) float64 {
+	numerator, denominator, _ := strings.Cut(strings.Trim(markup, "[]"), "|")
+	ruler := pen{font: p.font, ink: p.ink, canvas: &image.NRGBA{}}
+	numeratorWidth, denominatorWidth := ruler.write(numerator, 0, 0, size), ruler.write(denominator, 0, 0, size)
+	width := max(numeratorWidth, denominatorWidth) + 0.2*size
+	p.write(numerator, x+(width-numeratorWidth)/2, axis-0.35*size, size)
+	p.write(denominator, x+(width-denominatorWidth)/2, axis+size, size)
+	draw.Draw(p.canvas, image.Rect(int(x), int(axis), int(x+width), int(axis+max(2, size/20))), p.ink, image.Point{}, draw.Src)
+	return x + width + 0.1*size
+}
+
+func addNoise(picture *image.NRGBA, deviation float64) *image.NRGBA {
+	random := rand.New(rand.NewPCG(1, 1))
+	for index := 0; deviation > 0 && index < len(picture.Pix); index += 4 {
+		offset := random.NormFloat64() * deviation
+		for channel := index; channel < index+3; channel++ {
+			picture.Pix[channel] = uint8(max(0, min(255, float64(picture.Pix[channel])+offset)))
+		}
+	}
+	return picture
+}
