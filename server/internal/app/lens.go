@@ -3,6 +3,7 @@ package app
 import (
 	"querent/internal/imageindex"
 	"querent/internal/lens"
+	"querent/internal/ocr"
 	"querent/internal/product"
 	"querent/internal/solver"
 	"querent/internal/vision"
@@ -22,9 +23,13 @@ func (a *App) buildLens() error {
 		WebSearch:  a.Search,
 
 		// Translate mode.
+		TextRecognizer: ocr.New(a.Runner),
 
 		// Homework mode.
 		Solver: solver.NewService(a.Chat),
+	}
+	if a.Lens.TextRecognizer != nil {
+		a.Lens.ProblemReader = a.Lens.TextRecognizer
 	}
 	return nil
 }

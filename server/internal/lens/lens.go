@@ -8,6 +8,7 @@ import (
 
 	"querent/internal/apperror"
 	"querent/internal/imageindex"
+	"querent/internal/ocr"
 	"querent/internal/photo"
 	"querent/internal/search"
 	"querent/internal/solver"
@@ -55,7 +56,8 @@ type Service struct {
 	ImageIndex *imageindex.Index
 	WebSearch  *search.Service
 
-	// Translate mode.
+	// Translate mode. TextRecognizer is nil without Tesseract.
+	TextRecognizer *ocr.Recognizer
 
 	// Homework mode. ProblemReader is nil without text recognition.
 	Solver        *solver.Service
