@@ -51,6 +51,13 @@ const config: ExpoConfig = {
       { photosPermission: "Querent searches with the photos that you choose." },
     ],
     "expo-localization",
+    [
+      "expo-media-library",
+      {
+        savePhotosPermission: "Querent adds an image to your photos when you save it.",
+        granularPermissions: [],
+      },
+    ],
     "expo-secure-store",
     "expo-web-browser",
   ],

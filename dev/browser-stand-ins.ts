@@ -23,6 +23,10 @@ const browserNetwork: Network = {
   },
 };
 
+function downloadFile(uri: string): void {
+  Object.assign(document.createElement("a"), { href: uri, download: "querent" }).click();
+}
+
 /** Replacements for the capabilities that the browser preview lacks. */
 export function createBrowserStandIns(): Partial<Services> {
   return {
@@ -33,6 +37,12 @@ export function createBrowserStandIns(): Partial<Services> {
       },
     },
     network: browserNetwork,
+    photoLibrary: {
+      async saveImage(uri) {
+        downloadFile(uri);
+        return "saved";
+      },
+    },
     recorder: createRecorder(browserMicrophone),
     photos: { ...devicePhotos, openFile: async (uri) => (await fetch(uri)).blob() },
     secureStorage: deviceStorage,
@@ -43,7 +53,7 @@ export function createBrowserStandIns(): Partial<Services> {
         showToast({ message: "The preview has no share sheet, so this was copied." });
       },
       async shareFile(uri) {
-        Object.assign(document.createElement("a"), { href: uri, download: "querent" }).click();
+        downloadFile(uri);
       },
     },
   };

@@ -4,6 +4,7 @@ import { interceptCalls } from "@/api/intercept-calls";
 import type { SearchApi } from "@/api/search-api";
 
 import { createFakeAccountApi } from "./account-api";
+import { createFakeAiModeApi } from "./ai-mode-api";
 import type { FakeControls } from "./controls";
 import { createHttpError } from "./errors";
 import { createFakeHistoryApi } from "./history-api";
@@ -19,6 +20,7 @@ export function createFakeApi(controls: FakeControls): SearchApi {
     ...createFakeAccountApi(controls),
     ...createFakeLensApi(controls),
     ...createFakeSongApi(controls),
+    ...createFakeAiModeApi(controls),
     ...createFakeWebSearchApi(historyApi),
   };
 

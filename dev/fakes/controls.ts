@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand";
 
+import type { ServerMessage } from "@/api/ai-mode-api";
 import type { SearchEntry } from "@/api/history-api";
 import type { FeatureKey } from "@/stores/flags";
 
@@ -14,6 +15,9 @@ const DEFAULT_SETTINGS = {
   isSignedIn: false,
   accountSavesHistory: true,
   accountHistory: [] as SearchEntry[],
+  accountMessages: [] as ServerMessage[],
+  /** What happens to a stream after its first two events. */
+  streamFault: null as "cut" | "stall" | null,
   /** The flags that exclude the user's region, and those whose component is missing. */
   regionBlockedFeatures: [] as FeatureKey[],
   unconfiguredFeatures: [] as FeatureKey[],

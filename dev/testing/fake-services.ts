@@ -32,9 +32,11 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     },
     network: createFakeNetwork(controls),
     permissions: createFakePermissions(controls),
+    photoLibrary: { saveImage: jest.fn(async () => "saved" as const) },
     photos: createFakePhotos(),
     videos: createFakeVideos(),
     recorder: createRecorder(createFakeMicrophone(controls)),
+    speech: { speakText: createAsyncStub(), stopSpeaking: jest.fn() },
     sharing: { shareText: createAsyncStub(), shareFile: createAsyncStub() },
   };
 }

@@ -1,4 +1,5 @@
 import { createAccountApi, type AccountApi } from "./account-api";
+import { createAiModeApi, type AiModeApi } from "./ai-mode-api";
 import { createHistoryApi, type HistoryApi } from "./history-api";
 import { createHttpClient } from "./http-client";
 import { createLensApi, type LensApi } from "./lens-api";
@@ -9,6 +10,7 @@ import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 // prettier-ignore
 export type SearchApi =
   & AccountApi
+  & AiModeApi
   & HistoryApi
   & LensApi
   & SongApi
@@ -18,6 +20,7 @@ export function createHttpApi(baseUrl: string, getToken: () => string | null): S
   const http = createHttpClient(baseUrl, getToken);
   return {
     ...createAccountApi(http),
+    ...createAiModeApi(http),
     ...createHistoryApi(http),
     ...createLensApi(http),
     ...createSongApi(http),

@@ -1,4 +1,5 @@
 import { account } from "./account";
+import { aiMode } from "./ai-mode";
 import { common } from "./common";
 import { lens } from "./lens";
 import { search } from "./search";
@@ -7,6 +8,7 @@ import { song } from "./song";
 /** One namespace per feature, each with a catalogue per interface language. */
 export const namespaces = {
   account,
+  aiMode,
   common,
   lens,
   search,

@@ -6,7 +6,7 @@ export function isSpam(item: ResultItem): boolean {
   return item.spamScore >= SPAM_THRESHOLD;
 }
 
-function removeUnverifiedPhone(text: string, item: ResultItem): string {
+export function removeUnverifiedPhone(text: string, item: ResultItem): string {
   return item.phone && !item.isVerifiedBusiness ? text.replaceAll(item.phone, "…") : text;
 }
 

@@ -10,6 +10,7 @@ import { useTranslation } from "react-i18next";
 import { FeatureGate, FeatureUnavailable } from "@/components/feature-gate";
 import type { IconName } from "@/components/ui/icon";
 import { LensScreen } from "@/features/lens/lens-screen";
+import { AiModeScreen } from "@/features/ai-mode/ai-mode-screen";
 import { ResultsScreen } from "@/features/search/results-screen";
 import { useColorSchemeName } from "@/hooks/use-colors";
 import { useServices } from "@/platform/services";
@@ -73,7 +74,7 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="AiMode"
-        component={UnavailableScreen}
+        component={AiModeScreen}
         layout={({ children }) => <FeatureGate feature="ai_mode">{children}</FeatureGate>}
         options={createTabOptions(t("tabs.aiMode"), "auto-awesome", aiModeStatus)}
       />

@@ -7,10 +7,12 @@ import { deviceLocale } from "./locale";
 import { deviceMicrophone } from "./microphone";
 import { createDeviceNetwork } from "./network";
 import { devicePermissions } from "./permissions";
+import { devicePhotoLibrary } from "./photo-library";
 import { devicePhotos } from "./photos";
 import { createRecorder } from "./recorder";
 import type { Services } from "./services";
 import { deviceSharing } from "./sharing";
+import { deviceSpeech } from "./speech";
 import { deviceSecureStorage, deviceStorage } from "./storage";
 import { deviceVideos } from "./videos";
 
@@ -30,10 +32,12 @@ export function createDeviceServices(): DeviceServices {
     locale: deviceLocale,
     network: createDeviceNetwork(),
     permissions: devicePermissions,
+    photoLibrary: devicePhotoLibrary,
     photos: devicePhotos,
     recorder: createRecorder(deviceMicrophone),
     secureStorage: deviceSecureStorage,
     sharing: deviceSharing,
+    speech: deviceSpeech,
     storage: deviceStorage,
     videos: deviceVideos,
   };

@@ -10,9 +10,11 @@ import type { Links } from "./links";
 import type { Locale } from "./locale";
 import type { Network } from "./network";
 import type { Permissions } from "./permissions";
+import type { PhotoLibrary } from "./photo-library";
 import type { Photos } from "./photos";
 import type { Recorder } from "./recorder";
 import type { Sharing } from "./sharing";
+import type { Speech } from "./speech";
 import type { KeyValueStorage } from "./storage";
 import type { Videos } from "./videos";
 
@@ -29,10 +31,12 @@ export interface Services {
   locale: Locale;
   network: Network;
   permissions: Permissions;
+  photoLibrary: PhotoLibrary;
   photos: Photos;
   recorder: Recorder;
   secureStorage: KeyValueStorage;
   sharing: Sharing;
+  speech: Speech;
   storage: KeyValueStorage;
   videos: Videos;
 }

@@ -22,7 +22,8 @@ interface PersistedStoreOptions<State> {
 let storages: Storages | undefined;
 const hydrators: (() => Promise<void> | void)[] = [];
 
-function createJsonStorage<State>(storageName: keyof Storages): PersistStorage<State> {
+/** For a store that needs more than one key. A failed write shows a toast. */
+export function createJsonStorage<State>(storageName: keyof Storages): PersistStorage<State> {
   return {
     async getItem(key) {
       try {
@@ -65,6 +66,11 @@ export function createPersistedStore<State extends object>({
   );
   hydrators.push(store.persist.rehydrate);
   return store;
+}
+
+/** Runs `hydrate` at launch, before the first screen renders. */
+export function registerHydrator(hydrate: () => Promise<void>): void {
+  hydrators.push(hydrate);
 }
 
 /** Replaces the state of every persisted store with its stored value. */

@@ -1,0 +1,135 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
+
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { TextInput } from "@/components/ui/text-field";
+import { VoiceButton } from "@/components/voice-button";
+import { getQueryLength, isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
+import { useServices } from "@/platform/services";
+import type { Question } from "@/stores/answers";
+import { useIsOnline } from "@/stores/connectivity";
+import { useFeature } from "@/stores/flags";
+import { showToast } from "@/stores/toast";
+
+import { DraftAttachments } from "./draft-attachments";
+
+const MIN_INPUT_HEIGHT = 44;
+
+interface MessageInputProps {
+  isFollowUp: boolean;
+  isAnswering: boolean;
+  photoUri: string | undefined;
+  onChangePhoto: (photoUri: string | undefined) => void;
+  onSend: (question: Question) => void;
+  onStop: () => void;
+}
+
+export function MessageInput({
+  isFollowUp,
+  isAnswering,
+  photoUri,
+  onChangePhoto,
+  onSend,
+  onStop,
+}: MessageInputProps): ReactElement {
+  const { t } = useTranslation("aiMode");
+  const { photos } = useServices();
+  const isOnline = useIsOnline();
+  const hasImageCreation = useFeature("image_create");
+  const [text, setText] = useState("");
+  const [contentHeight, setContentHeight] = useState(0);
+  const [hasChosenImage, setHasChosenImage] = useState(false);
+
+  const isImageCreation = hasImageCreation && hasChosenImage;
+  const length = getQueryLength(text);
+  const isPhotoQuestion = length === 0 && photoUri !== undefined && !isImageCreation;
+  const canSend = isOnline && !isAnswering && (isValidQuery(text) || isPhotoQuestion);
+  const imageLabel = photoUri ? t("input.describeEdit") : t("input.describeImage");
+  const questionLabel = isFollowUp ? t("input.followUp") : t("input.first");
+
+  function sendDraft(): void {
+    if (!canSend) return;
+    onSend({ text, imageUri: photoUri, isImageCreation });
+    setText("");
+    setHasChosenImage(false);
+  }
+
+  function attachPhoto(): void {
+    photos.pickPhoto().then(
+      (photo) => photo && onChangePhoto(photo.uri),
+      () => showToast({ message: t("input.photoError"), icon: "error-outline" }),
+    );
+  }
+
+  return (
+    <View className="gap-2 border-t border-border px-2 py-2.5">
+      <DraftAttachments
+        photoUri={photoUri}
+        isImageCreation={isImageCreation}
+        onRemovePhoto={() => onChangePhoto(undefined)}
+        onLeaveImageCreation={() => setHasChosenImage(false)}
+      />
+      {length > MAX_QUERY_LENGTH && (
+        <Text role="alert" variant="meta" color="error" className="px-3">
+          {t("input.tooLong", { limit: MAX_QUERY_LENGTH, length })}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-1.5">
+        <View
+          className={twMerge(
+            "flex-1 flex-row items-end rounded-3xl border border-border bg-surface",
+            !isOnline && "opacity-60",
+          )}
+        >
+          <IconButton
+            icon="add-photo-alternate"
+            label={t("input.attachPhoto")}
+            disabled={!isOnline}
+            onPress={attachPhoto}
+          />
+          <TextInput
+            label={isImageCreation ? imageLabel : questionLabel}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={sendDraft}
+            onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
+            readOnly={!isOnline}
+            multiline
+            blurOnSubmit
+            enterKeyHint="send"
+            className="max-h-32 flex-1 leading-6"
+            style={{ height: Math.max(MIN_INPUT_HEIGHT, text ? contentHeight : 0) }}
+          />
+          {hasImageCreation && !isImageCreation && (
+            <IconButton
+              icon="palette"
+              label={t("input.createImage")}
+              disabled={!isOnline}
+              onPress={() => setHasChosenImage(true)}
+            />
+          )}
+          {isOnline && (
+            <VoiceButton
+              color="muted"
+              onTranscript={(transcript) => setText((typed) => `${typed} ${transcript}`.trim())}
+            />
+          )}
+        </View>
+        {isAnswering ? (
+          <IconButton variant="filled" icon="stop" label={t("input.stop")} onPress={onStop} />
+        ) : (
+          <IconButton
+            variant="filled"
+            icon="arrow-upward"
+            label={t("input.send")}
+            disabled={!canSend}
+            onPress={sendDraft}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
