@@ -112,3 +112,27 @@ defineResultsScenario("transform", {
     await page.getByRole("button", { name: "Share or save", disabled: false }).waitFor();
   },
 });
+
+async function attachFile(page: Page, rowName: string, fileName: string): Promise<void> {
+  await page.getByRole("button", { name: "Add a photo or video" }).click();
+  const chooserPromise = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: rowName }).click();
+  await (await chooserPromise).setFiles(`${__dirname}/../sites/images/${fileName}`);
+}
+
+defineScenario("attached-photo", {
+  async prepare(page) {
+    await attachFile(page, "Choose a photo", "zipper.jpg");
+    await page.getByRole("textbox").fill("how to fix this");
+  },
+});
+
+defineScenario("video-frames", {
+  async prepare(page) {
+    await attachFile(page, "Choose a video", "pancakes.mp4");
+    await page
+      .getByRole("button", { name: /^Frame at/ })
+      .last()
+      .hover();
+  },
+});

@@ -12,10 +12,10 @@ const RECENT_ENTRY_COUNT = 200;
 
 /** Keeps the stores and the server in step. It draws nothing, so its updates render no screen. */
 export function BackgroundSync(): null {
-  const { api } = useServices();
+  const { api, photos } = useServices();
   useFlagsQuery();
   useAccountSync(RECENT_ENTRY_COUNT);
-  useEffect(() => startQueueReplay(api), [api]);
+  useEffect(() => startQueueReplay(api, photos), [api, photos]);
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) =>
       focusManager.setFocused(state === "active"),

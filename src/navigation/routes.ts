@@ -4,9 +4,13 @@ import type { InputType, Overview } from "@/api/types";
 
 export type LensMode = "search" | "translate" | "homework" | "shop" | "identify";
 
+/** A photo, or the frame of a video, in the search box. */
+export type Attachment = { photoUri: string; inputType: "image" | "video" };
+
 export type ResultsParams = {
   query: string;
   inputType?: InputType;
+  photoUri?: string;
   /** Identifies one submission: its screen, its history entry and its place in the queue. */
   entryId?: string;
 };
@@ -42,7 +46,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** The search box, expanded, with the keyboard open. */
-  Search: { query?: string } | undefined;
+  Search: { query?: string; attachment?: Attachment } | undefined;
   LensResults: LensResultsParams;
   Live: undefined;
   Song: undefined;

@@ -4,6 +4,7 @@ import { z, type ZodType } from "zod";
 import { ApiError, getProblem } from "@/api/api-error";
 import type { SearchApi } from "@/api/search-api";
 import { createId } from "@/lib/create-id";
+import type { Photos } from "@/platform/photos";
 
 import { isOnline, useConnectivityStore } from "./connectivity";
 import { createPersistedStore } from "./persisted-store";
@@ -36,10 +37,10 @@ interface OperationDefinition<Payload> {
   /** An "account" operation belongs to the signed-in user, and is skipped for anonymous use. */
   scope: "account" | "device";
   /** Must be idempotent: it runs again after a lost connection, a timeout, a 429 or a 5xx. */
-  execute: (api: SearchApi, payload: Payload) => Promise<unknown>;
+  execute: (api: SearchApi, payload: Payload, photos: Photos) => Promise<unknown>;
 }
 
-const executors = new Map<string, (api: SearchApi, payload: unknown) => Promise<unknown>>();
+const executors = new Map<string, OperationDefinition<unknown>["execute"]>();
 
 /**
  * Defines a kind of operation, at module level, and returns the function that appends one to the
@@ -51,7 +52,7 @@ export function defineQueuedOperation<Payload>({
   scope,
   execute,
 }: OperationDefinition<Payload>): (payload: Payload) => void {
-  executors.set(type, (api, payload) => execute(api, schema.parse(payload)));
+  executors.set(type, (api, payload, photos) => execute(api, schema.parse(payload), photos));
   return (payload) => {
     const userId = scope === "account" ? getUserId() : undefined;
     if (scope === "account" && !userId) return;
@@ -78,7 +79,7 @@ function isTransient(error: unknown): boolean {
 }
 
 /** Replays the queue whenever it can, until the returned function is called. */
-export function startQueueReplay(api: SearchApi): () => void {
+export function startQueueReplay(api: SearchApi, photos: Photos): () => void {
   let isReplaying = false;
   let isStopped = false;
   let delayedOperationId: string | undefined;
@@ -87,7 +88,7 @@ export function startQueueReplay(api: SearchApi): () => void {
   async function runOperation({ id, type, payload }: Operation): Promise<boolean> {
     const userId = getUserId();
     try {
-      await executors.get(type)?.(api, payload);
+      await executors.get(type)?.(api, payload, photos);
     } catch (error) {
       if (userId !== getUserId()) return true;
       if (isTransient(error)) {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { getProblem, isUnreachable } from "@/api/api-error";
 import type { SearchResponse } from "@/api/web-search-api";
-import { inputTypeSchema, type Submission } from "@/lib/query";
+import { createSearchFields, inputTypeSchema, type Submission } from "@/lib/query";
 
 import { getHistoryFields } from "./history";
 import { defineQueuedOperation } from "./offline-queue";
@@ -38,6 +38,7 @@ const queuedSearchSchema = z.object({
   entryId: z.string(),
   query: z.string(),
   inputType: inputTypeSchema,
+  photoUri: z.string().optional(),
   createdAt: z.number(),
   userId: z.string().optional(),
   status: z.enum(["waiting", "ready", "failed"]),
@@ -76,12 +77,12 @@ const enqueueReplay = defineQueuedOperation({
   type: "search",
   schema: z.object({ entryId: z.string() }),
   scope: "device",
-  async execute(api, { entryId }) {
+  async execute(api, { entryId }, photos) {
     const search = findQueuedSearch(entryId);
     if (search?.status !== "waiting") return;
-    const { query, inputType } = search;
     try {
-      const request = { query, inputType, ...getRequestLocale(), ...getHistoryFields(entryId) };
+      const fields = await createSearchFields(search, photos);
+      const request = { ...fields, ...getRequestLocale(), ...getHistoryFields(entryId) };
       updateSearch(entryId, { status: "ready", response: await api.search(request) });
     } catch (error) {
       // After a 401 the session has ended, and the queue repeats the search without a token.

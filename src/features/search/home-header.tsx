@@ -6,6 +6,7 @@ import { Pressable, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 
+import { AttachButton } from "./attach-button";
 import { AiModeChip, CameraButton, VoiceSearchButton } from "./input-buttons";
 import { QueuedSearchList } from "./queued-search-list";
 import { ShortcutChips } from "./shortcut-chips";
@@ -40,6 +41,7 @@ export function HomeHeader({ profileButton }: { profileButton: ReactNode }): Rea
         <View className="flex-row items-center pe-2 ps-4">
           <AiModeChip />
           <View className="flex-1" />
+          <AttachButton onAttach={(attachment) => navigation.navigate("Search", { attachment })} />
           <VoiceSearchButton />
           <CameraButton />
         </View>

@@ -9,7 +9,13 @@ import { useIsOnline } from "@/stores/connectivity";
 import { useFeature } from "@/stores/flags";
 
 /** Opens AI Mode, and sends `prompt` there when it is not empty. */
-export function AiModeChip({ prompt }: { prompt?: string }): ReactElement | null {
+export function AiModeChip({
+  prompt,
+  photoUri,
+}: {
+  prompt?: string;
+  photoUri?: string;
+}): ReactElement | null {
   const { t } = useTranslation("search");
   const { openAiMode } = useAppNavigation();
   const isOnline = useIsOnline();
@@ -20,7 +26,7 @@ export function AiModeChip({ prompt }: { prompt?: string }): ReactElement | null
       icon="auto-awesome"
       label={t("aiMode")}
       disabled={!isOnline}
-      onPress={() => openAiMode(prompt ? { prompt } : undefined)}
+      onPress={() => openAiMode(prompt || photoUri ? { prompt, photoUri } : undefined)}
     />
   );
 }

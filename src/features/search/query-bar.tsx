@@ -1,15 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
+import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { BackButton } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
+import type { Attachment } from "@/navigation/routes";
 
 import { CameraButton, VoiceSearchButton } from "./input-buttons";
 
 /** The collapsed search box above the results. */
-export function QueryBar({ query }: { query: string }): ReactElement {
+export function QueryBar({
+  query,
+  attachment,
+}: {
+  query: string;
+  attachment?: Attachment;
+}): ReactElement {
   const { t } = useTranslation("search");
   const navigation = useNavigation();
   return (
@@ -18,9 +26,16 @@ export function QueryBar({ query }: { query: string }): ReactElement {
       <Pressable
         role="button"
         aria-label={t("editQuery", { query })}
-        onPress={() => navigation.navigate("Search", { query })}
+        onPress={() => navigation.navigate("Search", { query, attachment })}
         className="min-h-12 flex-1 flex-row items-center active:opacity-70"
       >
+        {attachment && (
+          <Image
+            source={attachment.photoUri}
+            accessibilityLabel=""
+            style={{ width: 32, height: 32, borderRadius: 8, marginEnd: 8 }}
+          />
+        )}
         <Text variant="answer" numberOfLines={1} className="shrink">
           {query}
         </Text>

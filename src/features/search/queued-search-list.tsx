@@ -28,13 +28,13 @@ export function QueuedSearchList(): ReactElement | null {
       {!isOnline && <Banner icon="cloud-off" message={t("common:offline.queued")} />}
       {searches.length > 0 && (
         <ListSection title={t("queue.title")}>
-          {searches.map(({ entryId, query, inputType, status }) => (
+          {searches.map(({ entryId, query, inputType, photoUri, status }) => (
             <ListRow
               key={entryId}
               {...STATUS_ICONS[status]}
               title={query}
               subtitle={t(`queue.${status}`)}
-              onPress={() => openResults({ entryId, query, inputType })}
+              onPress={() => openResults({ entryId, query, inputType, photoUri })}
               trailing={
                 <IconButton
                   icon="close"

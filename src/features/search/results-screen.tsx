@@ -32,11 +32,18 @@ function ResultsBody({ submission }: { submission: Submission }): ReactElement {
 export function ResultsScreen({ route }: ScreenProps<"Results">): ReactElement {
   // A deep link has no entryId of its own.
   const [generatedId] = useState(createId);
-  const { query, inputType = "text", entryId = generatedId } = route.params;
+  const { query, inputType = "text", entryId = generatedId, photoUri } = route.params;
   return (
     <Screen>
-      <QueryBar query={query} />
-      <ResultsBody submission={{ entryId, query, inputType }} />
+      <QueryBar
+        query={query}
+        attachment={
+          photoUri === undefined
+            ? undefined
+            : { photoUri, inputType: inputType === "video" ? "video" : "image" }
+        }
+      />
+      <ResultsBody submission={{ entryId, query, inputType, photoUri }} />
     </Screen>
   );
 }

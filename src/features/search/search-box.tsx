@@ -7,7 +7,10 @@ import { BackButton } from "@/components/ui/screen-header";
 import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-field";
 import { getQueryLength, isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
+import type { Attachment } from "@/navigation/routes";
 
+import { AttachButton } from "./attach-button";
+import { AttachmentPreview } from "./attachment-preview";
 import { AiModeChip, VoiceSearchButton } from "./input-buttons";
 
 const MIN_INPUT_HEIGHT = 44;
@@ -15,15 +18,24 @@ const MIN_INPUT_HEIGHT = 44;
 interface SearchBoxProps {
   text: string;
   onChangeText: (text: string) => void;
+  attachment: Attachment | undefined;
+  onChangeAttachment: (attachment: Attachment | undefined) => void;
   onSubmit: () => void;
 }
 
 /** The focused search box, which grows with its text. */
-export function SearchBox({ text, onChangeText, onSubmit }: SearchBoxProps): ReactElement {
+export function SearchBox({
+  text,
+  onChangeText,
+  attachment,
+  onChangeAttachment,
+  onSubmit,
+}: SearchBoxProps): ReactElement {
   const { t } = useTranslation(["search", "common"]);
   const [contentHeight, setContentHeight] = useState(0);
   const length = getQueryLength(text);
   const isValid = isValidQuery(text);
+  const canSubmit = isValid || (attachment !== undefined && length === 0);
 
   return (
     <View className="rounded-3xl border border-primary bg-surface pb-2 pt-1.5">
@@ -34,7 +46,7 @@ export function SearchBox({ text, onChangeText, onSubmit }: SearchBoxProps): Rea
           label={t("placeholder")}
           value={text}
           onChangeText={onChangeText}
-          onSubmitEditing={() => isValid && onSubmit()}
+          onSubmitEditing={() => canSubmit && onSubmit()}
           onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
           autoFocus
           multiline
@@ -52,20 +64,27 @@ export function SearchBox({ text, onChangeText, onSubmit }: SearchBoxProps): Rea
           />
         )}
       </View>
+      {attachment && (
+        <AttachmentPreview
+          photoUri={attachment.photoUri}
+          onRemove={() => onChangeAttachment(undefined)}
+        />
+      )}
       {length > MAX_QUERY_LENGTH && (
         <Text role="alert" variant="meta" color="error" className="px-4 py-1">
           {t("tooLong", { limit: MAX_QUERY_LENGTH, length })}
         </Text>
       )}
       <View className="flex-row items-center pe-2 ps-3">
-        <AiModeChip prompt={isValid ? text.trim() : undefined} />
+        <AiModeChip prompt={isValid ? text.trim() : undefined} photoUri={attachment?.photoUri} />
         <View className="flex-1" />
+        <AttachButton onAttach={onChangeAttachment} />
         <VoiceSearchButton />
         <IconButton
           variant="filled"
           icon="arrow-forward"
           label={t("submit")}
-          disabled={!isValid}
+          disabled={!canSubmit}
           onPress={onSubmit}
         />
       </View>

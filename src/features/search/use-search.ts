@@ -2,11 +2,10 @@ import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-q
 import { useEffect } from "react";
 
 import { ApiError, getProblem, isUnreachable } from "@/api/api-error";
-import type { SearchApi } from "@/api/search-api";
 import type { SearchResponse } from "@/api/web-search-api";
-import type { Submission } from "@/lib/query";
+import { createSearchFields, type Submission } from "@/lib/query";
 import { filterOverview, filterResults } from "@/lib/result-filter";
-import { useServices } from "@/platform/services";
+import { useServices, type Services } from "@/platform/services";
 import { isOnline } from "@/stores/connectivity";
 import { addEntry, getHistoryFields } from "@/stores/history";
 import {
@@ -29,18 +28,19 @@ function mergePages({ pages }: { pages: SearchResponse[] }): SearchResponse {
 
 /** Takes the response of a replayed search, or searches now, or queues the search. */
 async function fetchFirstPage(
-  api: SearchApi,
+  { api, photos }: Services,
   submission: Submission,
   signal: AbortSignal,
 ): Promise<SearchResponse> {
-  const { entryId, query, inputType } = submission;
+  const { entryId } = submission;
   const queuedSearch = findQueuedSearch(entryId);
   if (queuedSearch) removeQueuedSearches((search) => search === queuedSearch);
   if (queuedSearch?.response) return queuedSearch.response;
 
   try {
     if (!isOnline()) throw new ApiError("unreachable");
-    const request = { query, inputType, ...getRequestLocale(), ...getHistoryFields(entryId) };
+    const fields = await createSearchFields(submission, photos);
+    const request = { ...fields, ...getRequestLocale(), ...getHistoryFields(entryId) };
     return await api.search(request, signal);
   } catch (error) {
     if (isUnreachable(error)) queueSearch(submission);
@@ -53,7 +53,7 @@ export function useIsSearchWaiting(entryId: string): boolean {
 }
 
 export function useSearch(submission: Submission): UseInfiniteQueryResult<SearchResponse> {
-  const { api } = useServices();
+  const services = useServices();
   const { entryId, query, inputType } = submission;
   const queueStatus = useQueuedSearchStore(() => findQueuedSearch(entryId)?.status);
 
@@ -64,11 +64,16 @@ export function useSearch(submission: Submission): UseInfiniteQueryResult<Search
 
   return useInfiniteQuery({
     queryKey: ["search", entryId],
-    queryFn: ({ pageParam: offset, signal }) =>
+    queryFn: async ({ pageParam: offset, signal }) =>
       offset === 0
-        ? fetchFirstPage(api, submission, signal)
-        : api.search(
-            { query, inputType, offset, skipHistory: true, ...getRequestLocale() },
+        ? fetchFirstPage(services, submission, signal)
+        : services.api.search(
+            {
+              ...(await createSearchFields(submission, services.photos)),
+              offset,
+              skipHistory: true,
+              ...getRequestLocale(),
+            },
             signal,
           ),
     initialPageParam: 0,
