@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import type { LensResultsParams } from "@/navigation/routes";
 import { useHistoryStore } from "@/stores/history";
 
-import { RED_SHOE } from "../../../dev/fakes/lens-matches";
-import type { InitialRoute } from "../../../dev/launch-options";
-import { pressButton, renderApp } from "../../../dev/testing/render-app";
+import { RED_SHOE } from "@dev/fakes/lens-matches";
+import type { InitialRoute } from "@dev/launch-options";
+import { pressButton, renderApp } from "@dev/testing/render-app";
 
 function createRoute(params?: Partial<LensResultsParams>): InitialRoute {
   return {

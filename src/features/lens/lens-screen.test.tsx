@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import type { Camera, CameraProps } from "@/platform/camera";
 
-import { pressButton, renderApp } from "../../../dev/testing/render-app";
+import { pressButton, renderApp } from "@dev/testing/render-app";
 
 const route = { name: "Lens" } as const;
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton, renderApp } from "../../../dev/testing/render-app";
+import { pressButton, renderApp } from "@dev/testing/render-app";
 
 async function attachPhoto(): Promise<void> {
   await pressButton("Add a photo or video");
