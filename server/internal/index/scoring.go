@@ -17,7 +17,7 @@ const (
 
 // maxRelativeLength caps the length penalty, in average lengths. Without it, an article among
 // short pages could not be found by a word that it mentions once.
-var maxRelativeLength = 2.0
+const maxRelativeLength = 2.0
 
 // lengthNormalizer computes a page's argument to SaturateFrequency from its length.
 type lengthNormalizer struct {

@@ -17,7 +17,7 @@ var (
 const minKeptWords = 8
 
 // minKeptWordShare is the share of the sentence's query words that its shortened form must keep.
-var minKeptWordShare = 0.7
+const minKeptWordShare = 0.7
 
 // dropTrailingClauses returns the longest beginning of the quoted sentence that has at most
 // maxWords words and ends a clause. It returns the whole sentence when there is none.

@@ -10,7 +10,7 @@ import (
 )
 
 // A query word that a sentence lacks counts this much when its context has it.
-var (
+const (
 	headingCredit          = 0.7
 	titleCredit            = 0.75
 	previousSentenceCredit = 0.4
@@ -18,7 +18,7 @@ var (
 )
 
 // The parts of Evidence.Score beside coverage.
-var (
+const (
 	adjacencyBonus  = 0.15
 	answerTypeBonus = 0.12
 	relevanceBonus  = 0.3

@@ -85,6 +85,15 @@ func TestSelectQuotes(t *testing.T) {
 			"Gideon Sundback was an engineer. He patented the fastener in 1917.", 80,
 			[]string{"Gideon Sundback was an engineer.", "He patented the fastener in 1917."},
 		},
+		{
+			"a long sentence loses an added clause", "zipper patent", "",
+			"Sundback got the patent for the modern zipper in 1917, and a factory soon made thousands a day.", 12,
+			[]string{"Sundback got the patent for the modern zipper in 1917"},
+		},
+		{
+			"a long sentence keeps a qualifying clause", "zipper oil", "",
+			"A drop of oil frees a stuck zipper quickly, and it works unless the fabric is silk.", 12, nil,
+		},
 		{"a pronoun without an antecedent is not quoted", "patented fastener", "", "He patented the fastener in 1917.", 80, nil},
 		{"a question is not quoted", "zipper splits", "", "Why is it that a zipper splits?", 80, nil},
 		{

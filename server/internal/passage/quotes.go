@@ -5,14 +5,10 @@ import (
 	"strings"
 
 	"querent/internal/analysis"
-)
 
-var (
 	// minRelativeScore is the fraction of the best sentence's score that a further sentence needs.
 	minRelativeScore = 0.35
-)
 
-const (
 	// maxSharedTerms is the share of a sentence's terms above which it only repeats an earlier one.
 	maxSharedTerms = 0.7
 	// unspacedCharactersPerWord converts the length of Chinese or Japanese text to words.

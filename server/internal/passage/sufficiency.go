@@ -19,7 +19,7 @@ const (
 	// missingNameWeight is per capitalized query word that the page never mentions.
 	missingNameWeight = 0.2
 
-	minConfidence = 1.3
+	minConfidence = 1.14
 	// completeCoverage is enough on its own, so that a query of one or two words can be answered.
 	completeCoverage = 0.999
 )

@@ -1,6 +1,7 @@
 package search
 
 import (
+	"cmp"
 	"context"
 	"slices"
 	"strings"
@@ -16,26 +17,38 @@ const (
 	maxCorrectedWords = 3
 	// goodCoverage is the share of a query's words that, on its best page, makes its results good.
 	goodCoverage = 0.75
+	// A word that pages use at most maxTypoCount times can be their own misspelling. Its correction
+	// must then be minCountRatio times as frequent.
+	maxTypoCount  = 3
+	minCountRatio = 10
 )
 
-// correctSpelling returns the query with each word that no page contains replaced by a similar
-// word that one does. It returns "" when there is no such word, or the results are good as they are.
-func correctSpelling(ctx context.Context, snapshot *index.Snapshot, retrieval *Retrieval) (string, error) {
-	unknownWords := slices.DeleteFunc(slices.Clone(retrieval.Query.Words), func(word passage.Word) bool {
-		return word.PageCount > 0 || strings.ContainsFunc(word.Text, func(r rune) bool { return !unicode.IsLetter(r) })
-	})
-	if len(unknownWords) == 0 || len(unknownWords) > maxCorrectedWords || hasGoodResults(retrieval) {
+// correctSpelling returns the query with its misspelled words replaced by words of the index. It
+// returns "" when there are none, or the results are good as they are.
+func correctSpelling(ctx context.Context, snapshot *index.Snapshot, retrieval *Retrieval, hasOverview bool) (string, error) {
+	if hasGoodResults(retrieval, hasOverview) {
 		return "", nil
 	}
 	dictionaries, err := snapshot.LoadDictionaries(ctx)
 	if err != nil {
 		return "", err
 	}
+	rareWords := slices.DeleteFunc(slices.Clone(retrieval.Query.Words), func(word passage.Word) bool {
+		return strings.ContainsFunc(word.Text, func(r rune) bool { return !unicode.IsLetter(r) || analysis.IsUnspaced(r) }) ||
+			spelling.CountWord(strings.ToLower(word.Text), dictionaries) > maxTypoCount
+	})
+	// On a small index most words are rare, so the words that no page has go first.
+	slices.SortStableFunc(rareWords, func(a, b passage.Word) int { return cmp.Compare(a.PageCount, b.PageCount) })
+
 	analyzers := listQueryAnalyzers(snapshot, retrieval.request.Language)
 	corrected := retrieval.request.Query
-	for _, word := range unknownWords {
+	for _, word := range rareWords[:min(len(rareWords), maxCorrectedWords)] {
 		for _, candidate := range spelling.FindCorrections(strings.ToLower(word.Text), dictionaries) {
-			isUsable, err := isSearchable(ctx, snapshot, tokenizeQuery(candidate, analyzers)[0])
+			token := tokenizeQuery(candidate, analyzers)[0]
+			if word.PageCount > 0 && !isLikelyTypo(word, token, dictionaries) {
+				break
+			}
+			isUsable, err := isSearchable(ctx, snapshot, token)
 			if err != nil {
 				return "", err
 			}
@@ -51,16 +64,34 @@ func correctSpelling(ctx context.Context, snapshot *index.Snapshot, retrieval *R
 	return corrected, nil
 }
 
-func hasGoodResults(retrieval *Retrieval) bool {
-	if len(retrieval.Hits) == 0 {
+// isLikelyTypo decides for a word whose stem is indexed. "zippers" is not a typo of "zipper", and
+// "cafe" is not one of "café", but "begining" is one of "beginning".
+func isLikelyTypo(word passage.Word, correction queryToken, dictionaries []*spelling.Dictionary) bool {
+	typed, intended := analysis.Fold(word.Text), analysis.Fold(correction.text)
+	isSameStem := slices.Equal(word.Terms, correction.terms)
+	if isSameStem && (strings.HasPrefix(typed, intended) || strings.HasPrefix(intended, typed)) {
 		return false
 	}
+	typedCount := spelling.CountWord(strings.ToLower(word.Text), dictionaries)
+	return spelling.CountWord(correction.text, dictionaries) >= minCountRatio*max(1, typedCount)
+}
+
+// hasGoodResults is true when the best page answers the query, has most of its words or, for a
+// single word, has it in its title.
+func hasGoodResults(retrieval *Retrieval, hasOverview bool) bool {
+	words := retrieval.Query.Words
+	if len(retrieval.Hits) == 0 || len(words) == 0 {
+		return len(words) == 0
+	}
 	match := retrieval.Hits[0].Match
+	if len(words) == 1 {
+		return strings.Contains(analysis.Fold(match.Document.Title), analysis.Fold(words[0].Text))
+	}
 	foundWords := map[int32]bool{}
 	for _, occurrence := range slices.Concat(match.TitleOccurrences, match.Occurrences) {
 		foundWords[occurrence.Word] = true
 	}
-	return float64(len(foundWords)) > goodCoverage*float64(len(retrieval.Query.Words))
+	return hasOverview || float64(len(foundWords)) > goodCoverage*float64(len(words))
 }
 
 // isSearchable is false for a word that only deleted, blocked or spam pages contain.

@@ -11,7 +11,7 @@ import (
 )
 
 // Parameters of RM3 pseudo-relevance feedback.
-var (
+const (
 	feedbackPageCount = 10
 	feedbackTermCount = 20
 	// feedbackSharpness is the power of its score by which a page's terms count.

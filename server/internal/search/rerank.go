@@ -10,18 +10,14 @@ import (
 
 	"querent/internal/index"
 	"querent/internal/passage"
-)
 
-var (
 	proximityWeight = 0.15
 	passageWeight   = 0.2
 	// passageTokenCount is the length of the window that scoreBestPassage slides over a page.
-	passageTokenCount = 50.0
+	passageTokenCount = 50
 	// maxProximityDistance is in tokens.
-	maxProximityDistance = int32(5)
-)
+	maxProximityDistance = 5
 
-const (
 	// maxRecencyBoost is for a page published now. It halves every recencyHalfLife.
 	maxRecencyBoost = 0.6
 	recencyHalfLife = 14 * 24 * time.Hour
@@ -95,7 +91,7 @@ func scoreBestPassage(query passage.Query, match *passage.Match) float64 {
 	bestScore, first := score, 0
 	for _, occurrence := range match.Occurrences {
 		addOccurrence(occurrence)
-		for ; occurrence.Token-match.Occurrences[first].Token >= int32(passageTokenCount); first++ {
+		for ; occurrence.Token-match.Occurrences[first].Token >= passageTokenCount; first++ {
 			word := match.Occurrences[first].Word
 			if counts[word]--; counts[word] == 0 {
 				score -= query.Words[word].Weight

@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"path"
 	"slices"
+	"strings"
 	"testing"
 	"time"
 
@@ -198,10 +199,12 @@ func TestEmptyResultsDescribeTheIndex(t *testing.T) {
 func TestCorrection(t *testing.T) {
 	service := newTestService(t,
 		index.Page{URL: "https://a.example/zipper", Text: "Fix a broken jacket zipper slider quickly."},
+		index.Page{URL: "https://a.example/story", Text: strings.Repeat("The beginning. ", minCountRatio)},
 		index.Page{URL: "https://spam.example/casino", Text: "casino", SpamScore: 0.9},
 	)
 	for _, test := range []struct{ name, query, expected string }{
 		{"an unknown word is corrected", "fix ziper", "fix zipper"},
+		{"a misspelling with an indexed stem is corrected", "begining", "beginning"},
 		{"a correct query is not", "fix zipper", ""},
 		{"another form of an indexed word is not", "zippers", ""},
 		{"a query with good results is not", "fix broken jacket slider ziper", ""},

@@ -58,7 +58,7 @@ func (s *Service) Search(ctx context.Context, request Request) (*Response, error
 			return err
 		}
 		response.Overview = s.composeOverview(retrieval)
-		if response.Correction, err = correctSpelling(ctx, snapshot, retrieval); err != nil {
+		if response.Correction, err = correctSpelling(ctx, snapshot, retrieval, response.Overview != nil); err != nil {
 			return err
 		}
 		if len(retrieval.Hits) == 0 {

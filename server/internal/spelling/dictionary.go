@@ -6,6 +6,7 @@ import (
 	"math"
 	"math/bits"
 	"slices"
+	"strings"
 	"unicode/utf8"
 )
 
@@ -14,8 +15,9 @@ const (
 	// maxLetterSetDifference is how many letters may be in only one of the two words.
 	maxLetterSetDifference = 4
 	// frequencyWeight is the edit cost that an e-fold higher word count offsets.
-	frequencyWeight = 0.06
-	maxCorrections  = 3
+	frequencyWeight  = 0.13
+	wrongInitialCost = 0.3
+	maxCorrections   = 3
 )
 
 // bucketKey groups words by length and by the sound of their first letter, which people rarely get wrong.
@@ -39,11 +41,30 @@ type Dictionary struct {
 func NewDictionary(wordCounts map[string]int) *Dictionary {
 	dictionary := &Dictionary{buckets: map[bucketKey][]entry{}}
 	for word, count := range wordCounts {
-		first, _ := utf8.DecodeRuneInString(word)
-		key := bucketKey{getSoundClass(first), utf8.RuneCountInString(word)}
+		key := getBucketKey(word)
 		dictionary.buckets[key] = append(dictionary.buckets[key], entry{word, computeLetterSet(word), int32(min(count, math.MaxInt32))})
 	}
+	for _, bucket := range dictionary.buckets {
+		slices.SortFunc(bucket, func(a, b entry) int { return cmp.Compare(a.word, b.word) })
+	}
 	return dictionary
+}
+
+func getBucketKey(word string) bucketKey {
+	first, _ := utf8.DecodeRuneInString(word)
+	return bucketKey{getSoundClass(first), utf8.RuneCountInString(word)}
+}
+
+// CountWord returns how often the lower-case word occurs in dictionaries.
+func CountWord(word string, dictionaries []*Dictionary) int {
+	count := 0
+	for _, dictionary := range dictionaries {
+		bucket := dictionary.buckets[getBucketKey(word)]
+		if position, isFound := slices.BinarySearchFunc(bucket, word, func(known entry, word string) int { return cmp.Compare(known.word, word) }); isFound {
+			count += int(bucket[position].count)
+		}
+	}
+	return count
 }
 
 // FindCorrections returns up to three other words of dictionaries that are close to the lower-case
@@ -65,6 +86,9 @@ func FindCorrections(word string, dictionaries []*Dictionary) []string {
 	for candidate, count := range counts {
 		if distance := measurer.measure(candidate, maxDistance); distance <= maxDistance && candidate != word {
 			costs[candidate] = distance - frequencyWeight*math.Log(float64(count))
+			if !strings.HasPrefix(candidate, string(typed[0])) {
+				costs[candidate] += wrongInitialCost
+			}
 			corrections = append(corrections, candidate)
 		}
 	}

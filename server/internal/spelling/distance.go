@@ -12,7 +12,7 @@ const (
 	vowelInsertionCost    = 0.65
 	doubledLetterCost     = 0.35
 	transpositionCost     = 0.6
-	omittedLetterDiscount = 0.85
+	omittedLetterDiscount = 0.72
 )
 
 // getSoundClass maps letters that can stand for the same sound to one of them.
