@@ -3,6 +3,7 @@ import type { ResultItem } from "@/api/types";
 
 import { SCENES } from "./camera";
 import type { FakeControls } from "./controls";
+import { solveHomework } from "./homework";
 import {
   BIRD_PAGES,
   BLUE_SHOES,
@@ -100,6 +101,7 @@ function searchVisually(controls: FakeControls, { mode, addedWords }: LensReques
 export function createFakeLensApi(controls: FakeControls): LensApi {
   return {
     async analyzePhoto(request) {
+      if (request.mode === "homework") return solveHomework(controls, request);
       return searchVisually(controls, request);
     },
     transformPhoto: async () => SCENES[controls.getState().cameraScene ?? "shoe"].uri,

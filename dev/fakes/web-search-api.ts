@@ -3,6 +3,7 @@ import type { ResultItem } from "@/api/types";
 import type { SearchRequest, SearchResponse, WebSearchApi } from "@/api/web-search-api";
 import { createId } from "@/lib/create-id";
 
+import { findSolution } from "./homework";
 import { OVERVIEWS, PAGES } from "./pages";
 
 const STOP_WORDS = new Set(["a", "an", "how", "in", "is", "long", "of", "on", "the", "to"]);
@@ -39,6 +40,7 @@ function searchPages({ query }: SearchRequest): SearchResponse {
 
   return {
     results,
+    solution: findSolution(query),
     overview: overview && { id: query, query, generatedAt: new Date().toISOString(), ...overview },
     correction: correction === query ? undefined : correction,
     indexSummary:

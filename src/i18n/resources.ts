@@ -1,6 +1,7 @@
 import { account } from "./account";
 import { aiMode } from "./ai-mode";
 import { common } from "./common";
+import { homework } from "./homework";
 import { lens } from "./lens";
 import { search } from "./search";
 import { song } from "./song";
@@ -10,6 +11,7 @@ export const namespaces = {
   account,
   aiMode,
   common,
+  homework,
   lens,
   search,
   song,

@@ -8,6 +8,8 @@ import { FeatureGate } from "@/components/feature-gate";
 import { MOTION_DURATION_MS } from "@/constants/theme";
 import { HistoryScreen } from "@/features/account/history-screen";
 import { LanguagePickerScreen, RegionPickerScreen } from "@/features/account/picker-screens";
+import { HomeworkScreen } from "@/features/homework/homework-screen";
+import { QuizScreen } from "@/features/homework/quiz-screen";
 import { LensResultsScreen } from "@/features/lens/lens-results-screen";
 import { SearchScreen } from "@/features/search/search-screen";
 import { SongScreen } from "@/features/song/song-screen";
@@ -57,6 +59,12 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           component={LensResultsScreen}
           layout={({ children }) => <FeatureGate feature="lens">{children}</FeatureGate>}
         />
+        <Stack.Group
+          screenLayout={({ children }) => <FeatureGate feature="homework">{children}</FeatureGate>}
+        >
+          <Stack.Screen name="Homework" component={HomeworkScreen} />
+          <Stack.Screen name="Quiz" component={QuizScreen} />
+        </Stack.Group>
         <Stack.Screen
           name="Search"
           component={SearchScreen}

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 
-import type { InputType, Overview } from "@/api/types";
+import type { InputType, Overview, QuizItem } from "@/api/types";
 
 export type LensMode = "search" | "translate" | "homework" | "shop" | "identify";
 
@@ -48,6 +48,10 @@ export type RootStackParamList = {
   /** The search box, expanded, with the keyboard open. */
   Search: { query?: string; attachment?: Attachment } | undefined;
   LensResults: LensResultsParams;
+  /** Homework without a photo. */
+  Homework: undefined;
+  /** `items` is the first round; without it the questions are requested for `problem`. */
+  Quiz: { problem: string; items?: QuizItem[] };
   Live: undefined;
   Song: undefined;
   History: undefined;

@@ -36,7 +36,11 @@ function splitRuns(line: string): MathRun[] {
   const afterMatch = match.index + match[0].length;
   if (match[1] !== undefined) {
     const exponent: MathRun = { kind: "exponent", text: removeBrackets(match[1]) };
-    return [...splitText(line.slice(0, match.index)), exponent, ...splitRuns(line.slice(afterMatch))];
+    return [
+      ...splitText(line.slice(0, match.index)),
+      exponent,
+      ...splitRuns(line.slice(afterMatch)),
+    ];
   }
 
   const start = findOperandEnd(line, match.index - 1, -1);

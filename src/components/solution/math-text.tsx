@@ -8,7 +8,11 @@ import { layOutMath, type MathRun } from "./math-layout";
 const SIZE_CLASSES = {
   medium: { line: "text-xl font-normal", small: "text-base", exponent: "text-xs" },
   large: { line: "text-2xl", small: "text-xl", exponent: "text-sm" },
-  answer: { line: "text-3xl font-bold", small: "text-2xl font-bold", exponent: "text-base font-bold" },
+  answer: {
+    line: "text-3xl font-bold",
+    small: "text-2xl font-bold",
+    exponent: "text-base font-bold",
+  },
 };
 
 /** Maths runs from left to right in every interface language. */

@@ -16,7 +16,13 @@ const SYMBOL_ROWS = [
   ["=", "²", "^", "√", "<", ">"],
 ];
 
-const EXAMPLES = ["x² − 5x = 6", "1/2 + 2/3", "−2x + 5 > 11", "70 °F → °C", "V = 12 V, R = 4 Ω, I = ?"];
+const EXAMPLES = [
+  "x² − 5x = 6",
+  "1/2 + 2/3",
+  "−2x + 5 > 11",
+  "70 °F → °C",
+  "V = 12 V, R = 4 Ω, I = ?",
+];
 
 interface ProblemEditorProps {
   initialText: string;
@@ -25,11 +31,18 @@ interface ProblemEditorProps {
   onCancel?: () => void;
 }
 
-export function ProblemEditor({ initialText, onSubmit, onCancel }: ProblemEditorProps): ReactElement {
+export function ProblemEditor({
+  initialText,
+  onSubmit,
+  onCancel,
+}: ProblemEditorProps): ReactElement {
   const { t } = useTranslation(["homework", "common"]);
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
-  const [selection, setSelection] = useState({ start: initialText.length, end: initialText.length });
+  const [selection, setSelection] = useState({
+    start: initialText.length,
+    end: initialText.length,
+  });
   const isTooLong = getQueryLength(text) > MAX_QUERY_LENGTH;
 
   function insertSymbol(symbol: string): void {
@@ -82,7 +95,12 @@ export function ProblemEditor({ initialText, onSubmit, onCancel }: ProblemEditor
         </View>
         <View className="flex-row gap-3">
           {onCancel && (
-            <Button variant="outline" label={t("common:actions.cancel")} onPress={onCancel} className="flex-1" />
+            <Button
+              variant="outline"
+              label={t("common:actions.cancel")}
+              onPress={onCancel}
+              className="flex-1"
+            />
           )}
           <Button
             label={t("editor.solve")}
@@ -98,7 +116,12 @@ export function ProblemEditor({ initialText, onSubmit, onCancel }: ProblemEditor
             </Text>
             <View className="flex-row flex-wrap gap-x-2">
               {EXAMPLES.map((example) => (
-                <Chip key={example} label={`\u2066${example}\u2069`} accessibilityLabel={example} onPress={() => onSubmit(example)} />
+                <Chip
+                  key={example}
+                  label={`\u2066${example}\u2069`}
+                  accessibilityLabel={example}
+                  onPress={() => onSubmit(example)}
+                />
               ))}
             </View>
           </View>

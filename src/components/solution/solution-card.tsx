@@ -15,7 +15,13 @@ import { AnswerText, CheckNote, ProblemText, Refusal } from "./solution-parts";
 import { StepList } from "./step-list";
 
 /** The solver's answer to a search, above the links. */
-export function SolutionCard({ query, solution }: { query: string; solution: Solution }): ReactElement {
+export function SolutionCard({
+  query,
+  solution,
+}: {
+  query: string;
+  solution: Solution;
+}): ReactElement {
   const { t } = useTranslation("homework");
   const navigation = useNavigation();
   const { copyText } = useTextActions();
@@ -55,7 +61,11 @@ export function SolutionCard({ query, solution }: { query: string; solution: Sol
           label={t(isExpanded ? "hideSteps" : "showSteps")}
           onPress={() => setIsExpanded(!isExpanded)}
         />
-        <Chip icon="quiz" label={t("testMe")} onPress={() => navigation.navigate("Quiz", { problem: query })} />
+        <Chip
+          icon="quiz"
+          label={t("testMe")}
+          onPress={() => navigation.navigate("Quiz", { problem: query })}
+        />
       </View>
     </Card>
   );

@@ -33,7 +33,11 @@ export function SolutionPanel({ photoUri }: { photoUri?: string }): ReactElement
   const [text, setText] = useState<string>();
   const [isEditing, setIsEditing] = useState(false);
   const hasProblem = text !== undefined || photoUri !== undefined;
-  const { data: result, error, refetch } = useQuery({
+  const {
+    data: result,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ["homework", photoUri, text, i18n.language],
     async queryFn({ signal }) {
       const input = text === undefined ? { photoUri } : { text };

@@ -14,7 +14,10 @@ export function StepList({ steps }: { steps: SolutionStep[] }): ReactElement {
         <View
           key={index}
           role="listitem"
-          className={twMerge("flex-row items-start gap-3 py-3", index > 0 && "border-t border-border")}
+          className={twMerge(
+            "flex-row items-start gap-3 py-3",
+            index > 0 && "border-t border-border",
+          )}
         >
           <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primary-tint px-1">
             <Text variant="caption" color="primary" className="font-bold">

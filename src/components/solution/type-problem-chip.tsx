@@ -6,12 +6,17 @@ import { View } from "react-native";
 import { Chip } from "../ui/chip";
 
 /** Opens Homework without a photo. */
-export function TypeProblemChip(): ReactElement {
+export function TypeProblemChip({ variant }: { variant: "scrim" | "outline" }): ReactElement {
   const { t } = useTranslation("homework");
   const navigation = useNavigation();
   return (
     <View className="items-center px-5">
-      <Chip variant="scrim" icon="keyboard" label={t("type")} onPress={() => navigation.navigate("Homework")} />
+      <Chip
+        variant={variant}
+        icon="keyboard"
+        label={t("type")}
+        onPress={() => navigation.navigate("Homework")}
+      />
     </View>
   );
 }

@@ -32,7 +32,12 @@ function WebLinks({ result }: { result: LensResult }): ReactElement | null {
       {links.map((link) => (
         <ResultRow key={link.id} item={link} />
       ))}
-      <Button variant="outline" icon="search" label={t("searchWeb")} onPress={() => openResults({ query: webQuery })} />
+      <Button
+        variant="outline"
+        icon="search"
+        label={t("searchWeb")}
+        onPress={() => openResults({ query: webQuery })}
+      />
     </View>
   );
 }

@@ -17,12 +17,20 @@ function getSegmentClass(outcome: boolean | undefined, isCurrent: boolean): stri
 }
 
 /** Asks the items in order, then shows the score. */
-export function QuizRound({ items, onRestart }: { items: QuizItem[]; onRestart: () => void }): ReactElement {
+export function QuizRound({
+  items,
+  onRestart,
+}: {
+  items: QuizItem[];
+  onRestart: () => void;
+}): ReactElement {
   const { t } = useTranslation("homework");
   const { haptics } = useServices();
   const [itemIndex, setItemIndex] = useState(0);
   const [chosenIndexes, setChosenIndexes] = useState<number[]>([]);
-  const outcomes = chosenIndexes.map((chosenIndex, index) => chosenIndex === items[index]?.correctIndex);
+  const outcomes = chosenIndexes.map(
+    (chosenIndex, index) => chosenIndex === items[index]?.correctIndex,
+  );
   const item = items[itemIndex];
   if (!item) return <QuizScore items={items} outcomes={outcomes} onRestart={onRestart} />;
 
@@ -38,7 +46,10 @@ export function QuizRound({ items, onRestart }: { items: QuizItem[]; onRestart: 
           {items.map((_, index) => (
             <View
               key={index}
-              className={twMerge("h-1 flex-1 rounded-full", getSegmentClass(outcomes[index], index === itemIndex))}
+              className={twMerge(
+                "h-1 flex-1 rounded-full",
+                getSegmentClass(outcomes[index], index === itemIndex),
+              )}
             />
           ))}
         </View>
@@ -46,7 +57,12 @@ export function QuizRound({ items, onRestart }: { items: QuizItem[]; onRestart: 
           {t("quiz.progress", { number: itemIndex + 1, total: items.length })}
         </Text>
       </View>
-      <QuizQuestion key={itemIndex} item={item} chosenIndex={chosenIndexes[itemIndex]} onChoose={chooseOption} />
+      <QuizQuestion
+        key={itemIndex}
+        item={item}
+        chosenIndex={chosenIndexes[itemIndex]}
+        onChoose={chooseOption}
+      />
       <Button
         label={t(itemIndex + 1 < items.length ? "quiz.next" : "quiz.finish")}
         disabled={chosenIndexes[itemIndex] === undefined}

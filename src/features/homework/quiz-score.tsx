@@ -41,7 +41,10 @@ export function QuizScore({ items, outcomes, onRestart }: QuizScoreProps): React
               aria-label={`${t(outcomes[index] ? "quiz.correct" : "quiz.incorrect")}: ${question}, ${options[correctIndex]}`}
               className="flex-row gap-3"
             >
-              <Icon name={outcomes[index] ? "check-circle" : "cancel"} color={outcomes[index] ? "success" : "error"} />
+              <Icon
+                name={outcomes[index] ? "check-circle" : "cancel"}
+                color={outcomes[index] ? "success" : "error"}
+              />
               <View className="flex-1 items-start">
                 <Text color="muted">{question}</Text>
                 <Text variant="button">{options[correctIndex]}</Text>
@@ -51,7 +54,11 @@ export function QuizScore({ items, outcomes, onRestart }: QuizScoreProps): React
         </Card>
       </ScrollView>
       <View className="flex-row gap-3 px-5 py-3">
-        <Button variant="outline" label={t("common:actions.done")} onPress={() => navigation.goBack()} />
+        <Button
+          variant="outline"
+          label={t("common:actions.done")}
+          onPress={() => navigation.goBack()}
+        />
         <Button icon="refresh" label={t("quiz.again")} onPress={onRestart} className="flex-1" />
       </View>
     </>

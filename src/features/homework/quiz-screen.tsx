@@ -19,9 +19,14 @@ function QuizBody({ problem, items: firstItems }: RouteParams<"Quiz">): ReactEle
   const analyzePhoto = useAnalyzePhoto();
   const [roundIndex, setRoundIndex] = useState(0);
   // The server draws new questions each time that it solves the problem.
-  const { data: items, error, refetch } = useQuery({
+  const {
+    data: items,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ["quiz", problem, roundIndex],
-    queryFn: async ({ signal }) => (await analyzePhoto({ mode: "homework", text: problem }, signal)).quiz ?? [],
+    queryFn: async ({ signal }) =>
+      (await analyzePhoto({ mode: "homework", text: problem }, signal)).quiz ?? [],
     initialData: roundIndex === 0 ? firstItems : undefined,
     staleTime: Infinity,
     gcTime: 0,
@@ -31,7 +36,10 @@ function QuizBody({ problem, items: firstItems }: RouteParams<"Quiz">): ReactEle
     const action = { label: t("common:actions.back"), onPress: () => navigation.goBack() };
     return <StateView icon="quiz" title={t("quiz.emptyTitle")} action={action} />;
   }
-  if (items) return <QuizRound key={roundIndex} items={items} onRestart={() => setRoundIndex(roundIndex + 1)} />;
+  if (items)
+    return (
+      <QuizRound key={roundIndex} items={items} onRestart={() => setRoundIndex(roundIndex + 1)} />
+    );
   if (error) return <ErrorView error={error} onRetry={refetch} />;
   return (
     <SkeletonGroup className="gap-2 px-5 pt-1">

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CameraPreview } from "@/components/camera-preview";
+import { TypeProblemChip } from "@/components/solution/type-problem-chip";
 import type { LensMode } from "@/navigation/routes";
 import type { CameraFacing, CameraHandle } from "@/platform/camera";
 import { useServices } from "@/platform/services";
@@ -124,6 +125,7 @@ export function CaptureView({
           onLayout={(event) => setBottomInset(event.nativeEvent.layout.height)}
         >
           {takesWords && <WordsField words={words} onChange={setWords} />}
+          {mode === "homework" && <TypeProblemChip variant="scrim" />}
           <ShutterRow
             mode={mode}
             isReady={isReady}

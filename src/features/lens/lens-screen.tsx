@@ -11,6 +11,7 @@ import { View } from "react-native";
 
 import { CameraDenied } from "@/components/camera-denied";
 import { FeatureGate } from "@/components/feature-gate";
+import { TypeProblemChip } from "@/components/solution/type-problem-chip";
 import type { ButtonProps } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
 import { StateView } from "@/components/ui/state-view";
@@ -83,6 +84,7 @@ function LensCamera({ mode }: { mode: LensMode }): ReactElement {
           />
         )}
         <View className="pb-2">
+          {mode === "homework" && <TypeProblemChip variant="outline" />}
           <ModeChips value={mode} onChange={changeMode} chipClassName="bg-muted/10" />
         </View>
       </Screen>

@@ -1,5 +1,6 @@
 import type { ComponentType, RefObject } from "react";
 
+import { SolutionPanel } from "@/components/solution/solution-panel";
 import type { LensMode } from "@/navigation/routes";
 import type { CameraHandle } from "@/platform/camera";
 
@@ -23,7 +24,7 @@ export interface PreviewOverlayProps {
 export const RESULT_PANELS: Partial<Record<LensMode, ComponentType<ResultPanelProps>>> = {
   // translate: a panel with the translated photo.
 
-  // homework: a panel with the solution.
+  homework: SolutionPanel,
 };
 
 /** Drawn over the whole preview once the camera is ready, in place of the frame and the words field. */

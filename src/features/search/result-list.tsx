@@ -7,6 +7,7 @@ import type { SearchResponse } from "@/api/web-search-api";
 import { OverviewCard } from "@/components/overview-card";
 import { ResultRow } from "@/components/result-row";
 import { ResultsSkeleton } from "@/components/results-skeleton";
+import { SolutionCard } from "@/components/solution/solution-card";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/hooks/use-colors";
@@ -45,7 +46,7 @@ interface ResultListProps {
 
 export function ResultList({ query, response, search }: ResultListProps): ReactElement {
   const colors = useColors();
-  const { overview, results, correction, indexSummary } = response;
+  const { overview, results, correction, indexSummary, solution } = response;
 
   function loadNextPage(): void {
     if (search.hasNextPage && !search.isFetching && !search.isFetchNextPageError) {
@@ -79,12 +80,15 @@ export function ResultList({ query, response, search }: ResultListProps): ReactE
       }
       ListHeaderComponent={
         <View className="gap-3 pb-3">
+          {solution && <SolutionCard query={query} solution={solution} />}
           {correction !== undefined && <CorrectionLink correction={correction} />}
           {overview && <OverviewCard overview={overview} />}
           <View />
         </View>
       }
-      ListEmptyComponent={overview ? null : <NoResults query={query} indexSummary={indexSummary} />}
+      ListEmptyComponent={
+        overview || solution ? null : <NoResults query={query} indexSummary={indexSummary} />
+      }
       ListFooterComponent={results.length > 0 ? <ListFooter search={search} /> : null}
     />
   );

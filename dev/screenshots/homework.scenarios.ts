@@ -1,0 +1,110 @@
+import type { Page } from "@playwright/test";
+
+import solutions from "../fakes/solutions.json";
+import type { InitialRoute } from "../launch-options";
+import { defineScenario } from "./scenario";
+
+const PHOTO_ROUTE: InitialRoute = {
+  name: "LensResults",
+  params: { photoUri: "data:,", mode: "homework" },
+};
+const QUIZ_ROUTE: InitialRoute = { name: "Quiz", params: { problem: "1/2 + 2/3" } };
+const WORD_PROBLEM = Object.keys(solutions).find((problem) => problem.startsWith("Lia")) ?? "";
+
+function defineTypedScenario(name: string, problem: string): void {
+  defineScenario(name, {
+    route: { name: "Homework" },
+    async prepare(page) {
+      await page.getByRole("textbox").fill(problem);
+      await page.getByRole("button", { name: "Solve" }).click();
+      await page.getByRole("button", { name: "Edit problem" }).waitFor();
+    },
+  });
+}
+
+async function answerQuestion(page: Page): Promise<void> {
+  await page.getByRole("radio").first().click();
+  await page.getByRole("button", { name: /Next question|See score/ }).click();
+}
+
+defineScenario("camera", {
+  route: { name: "Lens", params: { mode: "homework" } },
+  settings: { cameraScene: "shoe" },
+  prepare: (page) => page.getByRole("button", { name: "Type a problem" }).waitFor(),
+});
+
+defineScenario("solution", {
+  route: PHOTO_ROUTE,
+  prepare: (page) => page.getByText("Checked").waitFor(),
+});
+
+defineScenario("loading", {
+  route: PHOTO_ROUTE,
+  settings: { latencyMs: 29_000 },
+  prepare: (page) => page.getByRole("progressbar").last().waitFor(),
+});
+
+defineScenario("no-text", {
+  route: PHOTO_ROUTE,
+  settings: { lensResult: "empty" },
+  prepare: (page) => page.getByText("No problem found").waitFor(),
+});
+
+defineScenario("editing", {
+  route: PHOTO_ROUTE,
+  prepare: (page) => page.getByRole("button", { name: "Edit problem" }).click(),
+});
+
+defineScenario("typing", {
+  route: { name: "Homework" },
+  prepare: (page) => page.getByRole("textbox").waitFor(),
+});
+
+defineTypedScenario("fractions", "1/2 + 2/3");
+defineTypedScenario("physics", "V = 12 V, R = 4 Ω, I = ?");
+defineTypedScenario("word-problem", WORD_PROBLEM);
+defineTypedScenario("division-by-zero", "1/0");
+defineTypedScenario("out-of-reach", "Why do clouds show the weather to come?");
+
+defineScenario("results-card", {
+  route: { name: "Results", params: { query: "70 °F → °C" } },
+  prepare: (page) => page.getByRole("button", { name: "Show steps" }).waitFor(),
+});
+
+defineScenario("results-card-steps", {
+  route: { name: "Results", params: { query: "1/2 + 2/3" } },
+  prepare: (page) => page.getByRole("button", { name: "Show steps" }).click(),
+});
+
+defineScenario("quiz", {
+  route: QUIZ_ROUTE,
+  prepare: (page) => page.getByRole("radio").first().waitFor(),
+});
+
+defineScenario("quiz-answered", {
+  route: { name: "Quiz", params: { problem: "x^2 - 5x = 6" } },
+  prepare: (page) => page.getByRole("radio").first().click(),
+});
+
+defineScenario("quiz-score", {
+  route: QUIZ_ROUTE,
+  async prepare(page) {
+    const { length } = solutions["1/2 + 2/3"].quiz;
+    for (let index = 0; index < length; index += 1) await answerQuestion(page);
+  },
+});
+
+defineScenario("arabic", {
+  route: PHOTO_ROUTE,
+  stores: {
+    settings: {
+      region: "EG",
+      language: "ar",
+      saveHistory: true,
+      appearance: "system",
+      hasChosenRegion: true,
+      hasChosenLanguage: true,
+    },
+  },
+  prepare: (page) => page.getByText("تم التحقق").waitFor(),
+});
