@@ -5,7 +5,9 @@ import (
 	"strings"
 
 	"querent/internal/analysis"
+)
 
+const (
 	// minRelativeScore is the fraction of the best sentence's score that a further sentence needs.
 	minRelativeScore = 0.35
 

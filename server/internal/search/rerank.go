@@ -10,7 +10,9 @@ import (
 
 	"querent/internal/index"
 	"querent/internal/passage"
+)
 
+const (
 	proximityWeight = 0.15
 	passageWeight   = 0.2
 	// passageTokenCount is the length of the window that scoreBestPassage slides over a page.
