@@ -369,6 +369,80 @@ paths:
 
   # ---- Feed ----
 
+  /feed:
+    get:
+      operationId: getFeed
+      summary: List the cards of the followed interests, best first, or the latest ones for an anonymous user.
+      x-feature: feed
+      security: [{ bearerAuth: [] }, {}]
+      parameters:
+        - { name: cursor, in: query, schema: { type: string, maxLength: 16384 } }
+        - { name: region, in: query, schema: { $ref: "#/components/schemas/Region" } }
+        - { name: language, in: query, schema: { $ref: "#/components/schemas/Language" } }
+      responses:
+        "200":
+          description: Up to 20 cards.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/FeedPage" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /feed/{id}/dismiss:
+    parameters:
+      - { name: id, in: path, required: true, schema: { $ref: "#/components/schemas/SerialId" } }
+    post:
+      operationId: dismissCard
+      summary: Hide a card and lower its interest's weight by 0.1. Repeating the request changes nothing.
+      security: [{ bearerAuth: [] }]
+      parameters:
+        - name: interestId
+          in: query
+          description: The interest under which the card was shown, for a story in several feeds.
+          schema: { $ref: "#/components/schemas/SerialId" }
+      responses:
+        "204": { description: The card is hidden. }
+        default: { $ref: "#/components/responses/Problem" }
+    delete:
+      operationId: restoreCard
+      summary: Undo a dismissal.
+      security: [{ bearerAuth: [] }]
+      responses:
+        "204": { description: The card is not hidden. }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /interests:
+    get:
+      operationId: listInterests
+      summary: List the interests by name.
+      security: [{ bearerAuth: [] }, {}]
+      responses:
+        "200":
+          description: Every interest.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/InterestList" }
+        default: { $ref: "#/components/responses/Problem" }
+
+  /interests/{id}:
+    parameters:
+      - { name: id, in: path, required: true, schema: { $ref: "#/components/schemas/SerialId" } }
+    put:
+      operationId: updateInterest
+      summary: Follow an interest with weight 1, or unfollow it.
+      security: [{ bearerAuth: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: "#/components/schemas/InterestUpdate" }
+      responses:
+        "200":
+          description: The updated interest.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Interest" }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- Lens ----
 
   /lens:
@@ -960,6 +1034,70 @@ components:
         mediaType: { type: string }
 
     # ---- Feed ----
+
+    SerialId:
+      type: string
+      pattern: "^[0-9]{1,18}$"
+
+    FeedCard:
+      type: object
+      required: [id, interestId, interestName, kind, title, url, source, publishedAt, dismissed]
+      properties:
+        id: { $ref: "#/components/schemas/SerialId" }
+        interestId: { $ref: "#/components/schemas/SerialId" }
+        interestName: { type: string }
+        kind: { type: string, enum: [article, video, news] }
+        title: { type: string }
+        summary: { type: string }
+        url: { type: string }
+        source:
+          type: string
+          description: The title of the feed.
+        imageUrl:
+          type: string
+          description: Path of the thumbnail, relative to the API address.
+        iconUrl:
+          type: string
+          description: Path of the source's icon, relative to the API address.
+        publishedAt: { type: string, format: date-time }
+        dismissed:
+          type: boolean
+          description: Always false, because the server omits dismissed cards.
+
+    FeedPage:
+      type: object
+      required: [cards]
+      properties:
+        cards:
+          type: array
+          items: { $ref: "#/components/schemas/FeedCard" }
+        nextCursor: { type: string }
+
+    Interest:
+      type: object
+      required: [id, name, followed, weight]
+      properties:
+        id: { $ref: "#/components/schemas/SerialId" }
+        name: { type: string }
+        followed: { type: boolean }
+        weight: { type: number, format: double, minimum: 0, maximum: 1 }
+        imageUrl:
+          type: string
+          description: Path of a recent card's thumbnail, relative to the API address.
+
+    InterestList:
+      type: object
+      required: [interests]
+      properties:
+        interests:
+          type: array
+          items: { $ref: "#/components/schemas/Interest" }
+
+    InterestUpdate:
+      type: object
+      required: [followed]
+      properties:
+        followed: { type: boolean }
 
     # ---- Lens ----
 

@@ -21,6 +21,7 @@ var loadSteps = []loadStep{
 	{"pages", loadPages},
 	{"businesses", verifyBusinesses},
 	{"songs", loadSongs},
+	{"feeds", loadFeeds},
 }
 
 func loadFixtures(ctx context.Context, application *app.App, catalog *fixtures.Catalog) error {

@@ -49,6 +49,7 @@ func newRootCommand() *cobra.Command {
 		newHostCommand(),
 		newSongCommand(),
 		newFlagCommand(),
+		newFeedCommand(),
 	)
 	return root
 }

@@ -31,6 +31,7 @@ func (a *App) buildAccountServices(overrides Overrides) (err error) {
 	})
 	a.History = history.NewService(a.Pool, a.Threads)
 	a.Accounts = account.NewService(a.Pool, a.Config.JWTSecret, map[string]account.Exporter{
+		"feed":     a.Feeds,
 		"history":  a.History,
 		"messages": a.Threads,
 	})

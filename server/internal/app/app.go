@@ -17,6 +17,7 @@ import (
 	"querent/internal/config"
 	"querent/internal/crawl"
 	"querent/internal/database"
+	"querent/internal/feed"
 	"querent/internal/fetch"
 	"querent/internal/history"
 	"querent/internal/httpapi"
@@ -57,6 +58,7 @@ type App struct {
 	Accounts *account.Service
 	SignIn   *signin.Service
 	History  *history.Service
+	Feeds    *feed.Service
 
 	Fetcher *fetch.Fetcher
 	Images  *imagestore.Store
@@ -110,6 +112,7 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 		return err
 	}
 	a.buildAnswerServices()
+	a.Feeds = &feed.Service{Pool: a.Pool, Fetcher: a.Fetcher, Images: a.Images, Pages: a.Pages, Now: time.Now}
 	return a.buildAccountServices(overrides)
 }
 
@@ -124,6 +127,7 @@ func (a *App) NewHandler() (http.Handler, error) {
 		Accounts: a.Accounts,
 		SignIn:   a.SignIn,
 		History:  a.History,
+		Feeds:    a.Feeds,
 		Features: a.NewFeatureService(),
 
 		Answers:          a.Answers,

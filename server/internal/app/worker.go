@@ -16,5 +16,7 @@ func (a *App) RunWorker(ctx context.Context) error {
 		{Name: "images:embed", Interval: time.Hour, Run: a.ImageIndex.EmbedMissing},
 		{Name: "crawl:revisit", Interval: crawl.RevisitInterval, Run: a.Crawler.Revisit},
 		{Name: "images:cleanup", Interval: 6 * time.Hour, Run: a.Images.RemoveUnreferenced},
+		{Name: "feeds:refresh", Interval: time.Minute, Run: a.Feeds.RefreshDueSources},
+		{Name: "images:cleanup", Interval: time.Hour, Run: a.Images.RemoveUnreferenced},
 	})
 }

@@ -16,6 +16,7 @@ import (
 	"querent/internal/answer"
 	"querent/internal/apperror"
 	"querent/internal/feature"
+	"querent/internal/feed"
 	"querent/internal/history"
 	"querent/internal/imagegen"
 	"querent/internal/imagestore"
@@ -37,6 +38,7 @@ type Server struct {
 	SignIn   *signin.Service
 	History  *history.Service
 	Features *feature.Service
+	Feeds    *feed.Service
 
 	Answers          *answer.Service
 	Threads          *thread.Store
