@@ -7,6 +7,7 @@ import { createFakeAccountApi } from "./account-api";
 import { createFakeAiModeApi } from "./ai-mode-api";
 import type { FakeControls } from "./controls";
 import { createHttpError } from "./errors";
+import { createFakeFeedApi } from "./feed-api";
 import { createFakeHistoryApi } from "./history-api";
 import { createFakeLensApi } from "./lens-api";
 import { createFakeSongApi } from "./song-api";
@@ -21,6 +22,7 @@ export function createFakeApi(controls: FakeControls): SearchApi {
     ...createFakeLensApi(controls),
     ...createFakeSongApi(controls),
     ...createFakeAiModeApi(controls),
+    ...createFakeFeedApi(controls),
     ...createFakeWebSearchApi(historyApi),
   };
 

@@ -18,6 +18,9 @@ const DEFAULT_SETTINGS = {
   accountMessages: [] as ServerMessage[],
   /** What happens to a stream after its first two events. */
   streamFault: null as "cut" | "stall" | null,
+  /** The interests that the account follows at launch, or null for all. */
+  followedInterests: null as string[] | null,
+  hasFeedSources: true,
   /** The flags that exclude the user's region, and those whose component is missing. */
   regionBlockedFeatures: [] as FeatureKey[],
   unconfiguredFeatures: [] as FeatureKey[],

@@ -1,5 +1,6 @@
 import { createAccountApi, type AccountApi } from "./account-api";
 import { createAiModeApi, type AiModeApi } from "./ai-mode-api";
+import { createFeedApi, type FeedApi } from "./feed-api";
 import { createHistoryApi, type HistoryApi } from "./history-api";
 import { createHttpClient } from "./http-client";
 import { createLensApi, type LensApi } from "./lens-api";
@@ -11,6 +12,7 @@ import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 export type SearchApi =
   & AccountApi
   & AiModeApi
+  & FeedApi
   & HistoryApi
   & LensApi
   & SongApi
@@ -21,6 +23,7 @@ export function createHttpApi(baseUrl: string, getToken: () => string | null): S
   return {
     ...createAccountApi(http),
     ...createAiModeApi(http),
+    ...createFeedApi(http),
     ...createHistoryApi(http),
     ...createLensApi(http),
     ...createSongApi(http),

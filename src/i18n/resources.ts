@@ -3,6 +3,7 @@ import { aiMode } from "./ai-mode";
 import { common } from "./common";
 import { homework } from "./homework";
 import { lens } from "./lens";
+import { feed } from "./feed";
 import { search } from "./search";
 import { song } from "./song";
 
@@ -13,6 +14,7 @@ export const namespaces = {
   common,
   homework,
   lens,
+  feed,
   search,
   song,
 };

@@ -11,6 +11,7 @@ import { LanguagePickerScreen, RegionPickerScreen } from "@/features/account/pic
 import { HomeworkScreen } from "@/features/homework/homework-screen";
 import { QuizScreen } from "@/features/homework/quiz-screen";
 import { LensResultsScreen } from "@/features/lens/lens-results-screen";
+import { FeedSettingsScreen } from "@/features/feed/feed-settings-screen";
 import { SearchScreen } from "@/features/search/search-screen";
 import { SongScreen } from "@/features/song/song-screen";
 import { useColors, useColorSchemeName } from "@/hooks/use-colors";
@@ -52,6 +53,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           layout={({ children }) => <FeatureGate feature="song">{children}</FeatureGate>}
         />
         <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen
+          name="FeedSettings"
+          component={FeedSettingsScreen}
+          layout={({ children }) => <FeatureGate feature="feed">{children}</FeatureGate>}
+        />
         <Stack.Screen name="RegionPicker" component={RegionPickerScreen} />
         <Stack.Screen name="LanguagePicker" component={LanguagePickerScreen} />
         <Stack.Screen

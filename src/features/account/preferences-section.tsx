@@ -7,6 +7,7 @@ import { ListRow, ListSection, SectionTitle } from "@/components/ui/list";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { getLanguageName, getRegionName } from "@/lib/locale-names";
 import { useFeature } from "@/stores/flags";
+import { useFollowedInterestCount } from "@/stores/interests";
 import { useUser } from "@/stores/session";
 import { useSettingsStore } from "@/stores/settings";
 
@@ -17,6 +18,7 @@ export function PreferencesSection({ onLeave }: { onLeave: () => void }): ReactE
   const navigation = useNavigation();
   const user = useUser();
   const hasFeed = useFeature("feed");
+  const interestCount = useFollowedInterestCount();
   const { region, language, appearance } = useSettingsStore((settings) => settings);
 
   return (
@@ -26,6 +28,7 @@ export function PreferencesSection({ onLeave }: { onLeave: () => void }): ReactE
           <ListRow
             icon="tune"
             title={t("profile.interests")}
+            value={interestCount?.toString()}
             trailingIcon="chevron-right"
             onPress={() => {
               onLeave();
