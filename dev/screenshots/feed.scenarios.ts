@@ -35,7 +35,16 @@ defineScenario("anonymous", {
 });
 
 defineScenario("arabic", {
-  stores: { settings: { region: "EG", language: "ar", saveHistory: true, appearance: "system", hasChosenRegion: true, hasChosenLanguage: true } },
+  stores: {
+    settings: {
+      region: "EG",
+      language: "ar",
+      saveHistory: true,
+      appearance: "system",
+      hasChosenRegion: true,
+      hasChosenLanguage: true,
+    },
+  },
   prepare: (page) => scrollToCard(page, /^Why ridge walks/),
 });
 
