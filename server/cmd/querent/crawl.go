@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 	"os"
 	"strconv"
@@ -11,6 +12,7 @@ import (
 
 	"querent/internal/app"
 	"querent/internal/crawl"
+	"querent/internal/feed"
 )
 
 // starterMaxPages keeps the starter crawl to about an hour.
@@ -31,7 +33,9 @@ func newCrawlCommand() *cobra.Command {
 				}
 				seedURLs = append(seedURLs, listedURLs...)
 			}
+			var feedsError error
 			if isStarter {
+				feedsError = addFeeds(command, application, feed.ListStarterSources())
 				starterURLs, err := crawl.ReadSeeds(strings.NewReader(crawl.StarterSeeds))
 				if err != nil {
 					return err
@@ -42,14 +46,14 @@ func newCrawlCommand() *cobra.Command {
 				}
 			}
 			progress := newImportProgress(command, "pages")
-			return progress.finish(application.Crawler.Crawl(command.Context(), seedURLs, options, progress))
+			return errors.Join(feedsError, progress.finish(application.Crawler.Crawl(command.Context(), seedURLs, options, progress)))
 		}),
 	}
 	flags := command.Flags()
 	flags.IntVar(&options.MaxPages, "max-pages", crawl.DefaultMaxPages, "most pages to index per host")
 	flags.Var((*delayFlag)(&options.Delay), "delay", "least time between two requests to a host, such as 500ms or 2s")
 	flags.StringVar(&seedsPath, "seeds", "", "file with one URL per line")
-	flags.BoolVar(&isStarter, "starter", false, fmt.Sprintf("crawl the starter list of open reference and how-to sites, %d pages each", starterMaxPages))
+	flags.BoolVar(&isStarter, "starter", false, fmt.Sprintf("add the starter feeds, and crawl the starter list of open reference and how-to sites, %d pages each", starterMaxPages))
 	return command
 }
 

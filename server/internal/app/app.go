@@ -112,7 +112,7 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 		return err
 	}
 	a.buildAnswerServices()
-	a.Feeds = &feed.Service{Pool: a.Pool, Fetcher: a.Fetcher, Images: a.Images, Pages: a.Pages, Now: time.Now}
+	a.Feeds = &feed.Service{Pool: a.Pool, Fetcher: a.Fetcher, Images: a.Images, Pages: a.Pages, Crawler: a.Crawler, Now: time.Now}
 	return a.buildAccountServices(overrides)
 }
 

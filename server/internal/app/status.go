@@ -29,6 +29,8 @@ var countedRows = []struct{ name, rows string }{
 	{"Blocked hosts", "blocked_hosts"},
 	{"Verified businesses", "verified_businesses"},
 	{"Images searchable by photo", "indexed_images"},
+	{"Feeds", "feeds"},
+	{"Feed cards", "feed_cards"},
 	{"Stored images", "stored_images"},
 }
 

@@ -17,6 +17,5 @@ func (a *App) RunWorker(ctx context.Context) error {
 		{Name: "crawl:revisit", Interval: crawl.RevisitInterval, Run: a.Crawler.Revisit},
 		{Name: "images:cleanup", Interval: 6 * time.Hour, Run: a.Images.RemoveUnreferenced},
 		{Name: "feeds:refresh", Interval: time.Minute, Run: a.Feeds.RefreshDueSources},
-		{Name: "images:cleanup", Interval: time.Hour, Run: a.Images.RemoveUnreferenced},
 	})
 }

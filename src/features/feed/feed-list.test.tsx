@@ -1,9 +1,8 @@
+import { pressButton, renderApp } from "@dev/testing/render-app";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { ApiError } from "@/api/api-error";
 import type { Services } from "@/platform/services";
-
-import { pressButton, renderApp } from "../../../dev/testing/render-app";
 
 const RIDGE_TITLE = "Why ridge walks are best in the last hour of daylight";
 const RIDGE_URL = "http://trailnotes.example/ridge-walks-at-golden-hour";

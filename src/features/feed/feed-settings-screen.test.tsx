@@ -1,6 +1,5 @@
+import { pressButton, renderApp } from "@dev/testing/render-app";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-
-import { pressButton, renderApp } from "../../../dev/testing/render-app";
 
 function renderSettings() {
   return renderApp({ route: { name: "FeedSettings" }, settings: { isSignedIn: true } });
