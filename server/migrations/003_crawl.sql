@@ -1,5 +1,5 @@
 -- +goose Up
--- id is derived from content. An image that no foreign key references is removed after stored_at
+-- id is derived from content. An image that nothing references is removed after stored_at
 -- has passed a grace period.
 CREATE TABLE stored_images (
     id        text PRIMARY KEY,

@@ -13,8 +13,8 @@ import (
 const gracePeriod = 24 * time.Hour
 
 // RemoveUnreferenced deletes the images that were last stored before the grace period and that no
-// foreign key references. It reads the foreign keys from the catalog, so this package does not
-// know the tables of its users.
+// page and no foreign key references. It reads the foreign keys from the catalog, so a new table
+// needs no registration.
 func (s *Store) RemoveUnreferenced(ctx context.Context) error {
 	rows, _ := s.pool.Query(ctx, `
 		SELECT format(' AND NOT EXISTS (SELECT FROM %s owner WHERE owner.%I = stored_images.id)', conrelid::regclass, attname)
@@ -24,7 +24,7 @@ func (s *Store) RemoveUnreferenced(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list foreign keys to stored_images: %w", err)
 	}
-	// The text index stores "" for no image, so its two columns have no foreign key.
+	// The columns of pages have no foreign keys, whose checks would slow down large imports.
 	statement := `
 		DELETE FROM stored_images WHERE stored_at < now() - $1::interval
 		AND NOT EXISTS (SELECT FROM pages WHERE icon_id = stored_images.id)

@@ -1,8 +1,9 @@
 // Package imagestore keeps the thumbnails, site icons, product pictures and song covers that the
 // API serves, so that the app never requests an image from a third party.
 //
-// A column that holds an image id must be declared `text REFERENCES stored_images (id)` and have
-// an index. RemoveUnreferenced deletes every image that no such column holds.
+// Outside the table pages, a column that holds an image id must be declared
+// `text REFERENCES stored_images (id)` and have an index. RemoveUnreferenced deletes every image
+// that no such column holds.
 package imagestore
 
 import (

@@ -106,3 +106,9 @@ func TestMissingLanguageIsDetected(t *testing.T) {
 	importFile(t, fixture, `{"url": "http://a.example/", "title": "A", "text": "Frota un lápiz en los dientes de la cremallera para que se deslice."}`)
 	fixture.RequireColumn(t, "language", "es")
 }
+
+func TestEmptyFileIsAnError(t *testing.T) {
+	if err := ingesttest.NewFixture(t).Pages.ImportJSONLines(t.Context(), strings.NewReader("\n"), &ingesttest.FakeReporter{}); err == nil {
+		t.Error("expected an error")
+	}
+}

@@ -38,18 +38,23 @@ type item struct {
 func (s *Service) importItems(ctx context.Context, items iter.Seq2[item, error], reporter Reporter) error {
 	group, ctx := errgroup.WithContext(ctx)
 	batches := make(chan []Page)
+	importedCount := 0
 	group.Go(func() error {
 		for batch := range batches {
 			if err := s.PutPages(ctx, batch); err != nil {
 				return err
 			}
+			importedCount += len(batch)
 			reporter.ReportImported(len(batch))
 		}
 		return nil
 	})
 	readError := produceBatches(ctx, items, reporter, batches)
 	close(batches)
-	return cmp.Or(group.Wait(), readError)
+	if err := cmp.Or(group.Wait(), readError); err != nil || importedCount > 0 {
+		return err
+	}
+	return errors.New("the input contains no page that can be indexed")
 }
 
 func produceBatches(ctx context.Context, items iter.Seq2[item, error], reporter Reporter, batches chan<- []Page) (readError error) {

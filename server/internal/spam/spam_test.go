@@ -52,7 +52,7 @@ func TestScoreText(t *testing.T) {
 }
 
 func TestScoreDocument(t *testing.T) {
-	farm := repeatFormatted(40, `<a href="http://farm%[1]d.example/">cheap loans %[1]d</a> `)
+	farm := repeatFormatted(40, `<li><a href="http://farm%[1]d.example/">cheap loans %[1]d</a>`)
 	for _, test := range []struct {
 		name, markup string
 		isSpam       bool

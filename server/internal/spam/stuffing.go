@@ -27,7 +27,7 @@ func scoreStuffing(text string) float64 {
 	}
 	wordDensity, phraseDensity := measureKeywordDensity(prose)
 	// Reference pages and listings name their subject in every entry, beside identifiers and prices.
-	proseWeight := 1 - scaleScore(float64(countWords(all, symbolicWord))/float64(max(1, len(all))), 0.15, 0.3)
+	proseWeight := 1 - scaleScore(float64(countWords(all, symbolicWord))/float64(max(1, len(all))), 0.08, 0.18)
 	return max(
 		scaleScore(paragraphRepetition, 0.8, 0.95),
 		scaleScore(float64(measureLongestRepeatedRun(all)), 35, 60),
@@ -71,12 +71,14 @@ func measureRepetition(words []word) float64 {
 	return float64(maxCount) / windowLength
 }
 
-// measureLongestRepeatedRun returns the most consecutive words that add nothing new.
+// measureLongestRepeatedRun returns the most consecutive words that add nothing new, short words aside.
 func measureLongestRepeatedRun(words []word) int {
 	length, maxLength := 0, 0
-	for _, isRepeated := range markRepeatedWords(words) {
-		if length++; !isRepeated {
+	for index, isRepeated := range markRepeatedWords(words) {
+		if !isRepeated {
 			length = 0
+		} else if words[index].kind != shortWord {
+			length++
 		}
 		maxLength = max(maxLength, length)
 	}

@@ -47,7 +47,7 @@ func splitLines(text string) iter.Seq[[]word] {
 }
 
 func appendWords(words []word, field string) []word {
-	field = strings.TrimRightFunc(field, isSentencePunctuation)
+	field = strings.TrimFunc(field, isSentencePunctuation)
 	if field == "" || field == "-" || field == "##" {
 		return words
 	}
@@ -59,7 +59,7 @@ func appendWords(words []word, field string) []word {
 		if isIdeograph(character) || unicode.Is(unicode.Hiragana, character) {
 			return appendIdeographs(words, field)
 		}
-		if !unicode.IsLetter(character) && !unicode.IsMark(character) && character != '-' {
+		if !unicode.IsLetter(character) && !unicode.IsMark(character) && !strings.ContainsRune("-'’", character) {
 			kind = symbolicWord
 		}
 	}
@@ -89,5 +89,5 @@ func isIdeograph(character rune) bool {
 }
 
 func isSentencePunctuation(character rune) bool {
-	return character == '.' || character == ',' || character == '!' || character == '?'
+	return (character < 'a' || character > 'z') && strings.ContainsRune(`.,!?"“”«»`, character)
 }

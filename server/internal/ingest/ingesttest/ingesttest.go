@@ -38,7 +38,7 @@ func NewFixture(t testing.TB) *Fixture {
 // ListColumn returns a column of the table pages as text, in the order of the URLs.
 func (f *Fixture) ListColumn(t testing.TB, column string) []string {
 	t.Helper()
-	rows, _ := f.Pool.Query(t.Context(), `SELECT `+pgx.Identifier{column}.Sanitize()+`::text FROM pages ORDER BY url`)
+	rows, _ := f.Pool.Query(t.Context(), `SELECT coalesce(`+pgx.Identifier{column}.Sanitize()+`::text, '') FROM pages ORDER BY url`)
 	values, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	if err != nil {
 		t.Fatal(err)
