@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 
 import { createHttpApi } from "@/api/search-api";
 import { createDeviceServices } from "@/platform/device-services";
@@ -20,11 +20,11 @@ import { createFakeStorages, type StoreStates } from "./fakes/storage";
 const isBrowser = Platform.OS === "web";
 const metroOrigin = isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`;
 
-/** Opens the fixture sites, whose hosts do not resolve, through Metro. */
+/** Opens the fixture sites, whose hosts do not resolve, through Metro; in a browser, in a new tab. */
 const fixtureLinks: Links = {
   ...deviceLinks,
   openUrl: (url) =>
-    deviceLinks.openUrl(
+    Linking.openURL(
       url.replace(/^https?:\/\/([^/]+\.example)(?=\/|$)/, `${metroOrigin}/sites/$1`),
     ),
 };
