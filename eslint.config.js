@@ -22,7 +22,7 @@ module.exports = defineConfig([
     rules: { "no-restricted-imports": ["error", { patterns: [devImports, featureImports] }] },
   },
   {
-    files: ["**/*.config.js"],
+    files: ["**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
 ]);

@@ -9,6 +9,12 @@ const repositoryRoot = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [repositoryRoot];
+// Output that changes while Metro runs must not trigger a refresh.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]test-results[\\/]/,
+  /[\\/]screenshots[\\/].*\.png$/,
+].flat();
 config.server.enhanceMiddleware = createProxy;
 
 module.exports = withNativeWind(config, {

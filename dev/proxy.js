@@ -4,7 +4,8 @@ const path = require("node:path");
 
 const { createProxyMiddleware } = require("http-proxy-middleware");
 
-const { DEV_API_PORT = "8443", DEV_SITES_PORT = "8090" } = process.env;
+const DEV_API_PORT = process.env.DEV_API_PORT ?? "8443";
+const DEV_SITES_PORT = process.env.DEV_SITES_PORT ?? "8090";
 const CERTIFICATE_PATH = path.join(__dirname, "..", ".dev", "certificate.pem");
 
 /** Closes the connection, so that the app sees a stopped server as unreachable. */

@@ -4,12 +4,10 @@ import { createLaunchOptions, createMetroServer } from "../dev/playwright";
 import { getDatabaseUrl } from "./database";
 
 // The defaults differ from those of `npm run dev`, so both can run at once.
-const {
-  RCT_METRO_PORT = "8082",
-  DEV_API_PORT = "8444",
-  DEV_SITES_PORT = "8091",
-  TEST_REDIS_URL = "redis://127.0.0.1:6379/13",
-} = process.env;
+const RCT_METRO_PORT = process.env.RCT_METRO_PORT ?? "8082";
+const DEV_API_PORT = process.env.DEV_API_PORT ?? "8444";
+const DEV_SITES_PORT = process.env.DEV_SITES_PORT ?? "8091";
+const TEST_REDIS_URL = process.env.TEST_REDIS_URL ?? "redis://127.0.0.1:6379/13";
 const ports = { DEV_API_PORT, DEV_SITES_PORT };
 
 export default defineConfig({

@@ -79,7 +79,7 @@ defineScenario("recent-searches", {
 
 defineScenario("language", {
   route: { name: "LanguagePicker" },
-  prepare: (page) => page.getByText("Suggested").waitFor(),
+  prepare: (page) => page.getByRole("heading", { name: "Suggested" }).waitFor(),
 });
 
 defineScenario("session-expired", {

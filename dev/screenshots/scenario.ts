@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test, type Page } from "@playwright/test";
 
 import type { LaunchOptions } from "../launch-options";
@@ -29,8 +29,13 @@ async function waitForIdleFrame(page: Page): Promise<void> {
 }
 
 async function listViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]).analyze();
-  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  const axe = new AxeBuilder({ page }).withTags(["wcag2a", "wcag2aa"]);
+  // Everything under an open dialog is out of reach.
+  if (await page.getByRole("dialog").count()) axe.include("[role=dialog]");
+  const { violations } = await axe.analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+  );
 }
 
 /**

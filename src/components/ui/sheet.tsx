@@ -12,7 +12,7 @@ import { Overlay } from "./overlay";
 import { Text } from "./text";
 
 const CLOSE_DRAG_DISTANCE = 80;
-const TOP_MARGIN = 32;
+const TOP_MARGIN = 60;
 
 interface SheetProps {
   visible: boolean;
