@@ -11,7 +11,8 @@ module.exports = {
   darkMode: "class",
   presets: [require("nativewind/preset")],
   theme: {
-    extend: { colors },
+    // Tailwind's base styles take the colour of an empty input from gray-400.
+    extend: { colors: { ...colors, gray: { 400: "rgb(var(--color-muted))" } } },
     fontSize: {
       xs: ["12px", "16px"],
       sm: ["13px", "18px"],

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -45,6 +45,8 @@ export function HistoryRow({ entry, time, isFirst, isLast }: HistoryRowProps): R
   const { openResults } = useAppNavigation();
   const { deleteEntry } = useHistoryDeletion();
   const user = useUser();
+  // The release of a swipe must not count as a tap on the row.
+  const [isSwiping, setIsSwiping] = useState(false);
   const isRtl = i18n.dir() === "rtl";
 
   return (
@@ -61,6 +63,8 @@ export function HistoryRow({ entry, time, isFirst, isLast }: HistoryRowProps): R
         renderRightActions={isRtl ? undefined : renderDeleteAction}
         leftThreshold={DELETE_SWIPE_DISTANCE}
         rightThreshold={DELETE_SWIPE_DISTANCE}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableOpen={() => deleteEntry(entry)}
       >
         <ListRow
@@ -68,7 +72,7 @@ export function HistoryRow({ entry, time, isFirst, isLast }: HistoryRowProps): R
           icon={INPUT_ICONS[entry.inputType]}
           title={entry.query}
           subtitle={user && !entry.userId ? `${time} · ${t("history.deviceOnly")}` : time}
-          onPress={() => openResults({ query: entry.query })}
+          onPress={() => !isSwiping && openResults({ query: entry.query })}
           trailing={
             <IconButton
               icon="close"
