@@ -3,6 +3,7 @@
 package analysis
 
 import (
+	"cmp"
 	"hash/maphash"
 	"strings"
 	"sync/atomic"
@@ -142,7 +143,7 @@ func (l language) analyze(qualifier, folded string) (Term, Kind) {
 	if l.getStopWords()[folded] {
 		return NewTerm(qualifier + folded), StopWord
 	}
-	stemmer := snowballstem.NewEnv(folded)
+	stemmer := snowballstem.NewEnv(cmp.Or(l.baseForms[folded], folded))
 	l.stem(stemmer)
 	return NewTerm(qualifier + stemmer.Current()), Word
 }

@@ -38,6 +38,7 @@ func TestTokenBoundaries(t *testing.T) {
 func TestVariantsOfAWordShareATerm(t *testing.T) {
 	tests := []struct{ name, language, first, second string }{
 		{"case and plural", "en-GB", "Zippers", "zipper"},
+		{"irregular verb", "en", "began", "begins"},
 		{"accent", "es", "canción", "cancion"},
 		{"decomposed accent", "fr", "cafe\u0301", "café"},
 		{"elision", "fr", "l’eau", "eau"},

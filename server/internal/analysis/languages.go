@@ -43,6 +43,8 @@ import (
 type language struct {
 	stem         func(*snowballstem.Env) bool
 	getStopWords func() map[string]bool
+	// baseForms maps irregular forms to the form that is stemmed in their place.
+	baseForms map[string]string
 	// hasElision is true when an article or pronoun is joined to the next word, as in "l'eau".
 	hasElision bool
 }
@@ -50,7 +52,7 @@ type language struct {
 var latinLanguages = map[string]language{
 	"da": {stem: danish.Stem, getStopWords: parseStopWords(da.DanishStopWords)},
 	"de": {stem: german.Stem, getStopWords: parseStopWords(de.GermanStopWords, "wer", "wann", "warum")},
-	"en": {stem: english.Stem, getStopWords: parseStopWords(en.EnglishStopWords, "can", "will")},
+	"en": {stem: english.Stem, getStopWords: parseStopWords(en.EnglishStopWords, "can", "will"), baseForms: parseIrregularForms(englishIrregularForms)},
 	"es": {stem: spanish.Stem, getStopWords: parseStopWords(es.SpanishStopWords, "cuantos", "cuantas", "cuanto", "cuales")},
 	"fi": {stem: finnish.Stem, getStopWords: parseStopWords(fi.FinnishStopWords)},
 	"fr": {stem: french.Stem, getStopWords: parseStopWords(fr.FrenchStopWords, "comment", "pourquoi", "combien", "quand"), hasElision: true},

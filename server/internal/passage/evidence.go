@@ -13,8 +13,8 @@ import (
 const (
 	headingCredit          = 0.7
 	titleCredit            = 0.75
-	previousSentenceCredit = 0.4
-	paragraphCredit        = 0.2
+	previousSentenceCredit = 0.55
+	paragraphCredit        = 0.35
 )
 
 // The parts of Evidence.Score beside coverage.
@@ -58,7 +58,7 @@ func (e Evidence) GetText() string {
 func RankEvidence(query Query, matches []*Match) []Evidence {
 	groups := make([][][]Occurrence, len(matches))
 	for index, match := range matches {
-		groups[index] = match.groupBySentence()
+		groups[index] = match.Document.groupBySentence(match.listRelatedOccurrences(query))
 	}
 	ranker := evidenceRanker{
 		globalWeights: normalizeWeights(query.listWeights()),

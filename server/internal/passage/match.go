@@ -103,19 +103,19 @@ func collectWords(occurrences []Occurrence) wordSet {
 }
 
 // groupBySentence returns the occurrences in each sentence of the document.
-func (m *Match) groupBySentence() [][]Occurrence {
-	sentences := m.Document.ListSentences()
+func (d *Document) groupBySentence(occurrences []Occurrence) [][]Occurrence {
+	sentences := d.ListSentences()
 	groups := make([][]Occurrence, len(sentences))
 	next := 0
 	for index, sentence := range sentences {
-		for next < len(m.Occurrences) && int(m.Occurrences[next].Token) < sentence.FirstToken {
+		for next < len(occurrences) && int(occurrences[next].Token) < sentence.FirstToken {
 			next++
 		}
 		first := next
-		for next < len(m.Occurrences) && int(m.Occurrences[next].Token) < sentence.EndToken {
+		for next < len(occurrences) && int(occurrences[next].Token) < sentence.EndToken {
 			next++
 		}
-		groups[index] = m.Occurrences[first:next]
+		groups[index] = occurrences[first:next]
 	}
 	return groups
 }

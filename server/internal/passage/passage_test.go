@@ -94,6 +94,11 @@ func TestSelectQuotes(t *testing.T) {
 			"a long sentence keeps a qualifying clause", "zipper oil", "",
 			"A drop of oil frees a stuck zipper quickly, and it works unless the fabric is silk.", 12, nil,
 		},
+		{
+			"a word with the same root counts", "royal succession", "",
+			"The royal palace is large.\nThe royal successor is the eldest child.", 7,
+			[]string{"The royal successor is the eldest child."},
+		},
 		{"a pronoun without an antecedent is not quoted", "patented fastener", "", "He patented the fastener in 1917.", 80, nil},
 		{"a question is not quoted", "zipper splits", "", "Why is it that a zipper splits?", 80, nil},
 		{

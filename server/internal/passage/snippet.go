@@ -31,7 +31,7 @@ func BuildSnippet(query Query, match *Match) Snippet {
 	if len(sentences) == 0 {
 		return Snippet{}
 	}
-	groups, weights := match.groupBySentence(), query.listWeights()
+	groups, weights := document.groupBySentence(match.Occurrences), query.listWeights()
 	best, bestScore := 0, -1.0
 	for index, sentence := range sentences {
 		if score := collectWords(groups[index]).sumWeights(weights); score > bestScore && sentence.Kind != Heading {

@@ -11,7 +11,7 @@ const (
 	// paragraphWeight is for the share of the query that the sentence's paragraph, heading and title contain.
 	paragraphWeight = 1.0
 	// subjectWeight is for how often the page repeats the query's words.
-	subjectWeight = 0.6
+	subjectWeight = 0.8
 	// ownWordWeight is per query word in the sentence: each further one is less likely to be chance.
 	ownWordWeight = 0.12
 	// adjacentPairWeight is per pair of query words that the sentence has side by side.
@@ -19,7 +19,7 @@ const (
 	// missingNameWeight is per capitalized query word that the page never mentions.
 	missingNameWeight = 0.2
 
-	minConfidence = 1.14
+	minConfidence = 1.28
 	// completeCoverage is enough on its own, so that a query of one or two words can be answered.
 	completeCoverage = 0.999
 )
