@@ -490,6 +490,18 @@ paths:
 
   # ---- Translation ----
 
+  /translation-languages:
+    get:
+      operationId: listTranslationLanguages
+      summary: List what Translate mode can translate.
+      responses:
+        "200":
+          description: The languages, by code.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/TranslationSupport" }
+        default: { $ref: "#/components/responses/Problem" }
+
   # ---- Songs ----
 
   /song:
@@ -1126,6 +1138,8 @@ components:
           description: A colour reranks the matches, a task searches the web, and other words filter.
         targetLanguage: { $ref: "#/components/schemas/Language" }
         sourceLanguage: { $ref: "#/components/schemas/Language" }
+        # The language of the previous camera frame. It saves a recognition pass, and detection overrides it.
+        sourceLanguageHint: { $ref: "#/components/schemas/Language" }
 
     LensResult:
       type: object
@@ -1165,6 +1179,10 @@ components:
           type: string
           description: The text in the photo.
         # Translate mode.
+        translation: { $ref: "#/components/schemas/Translation" }
+        translatedText:
+          type: string
+          description: One row per line, with a tab between the cells of a row, like `recognizedText`.
 
         # Homework mode.
         solution: { $ref: "#/components/schemas/Solution" }
@@ -1240,6 +1258,78 @@ components:
         isBarcodeMatch: { type: boolean }
 
     # ---- Translation ----
+
+    TranslationSupport:
+      type: object
+      required: [languages]
+      properties:
+        languages:
+          type: array
+          items: { $ref: "#/components/schemas/Language" }
+        pairs:
+          type: array
+          description: The directions that work. Absent when all do.
+          items: { $ref: "#/components/schemas/TranslationPair" }
+
+    TranslationPair:
+      type: object
+      required: [source, target, isPhrasesOnly]
+      properties:
+        source: { $ref: "#/components/schemas/Language" }
+        target: { $ref: "#/components/schemas/Language" }
+        isPhrasesOnly:
+          type: boolean
+          description: True when only common sign and menu phrases are translated.
+
+    TranslationStatus:
+      type: string
+      description: With any status but `translated`, each block's `translatedText` is its `text`.
+      enum: [translated, no_text, source_unknown, same_language, unsupported_pair]
+
+    Translation:
+      type: object
+      required: [status, targetLanguage, blocks]
+      properties:
+        status: { $ref: "#/components/schemas/TranslationStatus" }
+        sourceLanguage: { $ref: "#/components/schemas/Language" }
+        targetLanguage: { $ref: "#/components/schemas/Language" }
+        photoAspectRatio:
+          type: number
+          description: The width of the upright photo divided by its height. Absent for typed text.
+        blocks:
+          type: array
+          description: In reading order.
+          items: { $ref: "#/components/schemas/TextBlock" }
+
+    TextBlock:
+      type: object
+      description: A line, or the wrapped lines of one sentence.
+      required: [text, translatedText, isMissing]
+      properties:
+        text: { type: string }
+        translatedText: { type: string }
+        isMissing:
+          type: boolean
+          description: True when the server left words of the block in the source language.
+        placement: { $ref: "#/components/schemas/TextPlacement" }
+
+    TextPlacement:
+      type: object
+      description: |
+        Where a block is in the photo; absent for typed text. `centerX` and `width` are fractions of
+        the photo's width, and `centerY` and `height` of its height, before the rotation.
+      required: [centerX, centerY, width, height, degrees, lineCount, textColor, backgroundColor]
+      properties:
+        centerX: { type: number }
+        centerY: { type: number }
+        width: { type: number }
+        height: { type: number }
+        degrees:
+          type: number
+          description: Clockwise rotation around the center.
+        lineCount: { type: integer }
+        textColor: { type: string, example: "#1A1A1A" }
+        backgroundColor: { type: string, example: "#F6EEDC" }
 
     # ---- Homework ----
 

@@ -11,6 +11,7 @@ import { createFakeFeedApi } from "./feed-api";
 import { createFakeHistoryApi } from "./history-api";
 import { createFakeLensApi } from "./lens-api";
 import { createFakeSongApi } from "./song-api";
+import { createFakeTranslationApi } from "./translation-api";
 import { createFakeWebSearchApi } from "./web-search-api";
 
 /** The fake `SearchApi`. Latency, forced errors and offline apply here, to every domain. */
@@ -21,6 +22,7 @@ export function createFakeApi(controls: FakeControls): SearchApi {
     ...createFakeAccountApi(controls),
     ...createFakeLensApi(controls),
     ...createFakeSongApi(controls),
+    ...createFakeTranslationApi(),
     ...createFakeAiModeApi(controls),
     ...createFakeFeedApi(controls),
     ...createFakeWebSearchApi(historyApi),

@@ -29,6 +29,7 @@ const DEFAULT_SETTINGS = {
   cameraScene: null as keyof typeof SCENES | null,
   /** A Lens result that replaces the one for `cameraScene`. */
   lensResult: null as "empty" | "qr" | "barcode" | null,
+  translationResult: null as "no_text" | "source_unknown" | null,
   isMicrophoneDenied: false,
   /** Another app holds the microphone, as during a call. */
   isMicrophoneBusy: false,

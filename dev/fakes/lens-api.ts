@@ -14,6 +14,7 @@ import {
   SHOE_CARE_PAGE,
   SHOE_SOURCES,
 } from "./lens-matches";
+import { translatePhoto } from "./translation-api";
 
 const EMPTY_RESULT: LensResult = { captureId: "fake-capture", labels: [], matches: [] };
 
@@ -101,6 +102,7 @@ function searchVisually(controls: FakeControls, { mode, addedWords }: LensReques
 export function createFakeLensApi(controls: FakeControls): LensApi {
   return {
     async analyzePhoto(request) {
+      if (request.mode === "translate") return translatePhoto(controls, request);
       if (request.mode === "homework") return solveHomework(controls, request);
       return searchVisually(controls, request);
     },

@@ -5,6 +5,7 @@ import { createHistoryApi, type HistoryApi } from "./history-api";
 import { createHttpClient } from "./http-client";
 import { createLensApi, type LensApi } from "./lens-api";
 import { createSongApi, type SongApi } from "./song-api";
+import { createTranslationApi, type TranslationApi } from "./translation-api";
 import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 
 /** The whole server API. Every member is an async method that rejects with an `ApiError`. */
@@ -16,6 +17,7 @@ export type SearchApi =
   & HistoryApi
   & LensApi
   & SongApi
+  & TranslationApi
   & WebSearchApi;
 
 export function createHttpApi(baseUrl: string, getToken: () => string | null): SearchApi {
@@ -27,6 +29,7 @@ export function createHttpApi(baseUrl: string, getToken: () => string | null): S
     ...createHistoryApi(http),
     ...createLensApi(http),
     ...createSongApi(http),
+    ...createTranslationApi(http),
     ...createWebSearchApi(http),
   };
 }

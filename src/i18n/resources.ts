@@ -6,6 +6,7 @@ import { lens } from "./lens";
 import { feed } from "./feed";
 import { search } from "./search";
 import { song } from "./song";
+import { translate } from "./translate";
 
 /** One namespace per feature, each with a catalogue per interface language. */
 export const namespaces = {
@@ -17,6 +18,7 @@ export const namespaces = {
   feed,
   search,
   song,
+  translate,
 };
 
 export const INTERFACE_LANGUAGES = ["en", "es", "fr", "ja", "ar"] as const;

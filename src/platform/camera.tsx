@@ -40,13 +40,16 @@ export interface Camera {
 
 function Viewfinder({ ref, facing, isTorchOn, zoom, onReady, onError }: CameraProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
+  const lastCaptureRef = useRef<Promise<unknown>>(Promise.resolve());
   useImperativeHandle(ref, () => ({
     async takePhoto({ maxEdge, isSilent = false } = {}) {
-      if (!viewRef.current) throw new Error("takePhoto was called on an unmounted camera");
-      const picture = await viewRef.current.takePictureAsync({
-        quality: 0.9,
-        shutterSound: !isSilent,
+      // The camera takes one picture at a time, and the shutter may be pressed during a sampled frame.
+      const capture = lastCaptureRef.current.then(() => {
+        if (!viewRef.current) throw new Error("takePhoto was called on an unmounted camera");
+        return viewRef.current.takePictureAsync({ quality: 0.9, shutterSound: !isSilent });
       });
+      lastCaptureRef.current = capture.catch(() => undefined);
+      const picture = await capture;
       return devicePhotos.preparePhoto(picture.uri, { maxEdge });
     },
   }));

@@ -24,6 +24,8 @@ func (a *App) ListComponents() []Component {
 		{Name: "sign-in", IsAvailable: a.SignIn.IsConfigured(), Requirement: "set SMTP_URL and MAIL_FROM"},
 		{Name: "object recognition", FeatureKeys: []string{"identify"}, IsAvailable: a.Lens.Recognizer != nil, Requirement: "set VISION_MODEL_DIR"},
 		{Name: "song search", FeatureKeys: []string{"song"}, IsAvailable: runner.IsInstalled(audio.Program), Requirement: "install ffmpeg"},
+		{Name: "text recognition", FeatureKeys: []string{"translate"}, IsAvailable: a.Lens.TextRecognizer != nil, Requirement: "install Tesseract"},
+		{Name: "translation of sentences", IsAvailable: a.Chat != nil || runner.IsInstalled(translate.Program), Requirement: "install Apertium or set CHAT_URL"},
 		{Name: "generated answers", IsAvailable: a.Chat != nil, Requirement: "set CHAT_URL and CHAT_MODEL"},
 		{Name: "image creation", FeatureKeys: []string{"image_create"}, IsAvailable: a.ImageGenerator != nil, Requirement: "set IMAGE_GENERATION_URL"},
 	}

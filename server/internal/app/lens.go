@@ -6,6 +6,7 @@ import (
 	"querent/internal/ocr"
 	"querent/internal/product"
 	"querent/internal/solver"
+	"querent/internal/translate"
 	"querent/internal/vision"
 )
 
@@ -24,6 +25,7 @@ func (a *App) buildLens() error {
 
 		// Translate mode.
 		TextRecognizer: ocr.New(a.Runner),
+		Translator:     translate.NewService(a.Runner, a.Chat),
 
 		// Homework mode.
 		Solver: solver.NewService(a.Chat),

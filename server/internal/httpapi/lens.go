@@ -22,19 +22,21 @@ func (s *Server) AnalyzePhoto(ctx context.Context, request AnalyzePhotoRequestOb
 		}
 	}
 	result, err := s.Lens.Analyze(ctx, lens.Request{
-		Mode:           mode,
-		Image:          form["image"],
-		Text:           form.getText("text"),
-		AddedWords:     form.getText("addedWords"),
-		Language:       form.getText("language"),
-		TargetLanguage: form.getText("targetLanguage"),
-		SourceLanguage: form.getText("sourceLanguage"),
+		Mode:               mode,
+		Image:              form["image"],
+		Text:               form.getText("text"),
+		AddedWords:         form.getText("addedWords"),
+		Language:           form.getText("language"),
+		TargetLanguage:     form.getText("targetLanguage"),
+		SourceLanguage:     form.getText("sourceLanguage"),
+		SourceLanguageHint: form.getText("sourceLanguageHint"),
 	})
 	if err != nil {
 		return nil, err
 	}
 	response := LensResult{CaptureID: uuid.NewString(), Matches: []ResultItem{}, RecognizedText: result.RecognizedText}
 	addVisualResult(&response, result.Visual)
+	addTranslationResult(&response, result.Translation)
 	addHomeworkResult(&response, result.Homework)
 	return AnalyzePhoto200JSONResponse(response), nil
 }

@@ -2,12 +2,14 @@ package lens
 
 import (
 	"context"
+	"image"
 	"runtime"
 	"strings"
 
+	"golang.org/x/sync/errgroup"
 	"golang.org/x/sync/semaphore"
 
-	"querent/internal/imagematch"
+	"querent/internal/ocr"
 )
 
 // descriptionSlots bounds the photos of search and AI Mode requests, which the API's limit on
@@ -15,17 +17,28 @@ import (
 var descriptionSlots = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
 
 // DescribePhoto returns the subject of file, when it is probable, and the text in it.
-func (s *Service) DescribePhoto(ctx context.Context, file []byte, _ string) (labels []string, text string, err error) {
+func (s *Service) DescribePhoto(ctx context.Context, file []byte, language string) (labels []string, text string, err error) {
 	if err := descriptionSlots.Acquire(ctx, 1); err != nil {
 		return nil, "", err
 	}
 	defer descriptionSlots.Release(1)
-	picture, err := Request{Image: file}.decodePhoto(imagematch.MaxUsefulEdge)
+	picture, err := Request{Image: file}.decodePhoto(ocr.MaxUsefulEdge)
 	if err != nil {
 		return nil, "", err
 	}
-	observed, err := s.observePhoto(picture, false)
-	if err != nil {
+	var observed observation
+	var group errgroup.Group
+	group.Go(func() (err error) {
+		observed, err = s.observePhoto(picture, false)
+		return err
+	})
+	group.Go(func() (err error) {
+		if text, err = s.readIncidentalText(ctx, picture, language); err == nil && ocr.HasFormula(text) {
+			text, err = s.TextRecognizer.ReadProblem(ctx, picture, language)
+		}
+		return err
+	})
+	if err := group.Wait(); err != nil {
 		return nil, "", err
 	}
 	matches, err := s.findMatches(ctx, observed, refinement{})
@@ -41,7 +54,21 @@ func (s *Service) ExpandQuery(ctx context.Context, query string, file []byte, la
 	if err != nil {
 		return "", err
 	}
+	return combineQuery(query, strings.Join(append(labels, listLeadingWords(text)...), " ")), nil
+}
+
+// readIncidentalText returns the clearly legible text of picture, or "" without Tesseract.
+func (s *Service) readIncidentalText(ctx context.Context, picture *image.NRGBA, language string) (string, error) {
+	if s.TextRecognizer == nil {
+		return "", nil
+	}
+	lines, err := s.TextRecognizer.Recognize(ctx, picture, ocr.Options{Language: language, IsIncidental: true})
+	return ocr.JoinLines(lines), err
+}
+
+// listLeadingWords returns as many words of a photo's text as suit a query.
+func listLeadingWords(text string) []string {
 	const maxTextWords = 12
-	textWords := strings.Fields(text)
-	return combineQuery(query, strings.Join(append(labels, textWords[:min(len(textWords), maxTextWords)]...), " ")), nil
+	words := strings.Fields(text)
+	return words[:min(len(words), maxTextWords)]
 }

@@ -12,6 +12,7 @@ import (
 	"querent/internal/photo"
 	"querent/internal/search"
 	"querent/internal/solver"
+	"querent/internal/translate"
 	"querent/internal/vision"
 )
 
@@ -36,6 +37,8 @@ type Request struct {
 	Language       string
 	TargetLanguage string
 	SourceLanguage string
+	// SourceLanguageHint is the probable language of the text, which detection overrides.
+	SourceLanguageHint string
 }
 
 // Result holds the fields that the requested mode fills.
@@ -44,6 +47,7 @@ type Result struct {
 	RecognizedText string
 
 	// Translate mode.
+	Translation *TranslationResult
 
 	// Homework mode.
 	Homework HomeworkResult
@@ -58,6 +62,7 @@ type Service struct {
 
 	// Translate mode. TextRecognizer is nil without Tesseract.
 	TextRecognizer *ocr.Recognizer
+	Translator     *translate.Service
 
 	// Homework mode. ProblemReader is nil without text recognition.
 	Solver        *solver.Service
@@ -70,6 +75,9 @@ func (s *Service) Analyze(ctx context.Context, request Request) (Result, error) 
 	switch request.Mode {
 	case ModeSearch, ModeShop, ModeIdentify:
 		return s.searchVisually(ctx, request)
+
+	case ModeTranslate:
+		return s.translateText(ctx, request)
 
 	case ModeHomework:
 		return s.solveHomework(ctx, request)

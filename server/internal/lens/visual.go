@@ -18,6 +18,8 @@ import (
 const (
 	// barcodeEdge is the long edge at which a barcode that fills a quarter of the photo is readable.
 	barcodeEdge = 1280
+	// prominentTextEdge is the long edge at which titles and signs are legible, and small print is not.
+	prominentTextEdge = 640
 	// minSubjectConfidence is the confidence from which a label becomes part of a web query.
 	minSubjectConfidence = 0.3
 )
@@ -49,8 +51,20 @@ func (s *Service) searchVisually(ctx context.Context, request Request) (Result, 
 	if err != nil {
 		return Result{}, err
 	}
-	observed, err := s.observePhoto(picture, request.Mode != ModeIdentify)
-	if err != nil {
+	var observed observation
+	var text string
+	var group errgroup.Group
+	group.Go(func() (err error) {
+		observed, err = s.observePhoto(picture, request.Mode != ModeIdentify)
+		return err
+	})
+	if request.Mode == ModeSearch {
+		group.Go(func() (err error) {
+			text, err = s.readIncidentalText(ctx, photo.Fit(picture, prominentTextEdge), request.Language)
+			return err
+		})
+	}
+	if err := group.Wait(); err != nil {
 		return Result{}, err
 	}
 	refined := parseRefinement(request.AddedWords, ListNames(observed.predictions))
@@ -63,15 +77,19 @@ func (s *Service) searchVisually(ctx context.Context, request Request) (Result, 
 	if result.Matches, err = s.findMatches(ctx, observed, refined); err != nil {
 		return Result{}, err
 	}
-	if refined.isTask || refined.filter != "" {
-		result.WebQuery = combineQuery(request.AddedWords, nameSubject(observed.predictions, result.Matches))
-	} else if request.Mode == ModeIdentify && result.IsConfident {
+	leadingText := strings.Join(listLeadingWords(text), " ")
+	switch {
+	case refined.isTask || refined.filter != "":
+		result.WebQuery = combineQuery(request.AddedWords, strings.TrimSpace(nameSubject(observed.predictions, result.Matches)+" "+leadingText))
+	case request.Mode == ModeIdentify && result.IsConfident:
 		result.WebQuery = observed.predictions[0].Name
+	case len(observed.barcodes) == 0:
+		result.WebQuery = combineQuery("", leadingText)
 	}
 	if result.WebQuery != "" {
 		result.Web, err = s.WebSearch.Search(ctx, search.Request{Query: result.WebQuery, Language: request.Language})
 	}
-	return Result{Visual: result}, err
+	return Result{Visual: result, RecognizedText: text}, err
 }
 
 // observePhoto runs the independent analyses of picture concurrently.

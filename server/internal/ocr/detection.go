@@ -16,8 +16,9 @@ const (
 	// minLoneGlyphQuality is stricter, because one component is little evidence.
 	minLoneGlyphQuality = 0.75
 	maxOverlap          = 0.5
-	// maxCandidateCount and maxTotalCropWidth, in pixels, bound the recognition time of a photo.
+	// These limits, the last in pixels, bound the recognition time of a photo.
 	maxCandidateCount = 250
+	maxChainCount = 2000
 	maxTotalCropWidth = 150_000
 )
 
@@ -59,7 +60,16 @@ func findCandidates(levels pyramid) []candidate {
 		}
 	}
 	slices.SortStableFunc(candidates, func(a, b candidate) int { return cmp.Compare(b.score, a.score) })
-	return candidates
+	candidates = candidates[:min(len(candidates), maxChainCount)]
+	return slices.DeleteFunc(slices.Clone(candidates), func(block candidate) bool {
+		return slices.ContainsFunc(candidates, block.isBlockAround)
+	})
+}
+
+// isBlockAround reports whether c is line and its neighbors, which a small pyramid level has merged.
+func (c candidate) isBlockAround(line candidate) bool {
+	return line.box.Height < 0.6*c.box.Height && line.polarity == c.polarity && line.glyphCount >= 4 && line.quality >= 0.8 &&
+		line.box.Width > 0.25*c.box.Width && c.box.measureOverlap(line.box) > 0.7
 }
 
 // estimatePageAngle returns the angle that lines too short to show their own are assumed to have.
@@ -98,7 +108,7 @@ func evaluateChain(levels pyramid, level int, glyphs chain, pageAngle float64) (
 	if quality < minQuality || line.isLoneGlyph() && quality < minLoneGlyphQuality {
 		return candidate{}, false
 	}
-	line.score = quality * quality * (1 + alignment) * line.box.Width * math.Sqrt(line.box.Height)
+	line.score = quality * quality * (1 + alignment) * line.box.Width * math.Sqrt(line.box.Height*min(1, float64(len(glyphs))/4))
 	line.quality = quality
 	return line, true
 }

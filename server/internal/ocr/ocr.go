@@ -6,6 +6,7 @@ import (
 	"context"
 	"image"
 	"image/color"
+	"slices"
 	"sync"
 
 	"querent/internal/runner"
@@ -16,6 +17,10 @@ const (
 	Program = "tesseract"
 	// MaxUsefulEdge is the long edge, in pixels, above which a photo is not read better.
 	MaxUsefulEdge = 2048
+
+	minIncidentalQuality    = 0.75
+	minIncidentalConfidence = 0.7
+	maxIncidentalLineCount  = 30
 )
 
 // Line is a run of words on one baseline. Columns are separate lines.
@@ -36,6 +41,9 @@ type Options struct {
 	// DetectLanguage, when set, receives the first reading. If it returns another installed language,
 	// the lines are read again, since each model knows only the accents of its own language.
 	DetectLanguage func(text string) string
+	// IsIncidental suits a photo that is not about its text. Only a few clean lines are read, so a
+	// photo without any does not start Tesseract, and only confident readings are returned.
+	IsIncidental bool
 }
 
 // Recognizer reads photos. It is safe for concurrent use.
@@ -57,9 +65,28 @@ func New(programRunner *runner.Runner) *Recognizer {
 
 // Recognize returns the text lines of picture in reading order.
 func (r *Recognizer) Recognize(ctx context.Context, picture *image.NRGBA, options Options) ([]Line, error) {
-	readings, err := r.readCandidates(ctx, detectLines(buildPyramid(picture)), options)
+	lines, err := r.recognizeUpright(ctx, picture, options)
+	if err != nil || options.IsIncidental || measureEvidence(lines) > 0 {
+		return lines, err
+	}
+	return r.recognizeRotated(ctx, picture, lines, options)
+}
+
+func (r *Recognizer) recognizeUpright(ctx context.Context, picture *image.NRGBA, options Options) ([]Line, error) {
+	candidates := detectLines(buildPyramid(picture))
+	if options.IsIncidental {
+		candidates = slices.DeleteFunc(candidates, func(line candidate) bool { return line.quality < minIncidentalQuality || line.glyphCount < 3 })
+		candidates = candidates[:min(len(candidates), maxIncidentalLineCount)]
+	}
+	readings, err := r.readCandidates(ctx, candidates, options)
 	if err != nil {
 		return nil, err
+	}
+	if options.IsIncidental {
+		readings = slices.DeleteFunc(readings, func(read reading) bool {
+			isDoubtful := read.measureConfidence() < minIncidentalConfidence || countAlphanumerics(read.getText()) < 3
+			return isDoubtful && !HasFormula(read.getText())
+		})
 	}
 	return toLines(readings, picture), nil
 }

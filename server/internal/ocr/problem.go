@@ -4,6 +4,7 @@ import (
 	"context"
 	"image"
 	"math"
+	"regexp"
 	"slices"
 )
 
@@ -15,6 +16,13 @@ const (
 	// maxFormulaComponents bounds the work on a photo that is a whole page or mostly texture.
 	maxFormulaComponents = 1500
 )
+
+var formulaPattern = regexp.MustCompile(`\S ?= ?\S|\S [-+×÷—] [\d(]|\d ?[+×÷] ?\d`)
+
+// HasFormula reports whether text from Recognize has maths, which only ReadProblem reads reliably.
+func HasFormula(text string) bool {
+	return formulaPattern.MatchString(text)
+}
 
 // page is the upright, binarized part of a photo that holds a problem.
 type page struct {

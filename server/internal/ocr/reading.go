@@ -82,7 +82,7 @@ func (r reading) isLegible() bool {
 func (r reading) trimNoise() reading {
 	isNoise := func(end word) bool {
 		length := countAlphanumerics(end.text)
-		return length <= 1 && end.confidence < 0.3 || length == 0 && strings.ContainsAny(end.text, `|\_~[]{}<>`)
+		return length <= 1 && end.confidence < 0.3 || length <= 1 && strings.ContainsAny(end.text, `|\_~[]{}<>`)
 	}
 	for len(r.words) > 1 && isNoise(r.words[0]) {
 		r.words = r.words[1:]
@@ -106,10 +106,10 @@ func selectLegible(readings []reading) []reading {
 	if len(legible) >= minPageLineCount {
 		legible = append(legible, doubtful...)
 	}
-	measureEvidence := func(read reading) float64 {
+	measureScore := func(read reading) float64 {
 		return read.measureConfidence() * float64(countAlphanumerics(read.getText()))
 	}
-	slices.SortStableFunc(legible, func(a, b reading) int { return cmp.Compare(measureEvidence(b), measureEvidence(a)) })
+	slices.SortStableFunc(legible, func(a, b reading) int { return cmp.Compare(measureScore(b), measureScore(a)) })
 	var kept []reading
 	for _, read := range legible {
 		if !slices.ContainsFunc(kept, func(better reading) bool { return better.box.measureOverlap(read.box) > maxOverlap }) {

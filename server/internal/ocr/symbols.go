@@ -108,6 +108,7 @@ func (p page) readNextGlyph(row []symbol) (next symbol, partCount int) {
 		case count == 2 && isStacked && p.isDot(row[0]) && p.isDot(last):
 			joined.text, joined.distance = ":", 0
 		case joined.distance < maxJoinedDistance && slices.Contains([]string{"÷", "%", "≤", "≥", "i", "?"}, joined.text) && (isStacked || count == maxPartCount):
+		case last.bounds.In(before.bounds.Inset(2)): // The dot in a zero.
 		case joined.distance >= max(next.distance, p.classify(last).distance):
 			continue
 		}

@@ -4,6 +4,9 @@ import { SolutionPanel } from "@/components/solution/solution-panel";
 import type { LensMode } from "@/navigation/routes";
 import type { CameraHandle } from "@/platform/camera";
 
+import { LiveTranslation } from "./translate/live-translation";
+import { TranslationPanel } from "./translate/translation-panel";
+
 export interface ResultPanelProps {
   /** The capture, or the part of it that the user has cropped. */
   photoUri: string;
@@ -22,10 +25,11 @@ export interface PreviewOverlayProps {
  * below the tabs, scrolls itself and makes its own request.
  */
 export const RESULT_PANELS: Partial<Record<LensMode, ComponentType<ResultPanelProps>>> = {
-  // translate: a panel with the translated photo.
-
+  translate: TranslationPanel,
   homework: SolutionPanel,
 };
 
 /** Drawn over the whole preview once the camera is ready, in place of the frame and the words field. */
-export const PREVIEW_OVERLAYS: Partial<Record<LensMode, ComponentType<PreviewOverlayProps>>> = {};
+export const PREVIEW_OVERLAYS: Partial<Record<LensMode, ComponentType<PreviewOverlayProps>>> = {
+  translate: LiveTranslation,
+};

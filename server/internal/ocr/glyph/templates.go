@@ -2,6 +2,7 @@ package glyph
 
 import (
 	"image"
+	"slices"
 	"sync"
 
 	"codeberg.org/go-fonts/dejavu/dejavusans"
@@ -29,7 +30,8 @@ var alphabet = []struct {
 	{"0123456789xy+()", 0},
 	{"abcmnt×/<>", 0.015},
 	{"defhkpqruvwz%≤≥÷", 0.03},
-	{"gsi[]?π√ABEFHJKLMNPRT", 0.06},
+	{"gsi?π√ABEFHJKLMNPRT", 0.06},
+	{"[]", 0.12},
 }
 
 var fontFiles = [][]byte{
@@ -78,6 +80,11 @@ func renderTemplates(file []byte) (templates []template) {
 				}
 				points := listInkPoints(mask, image.Rectangle{Min: origin, Max: origin.Add(area.Size())}, rendering.minAlpha, rendering.slant)
 				templates = append(templates, template{extractFeatures(points), character, group.penalty})
+				if character == '1' {
+					// All these fonts put a foot under the 1, which many sans-serif fonts do not.
+					stem := slices.DeleteFunc(points, func(point image.Point) bool { return point.Y-origin.Y >= area.Dy()*5/6 })
+					templates = append(templates, template{extractFeatures(stem), character, group.penalty})
+				}
 			}
 		}
 	}

@@ -1,0 +1,97 @@
+import { Image } from "expo-image";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useIsOnline } from "@/stores/connectivity";
+
+import type { PreviewOverlayProps } from "../mode-extensions";
+import { LanguageBar } from "./language-bar";
+import { LanguageSheet } from "./language-sheet";
+import { useLanguageStore, type LanguageSide } from "./language-store";
+import { coverFrame, type Size } from "./overlay-layout";
+import { describeStatus } from "./status-text";
+import { TextOverlay } from "./text-overlay";
+import { useLiveTranslation } from "./use-live-translation";
+
+/** Draws translations over the camera preview. A pause freezes the frame that they belong to. */
+export function LiveTranslation({ cameraRef, insets }: PreviewOverlayProps): ReactElement {
+  const { t, i18n } = useTranslation("translate");
+  const isOnline = useIsOnline();
+  const languages = useLanguageStore();
+  const [size, setSize] = useState<Size>({ width: 1, height: 1 });
+  // Choosing another language ends a pause, since the frozen translation no longer applies.
+  const [pausedLanguages, setPausedLanguages] = useState<typeof languages>();
+  const [pickerSide, setPickerSide] = useState<LanguageSide | null>(null);
+  const isPaused = pausedLanguages === languages;
+  const { frame, hasFailed } = useLiveTranslation(cameraRef, isOnline && !isPaused && !pickerSide);
+  const translation = isOnline || isPaused ? frame?.translation : undefined;
+
+  function getNotice(): string | undefined {
+    if (isPaused) return undefined;
+    if (!isOnline) return t("live.offline");
+    if (hasFailed) return t("live.failed");
+    if (!translation || translation.status === "no_text") return t("live.searching");
+    return describeStatus(translation, t, i18n.language)?.title;
+  }
+  const notice = getNotice();
+
+  return (
+    <View
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+    >
+      {isPaused && frame && (
+        <Image source={frame.photoUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      )}
+      {translation?.photoAspectRatio !== undefined && (
+        <TextOverlay
+          blocks={translation.blocks}
+          photo={coverFrame(size, translation.photoAspectRatio)}
+        />
+      )}
+      <View className="absolute inset-x-4" style={{ top: insets.top + 4 }}>
+        <LanguageBar
+          variant="scrim"
+          detectedSource={translation?.sourceLanguage}
+          onPress={setPickerSide}
+        />
+      </View>
+      <View
+        className="absolute inset-x-4 flex-row items-center justify-center gap-2"
+        style={{ bottom: insets.bottom + 8 }}
+      >
+        {notice !== undefined && translation?.status === "source_unknown" && (
+          <Chip
+            variant="filled"
+            icon="translate"
+            label={notice}
+            onPress={() => setPickerSide("source")}
+          />
+        )}
+        {notice !== undefined && translation?.status !== "source_unknown" && (
+          <View className="shrink rounded-[18px] bg-background/[0.72] px-3.5 py-2">
+            <Text role="status" variant="label" maxFontSizeMultiplier={1.5}>
+              {notice}
+            </Text>
+          </View>
+        )}
+        <IconButton
+          variant={isPaused ? "filled" : "scrim"}
+          icon={isPaused ? "play-arrow" : "pause"}
+          label={t(isPaused ? "live.resume" : "live.pause")}
+          onPress={() => setPausedLanguages(isPaused ? undefined : languages)}
+        />
+      </View>
+      <LanguageSheet
+        side={pickerSide}
+        detectedSource={translation?.sourceLanguage}
+        onClose={() => setPickerSide(null)}
+      />
+    </View>
+  );
+}
