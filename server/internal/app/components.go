@@ -3,6 +3,7 @@ package app
 import (
 	"querent/internal/audio"
 	"querent/internal/runner"
+	"querent/internal/translate"
 )
 
 // Component is an optional dependency of the server.

@@ -36,7 +36,7 @@ func addTranslationResult(response *LensResult, result *lens.TranslationResult) 
 	for _, block := range result.Blocks {
 		converted := TextBlock{Text: block.Text, TranslatedText: block.Translation.Text, IsMissing: block.Translation.IsMissing}
 		if height > 0 {
-			converted.Placement = &TextPlacement{
+			converted.Placement = TextPlacement{
 				CenterX: float32(block.Box.CenterX / width), CenterY: float32(block.Box.CenterY / height),
 				Width: float32(block.Box.Width / width), Height: float32(block.Box.Height / height),
 				Degrees: float32(block.Box.Angle * 180 / math.Pi), LineCount: block.LineCount,
@@ -45,7 +45,7 @@ func addTranslationResult(response *LensResult, result *lens.TranslationResult) 
 		}
 		translation.Blocks = append(translation.Blocks, converted)
 	}
-	response.Translation, response.TranslatedText = &translation, result.Text
+	response.Translation, response.TranslatedText = translation, result.Text
 }
 
 func formatColor(value color.NRGBA) string {

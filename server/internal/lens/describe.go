@@ -33,9 +33,7 @@ func (s *Service) DescribePhoto(ctx context.Context, file []byte, language strin
 		return err
 	})
 	group.Go(func() (err error) {
-		if text, err = s.readIncidentalText(ctx, picture, language); err == nil && ocr.HasFormula(text) {
-			text, err = s.TextRecognizer.ReadProblem(ctx, picture, language)
-		}
+		text, err = s.readTextOrFormula(ctx, picture, language)
 		return err
 	})
 	if err := group.Wait(); err != nil {
@@ -64,6 +62,20 @@ func (s *Service) readIncidentalText(ctx context.Context, picture *image.NRGBA, 
 	}
 	lines, err := s.TextRecognizer.Recognize(ctx, picture, ocr.Options{Language: language, IsIncidental: true})
 	return ocr.JoinLines(lines), err
+}
+
+// readTextOrFormula reads a photo of maths as Homework mode does, so that x² is not solved as x2.
+// A short formula has no line that readIncidentalText accepts.
+func (s *Service) readTextOrFormula(ctx context.Context, picture *image.NRGBA, language string) (string, error) {
+	text, err := s.readIncidentalText(ctx, picture, language)
+	if err != nil || s.TextRecognizer == nil || text != "" && !ocr.HasFormula(text) {
+		return text, err
+	}
+	problem, err := s.TextRecognizer.ReadProblem(ctx, picture, language)
+	if text == "" && !ocr.HasFormula(problem) {
+		return "", err
+	}
+	return problem, err
 }
 
 // listLeadingWords returns as many words of a photo's text as suit a query.

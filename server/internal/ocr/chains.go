@@ -5,6 +5,8 @@ import (
 	"image"
 	"math"
 	"slices"
+
+	"gonum.org/v1/gonum/stat"
 )
 
 // Sizes are in pixels of a pyramid level. The height ranges of adjacent levels overlap.
@@ -83,22 +85,39 @@ func (c chain) measureLinkCost(glyph component) float64 {
 	return cost
 }
 
-// estimateAngle returns the median slope between the bottoms of distant glyphs, which descenders
-// do not disturb. isReliable is false for a short chain.
+// estimateAngle fits a line to the bottoms of the glyphs, without the descenders. isReliable is
+// false for a short chain.
 func (c chain) estimateAngle() (angle float64, isReliable bool) {
-	var angles []float64
-	step := max(1, len(c)/2)
-	for index, first := range c[:len(c)-step] {
-		a, b := first.bounds, c[index+step].bounds
-		if run := float64(b.Min.X+b.Max.X-a.Min.X-a.Max.X) / 2; run > 0 {
-			angles = append(angles, math.Atan(float64(b.Max.Y-a.Max.Y)/run), math.Atan(float64(b.Min.Y+b.Max.Y-a.Min.Y-a.Max.Y)/2/run))
+	const maxPairDistance = 30
+	xs, ys := make([]float64, len(c)), make([]float64, len(c))
+	var slopes []float64
+	for index, glyph := range c {
+		xs[index], ys[index] = float64(glyph.bounds.Min.X+glyph.bounds.Max.X)/2, float64(glyph.bounds.Max.Y)
+		for earlier := max(0, index-maxPairDistance); earlier < index; earlier++ {
+			if xs[index] > xs[earlier] {
+				slopes = append(slopes, (ys[index]-ys[earlier])/(xs[index]-xs[earlier]))
+			}
 		}
 	}
-	if len(angles) == 0 {
+	if len(slopes) == 0 {
 		return 0, false
 	}
-	width := c.getLast().bounds.Max.X - c[0].bounds.Min.X
-	return computeMedian(angles), len(c) >= 5 && float64(width) >= minWidthForOwnAngle*c.measureGlyphHeight()
+	// The median slope is robust but coarse, so it only selects the glyphs for a least-squares fit.
+	slope, glyphHeight := computeMedian(slopes), c.measureGlyphHeight()
+	intercepts, weights := make([]float64, len(c)), make([]float64, len(c))
+	for index := range c {
+		intercepts[index] = ys[index] - slope*xs[index]
+	}
+	baseline := computeMedian(slices.Clone(intercepts))
+	for index, intercept := range intercepts {
+		if math.Abs(intercept-baseline) <= 1+0.1*glyphHeight {
+			weights[index] = 1
+		}
+	}
+	if _, fitted := stat.LinearRegression(xs, ys, weights, false); !math.IsNaN(fitted) && !math.IsInf(fitted, 0) {
+		slope = fitted
+	}
+	return math.Atan(slope), len(c) >= 5 && xs[len(c)-1]-xs[0] >= minWidthForOwnAngle*glyphHeight
 }
 
 func (c chain) measureGlyphHeight() float64 {

@@ -2,6 +2,7 @@ package ocr
 
 import (
 	"cmp"
+	"math"
 	"slices"
 	"strings"
 	"unicode"
@@ -42,7 +43,7 @@ func sortInReadingOrder(lines []Line) []Line {
 	if len(lines) == 0 {
 		return lines
 	}
-	frame := slices.MaxFunc(lines, func(a, b Line) int { return cmp.Compare(a.Box.Width, b.Box.Width) }).Box
+	frame := Box{Angle: alignAngles(lines)}
 	placed := make([]placedLine, len(lines))
 	for index, line := range lines {
 		placed[index] = placedLine{line, frame.locate(line.Box)}
@@ -52,6 +53,25 @@ func sortInReadingOrder(lines []Line) []Line {
 		lines[index] = line.Line
 	}
 	return lines
+}
+
+// alignAngles gives the lines that are nearly parallel to the widest their common angle, and returns
+// it. The angle of one short line is too inexact to find its price at the other end of the row.
+func alignAngles(lines []Line) float64 {
+	const maxDeviation = 0.035
+	widest := slices.MaxFunc(lines, func(a, b Line) int { return cmp.Compare(a.Box.Width, b.Box.Width) }).Box
+	var parallel []*Box
+	var sum, totalWeight float64
+	for index := range lines {
+		if box := &lines[index].Box; math.Abs(box.Angle-widest.Angle) <= maxDeviation {
+			weight := box.Width * box.Width
+			parallel, sum, totalWeight = append(parallel, box), sum+weight*box.Angle, totalWeight+weight
+		}
+	}
+	for _, box := range parallel {
+		box.Angle = sum / totalWeight
+	}
+	return sum / totalWeight
 }
 
 // cutRecursively sorts lines in place by the XY-cut algorithm.

@@ -46,7 +46,9 @@ func (r *Recognizer) ReadProblem(ctx context.Context, picture *image.NRGBA, lang
 	if err != nil {
 		return "", err
 	}
-	readings, err := r.runTesseract(ctx, candidates, selectFirstModel(models, language))
+	// A candidate narrower than this holds no word.
+	wordCandidates := slices.DeleteFunc(slices.Clone(candidates), func(line candidate) bool { return line.glyphCount < 3 && line.box.Width < 2*line.box.Height })
+	readings, err := r.runTesseract(ctx, wordCandidates, selectFirstModel(models, language))
 	if err != nil {
 		return "", err
 	}

@@ -24,6 +24,9 @@ const (
 // runTesseract returns one reading per candidate. All crops are pages of one file, because
 // starting Tesseract costs as much as reading several lines.
 func (r *Recognizer) runTesseract(ctx context.Context, candidates []candidate, language model) ([]reading, error) {
+	if len(candidates) == 0 {
+		return nil, nil
+	}
 	readings, pages := make([]reading, len(candidates)), make([]*image.Gray, len(candidates))
 	for index, line := range candidates {
 		readings[index].candidate, pages[index] = line, line.crop.image
