@@ -20,7 +20,7 @@ var (
 	taskWords = strings.Fields(`solve simplify expand factor factorise factorize factors factorization factorisation collect combine reduce
 		calculate compute evaluate work find what whats much value add sum total together subtract multiply divide product quotient difference
 		distance plus minus times over divided than away power squared cubed root sqrt cbrt percent percentage off increase decrease half
-		round rounded remainder mod modulo common gcd gcf hcf lcm derivative differentiate derive when where log abs equals
+		round rounded remainder average mean mod modulo common gcd gcf hcf lcm derivative differentiate derive when where log abs equals
 		resuelve resolver simplifica simplificar desarrolla desarrollar factoriza factorizar calcula calcular cuánto cuanto derivada deriva
 		más menos por entre dividido raíz común mcd mcm résoudre résous résolvez simplifier simplifiez développer développez factoriser
 		factorisez calcule calculer calculez combien dérivée dériver moins fois divisé racine commun pgcd ppcm`)

@@ -62,11 +62,28 @@ func readWordProblem(r request) (step.Work, error) {
 	if interpretation == nil {
 		return step.Work{}, expr.ErrSyntax
 	}
-	work, _, err := algebra.Simplify(interpretation.Expression)
+	work, err := solveInterpretation(interpretation)
 	work.PrependStep(work.Problem, interpretation.Schema)
-	work.Problem, work.IsInterpreted, work.Topic = "", true, step.AdditiveWordProblems
-	if interpretation.Expression.HasKind(expr.Product) || interpretation.Expression.HasKind(expr.Quotient) {
+	work.Problem, work.IsInterpreted = "", true
+	return work, err
+}
+
+func solveInterpretation(interpretation *wordproblem.Interpretation) (step.Work, error) {
+	if len(interpretation.Equations) == 1 {
+		return algebra.Solve(interpretation.Equations[0], "x")
+	}
+	if len(interpretation.Equations) > 1 {
+		return algebra.SolveSystem(interpretation.Equations, "")
+	}
+	calculation := interpretation.Expression
+	work, _, err := algebra.Simplify(calculation)
+	work.Answer = strings.TrimSpace(work.Answer + " " + interpretation.Unit)
+	switch {
+	case calculation.HasKind(expr.Percent):
+	case calculation.HasKind(expr.Product) || calculation.HasKind(expr.Quotient):
 		work.Topic = step.MultiplicativeWordProblems
+	default:
+		work.Topic = step.AdditiveWordProblems
 	}
 	return work, err
 }

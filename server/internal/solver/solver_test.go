@@ -86,6 +86,16 @@ func TestSolveReportsTheNumberOfSolutions(t *testing.T) {
 	})
 }
 
+func TestSolveNumberPuzzles(t *testing.T) {
+	requireAnswers(t, "en", []answerCase{
+		{"sentence about a number", "Five more than twice a number is 17. What is the number?", "x = 6"},
+		{"less than reverses the order", "3 less than four times a number is 25. Find the number.", "x = 7"},
+		{"sum and difference", "The sum of two numbers is 20 and their difference is 4. Find the numbers.", "x = 12 and y = 8"},
+		{"consecutive numbers", "The sum of three consecutive even integers is 72. What is the largest?", "x = 26"},
+		{"consecutive numbers that do not exist", "The sum of three consecutive odd integers is 72. What is the largest?", ""},
+	})
+}
+
 func TestSolveConvertsUnits(t *testing.T) {
 	requireAnswers(t, "en", []answerCase{
 		{"exact", "12 in in cm", "30.48 cm"},

@@ -17,6 +17,10 @@ type plan struct {
 
 var (
 	standardGravity = given{big.NewRat(98, 10), getQuantity("g").unit, "g"}
+	// An average speed differs from the speed v of every formula but the first.
+	averageSpeedCue = regexp.MustCompile(`average (?:speed|velocity)|(?:velocidad|rapidez) media|vitesse moyenne`)
+	// A deceleration of 2 m/s² is an acceleration of −2 m/s².
+	decelerationCue = regexp.MustCompile(`d[eé]s?a?c[eé]l[eé]r|slow|brak|fren|frein|ralenti|retard`)
 	// changeCue tells "heated by 20 °C", a change, from "heated to 20 °C".
 	changeCue = regexp.MustCompile(`\bby \d|(?:change|rise|increase) of \d|\ben \d|\bde \d`)
 )
@@ -24,8 +28,8 @@ var (
 // listPlans returns each way to use every given exactly once in a formula for the unknown.
 func listPlans(problem statement) []plan {
 	var plans []plan
-	for _, candidate := range formulas {
-		if problem.prose != "" && !candidate.appliesTo(problem.prose) {
+	for formulaIndex, candidate := range formulas {
+		if problem.prose != "" && (!candidate.appliesTo(problem.prose) || (formulaIndex > 0 && averageSpeedCue.MatchString(problem.prose))) {
 			continue
 		}
 		letters := expr.ListVariables(candidate.equation.Left, candidate.equation.Right)
@@ -74,6 +78,9 @@ func assignGivens(letters []string, problem statement) ([]given, bool) {
 			return nil, false
 		}
 		givens[index].letter = letter
+		if letter == "a" && slices.Contains(letters, "u") && decelerationCue.MatchString(problem.prose) {
+			givens[index].amount = new(big.Rat).Neg(new(big.Rat).Abs(givens[index].amount))
+		}
 	}
 	return givens, true
 }

@@ -15,6 +15,7 @@ func TestSolve(t *testing.T) {
 		"speed in the given units": {"A bus covers 120 km in 2 hours. What is its average speed?", "v = 60 km/h"},
 		"acceleration":             {"A bike speeds up from 2 m/s to 8 m/s in 3 s. What is its acceleration?", "a = 2 m/s²"},
 		"deceleration":             {"A van moving at 20 m/s comes to a stop in 4 s. Find its acceleration.", "a = −5 m/s²"},
+		"given deceleration":       {"A car moving at 10 m/s decelerates at 2 m/s^2 for 3 s. What is its final velocity?", "v = 4 m/s"},
 		"distance from rest":       {"A cart starts from rest and accelerates at 2 m/s^2 for 5 s. How far does it travel?", "d = 25 m"},
 		"free fall":                {"A stone is dropped from a height of 19.6 m. How long does it take to land?", "t = 2 s"},
 		"force":                    {"What force gives a 500 g ball an acceleration of 4 m/s^2?", "F = 2 N"},
@@ -43,13 +44,14 @@ func TestSolve(t *testing.T) {
 
 func TestSolveDeclines(t *testing.T) {
 	for name, problem := range map[string]string{
-		"unused given":          "A 5 kg cart covers 10 m in 2 s. What is its speed?",
-		"number without a unit": "Each of 3 runners covers 100 m in 10 s. What is their speed?",
-		"effect not modeled":    "A 10 N force pulls a 2 kg sled up a slope. What is its acceleration?",
-		"echo":                  "An echo returns after 2 s. Sound travels at 340 m/s. How far is the cliff?",
-		"two questions":         "A 2 kg ball moves at 3 m/s. What is its momentum? What is its kinetic energy?",
-		"final temperature":     "How much heat brings 2 kg of water to 30 °C? The specific heat is 4200 J/(kg·K).",
-		"zero time":             "d = 5 m, t = 0 s, v = ?",
+		"unused given":                "A 5 kg cart covers 10 m in 2 s. What is its speed?",
+		"number without a unit":       "Each of 3 runners covers 100 m in 10 s. What is their speed?",
+		"effect not modeled":          "A 10 N force pulls a 2 kg sled up a slope. What is its acceleration?",
+		"average of a changing speed": "A stone is dropped and falls for 3 s. What is its average speed?",
+		"echo":                        "An echo returns after 2 s. Sound travels at 340 m/s. How far is the cliff?",
+		"two questions":               "A 2 kg ball moves at 3 m/s. What is its momentum? What is its kinetic energy?",
+		"final temperature":           "How much heat brings 2 kg of water to 30 °C? The specific heat is 4200 J/(kg·K).",
+		"zero time":                   "d = 5 m, t = 0 s, v = ?",
 	} {
 		t.Run(name, func(t *testing.T) {
 			if work, err := Solve(problem); err == nil {

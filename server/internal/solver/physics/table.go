@@ -78,8 +78,8 @@ func newFormula(equation, requires, excludes string) formula {
 }
 
 const (
-	changingSpeed = `a[cç]+[eé]l[eé]r|\brest\b|repos|\bstop|brak|slow|\bfall|\bfell|drop|throw|thrown|echo|reflect|sonar|radar|round trip|\bback\b|circ|orbit|bullet`
-	verticalMove  = `lift|rais|climb|height|high|above|\bup\b|stairs|altura|hauteur|eleva|soul[eè]v`
+	changingSpeed = `a[cç]+[eé]l[eé]r|\brest\b|repos|\bstop|brak|slow|\bfall|\bfell|drop|throw|thrown|echo|reflect|sonar|radar|round trip|\bback\b|circ|orbit|bullet|around|\blaps?\b`
+	verticalMove  = `lift|rais|climb|height|high|above|stairs|altura|hauteur|eleva|soul[eè]v`
 	freeFall      = `drop|\bfall|\bfell|\bcae|tombe|chute`
 	launch        = `throw|thrown|launch|shot|fired|bounce|lanza|lanc[eé]`
 	verticalForce = `lift|upward|vertical|elevator|rocket|jump|hang|tension|\bfall|climb`
@@ -90,7 +90,7 @@ var formulas = []formula{
 	// Motion.
 	newFormula("v = d/t", "", changingSpeed),
 	newFormula("a = (v - u)/t", "", "circ"),
-	newFormula("d = u*t + a*t^2/2", "", `decel|slow|brak`),
+	newFormula("d = u*t + a*t^2/2", "", ""),
 	newFormula("d = a*t^2/2", `from rest|del reposo|du repos`, ""),
 	newFormula("d = (u + v)*t/2", "", ""),
 	newFormula("v^2 = u^2 + 2*a*d", "", "circ"),
@@ -143,7 +143,7 @@ var unmodeledPattern = regexp.MustCompile(`\b(?:` +
 	`moon|mars|jupiter|planet|relativ|photon|electron|proton|nucle|atom|molecul|magnet|induct|capacit(?:or|ance)|transformer|coil|` +
 	`series|parallel|internal|emf\b|peak|rms\b|efficien|refract|lens|diffract|slit|doppler|resonan|viscos|flow rate|surface tension|` +
 	`radius|diameter|figure|table\b.*\d|previous|example|ratio\b|percent|fraction|factor|twice|double|triple|half|quarter|third|` +
-	`two|three|four|five|six|ten\b|dozen|million|billion|both|another|additional|remain|more\b|less\b|faster|slower|longer|farther|each other|then\b|` +
+	`change (?:in|of) (?:its )?(?:momentum|kinetic|potential|speed|velocity)|bounc|rebound|two|three|four|five|six|ten\b|dozen|million|billion|both|another|additional|remain|more\b|less\b|faster|slower|longer|farther|each other|then\b|` +
 	`rozamiento|fricción|frottement|ángulo|serie|série|paralel|parallèle|luna\b|lune\b|doble|mitad|moitié|dos\b|deux|rendement)`)
 
 func getQuantity(letter string) quantity {

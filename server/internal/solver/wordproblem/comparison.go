@@ -43,7 +43,7 @@ func readDifference(p problem) *Interpretation {
 	if asksSmaller || (isUnordered && minuend.value.Cmp(subtrahend.value) < 0) {
 		minuend, subtrahend = subtrahend, minuend
 	}
-	return &Interpretation{step.ReadAsDifference, expr.Subtract(minuend.toNode(), subtrahend.toNode())}
+	return &Interpretation{Schema: step.ReadAsDifference, Expression: expr.Subtract(minuend.toNode(), subtrahend.toNode())}
 }
 
 func hasAskedVerb(current fact, words phrase) bool {
@@ -114,7 +114,7 @@ func readComparison(p problem) *Interpretation {
 	if result == nil || result.Kind == expr.Number || slices.ContainsFunc(facts, func(f fact) bool { return f.isRelative() && !f.isMultiple && f.comparison == 0 }) {
 		return nil
 	}
-	return &Interpretation{step.ReadAsComparison, result}
+	return &Interpretation{Schema: step.ReadAsComparison, Expression: result}
 }
 
 // apply follows a comparison from the reference to the subject, or back when direction is −1.

@@ -1,6 +1,8 @@
 package wordproblem
 
 import (
+	"slices"
+
 	"querent/internal/solver/expr"
 	"querent/internal/solver/step"
 )
@@ -16,6 +18,9 @@ func readRate(p problem) *Interpretation {
 	if len(rates) != 1 || rates[0].isUnknown() || rates[0].isRelative() || len(amounts) == 0 || !areAll(amounts, fact.isPlain) {
 		return nil
 	}
+	if slices.ContainsFunc(p.facts[1:], fact.isUnknown) {
+		return nil
+	}
 	rate := rates[0]
 	countsGroups := func(current fact) bool { return current.noun.head == rate.per.head }
 	countsItems := func(current fact) bool { return current.noun.matches(rate.noun) }
@@ -23,7 +28,7 @@ func readRate(p problem) *Interpretation {
 	case rate.per.head == "" || rate.per.head == rate.noun.head:
 	case q.noun.matches(rate.noun) && areAll(amounts, countsGroups):
 		if groupCount := combineAmounts(amounts, p); groupCount != nil {
-			return &Interpretation{step.ReadAsEqualGroups, expr.New(expr.Product, groupCount, rate.toNode())}
+			return &Interpretation{Schema: step.ReadAsEqualGroups, Expression: expr.New(expr.Product, groupCount, rate.toNode())}
 		}
 	case q.noun.head == rate.per.head && areAll(amounts, countsItems):
 		if total := combineAmounts(amounts, p); total != nil {
@@ -61,7 +66,7 @@ func divideEvenly(schema step.Message, total, divisor *expr.Node, isMoney bool) 
 	if digitCount, isTerminating := value.FloatPrec(); !value.IsInt() && !(isMoney && isTerminating && digitCount <= 2) {
 		return nil
 	}
-	return &Interpretation{schema, quotient}
+	return &Interpretation{Schema: schema, Expression: quotient}
 }
 
 // readSharing handles a total and a number of groups, with a question about each group.
@@ -75,7 +80,8 @@ func readSharing(p problem) *Interpretation {
 	isItem := func(current fact) bool { return current.noun.matches(q.noun) }
 	items := filterFacts(p.facts, isItem)
 	groups := filterFacts(p.facts, func(current fact) bool { return !isItem(current) })
-	isShared := p.body.hasWord("equally", "evenly", "among", "share", "shares", "shared", "split", "divided")
+	// Sharing "with 3 friends" may or may not count the one who shares.
+	isShared := p.body.hasWord("equally", "evenly", "among", "share", "shares", "shared", "split", "divided") && !p.body.hasWord("with")
 	if len(items) == 0 || len(groups) != 1 || (groups[0].noun.head != group.head && !(isShared && (group.head == "person" || group.head == ""))) {
 		return nil
 	}

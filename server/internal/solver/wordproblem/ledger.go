@@ -42,11 +42,11 @@ func readLedger(p problem) *Interpretation {
 	switch {
 	case q.isInitial && asksState:
 		if len(book.initial) == 0 && book.final != nil && book.unknownCount == 0 && len(book.changes) > 0 {
-			return &Interpretation{step.ReadAsInitial, applyChanges([]*expr.Node{book.final.toNode()}, book.changes, -1)}
+			return &Interpretation{Schema: step.ReadAsInitial, Expression: applyChanges([]*expr.Node{book.final.toNode()}, book.changes, -1)}
 		}
 	case asksState:
 		if node := book.computeFinal(); node != nil && !q.isComparative && !p.hasNewWords() && !q.words.hasWord("before") && book.fitsWording(q) {
-			return &Interpretation{step.ReadAsRemaining, node}
+			return &Interpretation{Schema: step.ReadAsRemaining, Expression: node}
 		}
 	case len(book.initial) > 0 && book.final != nil && book.unknownCount <= 1 && !q.isTotal && !q.isInitial:
 		return book.findMissingChange(q)
@@ -113,7 +113,14 @@ func (f fact) findSign(owner string) int {
 	isRecipient := func(word token) bool { return objectPronouns[word.stem] || (word.isName && word.stem == owner) }
 	isToOwner := slices.ContainsFunc(f.clause[min(1, amountIndex):amountIndex], isRecipient) && f.subject != owner
 	isLeaving := f.clause.hasWord("off", "out", "away")
+	isPassive := f.subject != "" && f.clause[:amountIndex].hasWord("was", "is", "been", "gets", "got") && f.clause.hasWord("given", "paid", "lent", "handed", "sold")
 	switch {
+	case f.clause.hasWord("rid", "want", "wants", "wanted", "plans", "hopes", "back"):
+		return 0
+	case isPassive && f.subject == owner:
+		return 1
+	case isPassive:
+		return 0
 	case transferVerbs[f.verb] && isToOwner:
 		return 1
 	case transferVerbs[f.verb] && (f.subject == owner || isLeaving):
@@ -122,8 +129,8 @@ func (f fact) findSign(owner string) int {
 		return 0
 	case isLeaving && !f.clause.hasWord("of") || (isLeaving && (f.verb == "take" || lossVerbs[f.verb])):
 		return -1
-	case lossVerbs[f.verb] && f.isAdditional && (f.verb == "fli" || f.verb == "fall"):
-		return 1
+	case f.verb == stem("fly") || f.verb == "fall":
+		return 0
 	case lossVerbs[f.verb] && (isOwnAction || owner == "" || f.isPart):
 		return -1
 	case f.isPart && !isOwnAction && (f.verb == "take" || f.verb == "buy" || f.verb == "steal" || f.verb == "borrow"):
@@ -132,7 +139,7 @@ func (f fact) findSign(owner string) int {
 		return 0
 	case gainVerbs[f.verb] && (isOwnAction || (owner == "" && f.verb == "add")):
 		return 1
-	case f.isAdditional && (isOwnAction || owner == "") && f.verb != "take" && f.verb != "cut" && !needVerbs[f.verb]:
+	case f.isAdditional && (isOwnAction || owner == "") && (productionVerbs[f.verb] || gainVerbs[f.verb] || stateVerbs[f.verb]) && !f.clause.hasWord("from"):
 		return 1
 	case owner == "" && slices.Contains([]string{"put", "place", "plant", "build"}, f.verb):
 		return 1
@@ -174,9 +181,9 @@ func (l ledger) findMissingChange(q question) *Interpretation {
 	before := applyChanges([]*expr.Node{sumFacts(l.initial)}, l.changes, 1)
 	switch {
 	case lossVerbs[q.verb] || transferVerbs[q.verb] || q.verb == "cost" || q.words.hasWord("off", "away"):
-		return &Interpretation{step.ReadAsMissingPart, expr.Subtract(before, l.final.toNode())}
+		return &Interpretation{Schema: step.ReadAsMissingPart, Expression: expr.Subtract(before, l.final.toNode())}
 	case gainVerbs[q.verb] || productionVerbs[q.verb]:
-		return &Interpretation{step.ReadAsMissingPart, expr.Subtract(l.final.toNode(), before)}
+		return &Interpretation{Schema: step.ReadAsMissingPart, Expression: expr.Subtract(l.final.toNode(), before)}
 	}
 	return nil
 }

@@ -53,11 +53,12 @@ func stem(word string) string {
 var (
 	stateVerbs = newWordSet("be have own hold contain weigh start begin end remain live sit")
 	gainVerbs  = newWordSet("get buy find receive earn win collect gain catch purchase gather add join come arrive borrow")
-	lossVerbs  = newWordSet("lose eat spend sell pay use delete drink break throw remove die fly pop melt donate burst escape left leave fall")
+	lossVerbs  = newWordSet("lose eat spend sell pay use delete drink break throw remove die fly pop melt donate burst escape drop left leave fall")
 	// transferVerbs move an amount from their subject to a recipient.
 	transferVerbs = newWordSet("give lend hand")
 	// productionVerbs add to the amount of their subject, but can also take from a place.
 	productionVerbs = newWordSet("make bake pick cook build grow produce score bring save plant put place")
+	paymentVerbs    = newWordSet("buy purchase spend pay cost")
 	needVerbs       = newWordSet("need require call want")
 	otherVerbs      = newWordSet(`read run walk play go see take cost write draw ride drive swim send feed blow cut do keep meet jump
 		fill serve visit complete finish order watch count travel hike fit share split divide steal carry stay study learn`)

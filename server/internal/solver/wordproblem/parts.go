@@ -29,7 +29,8 @@ func readTotal(p problem) *Interpretation {
 	if len(facts) < 2 || p.hasNewWords(q.noun.stems...) || (q.words.hasWord("and") && len(facts) != 2) {
 		return nil
 	}
-	isAskedVerb := facts[0].verb == q.verb || (stateVerbs[q.verb] && q.isTotal && !lossVerbs[facts[0].verb] && !transferVerbs[facts[0].verb]) ||
+	isCost := q.noun.head == "dollar" && paymentVerbs[q.verb] && paymentVerbs[facts[0].verb]
+	isAskedVerb := facts[0].verb == q.verb || isCost || (stateVerbs[q.verb] && q.isTotal && !lossVerbs[facts[0].verb] && !transferVerbs[facts[0].verb]) ||
 		(stateVerbs[q.verb] && stateVerbs[facts[0].verb])
 	if !isAskedVerb || !areAll(facts, func(current fact) bool {
 		return current.verb == facts[0].verb && (!current.isPart || !stateVerbs[current.verb])
@@ -44,7 +45,7 @@ func readTotal(p problem) *Interpretation {
 	if stateVerbs[facts[0].verb] && !q.isTotal && !q.words.hasWord("and") {
 		return nil
 	}
-	return &Interpretation{step.ReadAsTotal, sumFacts(facts)}
+	return &Interpretation{Schema: step.ReadAsTotal, Expression: sumFacts(facts)}
 }
 
 // narrowFacts keeps the facts that have the question's distinguishing words: all of them, or any
@@ -81,7 +82,7 @@ func readRest(p problem) *Interpretation {
 	if !isAboutRest || !whole.noun.matches(q.noun) || !areAll(parts, isPart) || slices.ContainsFunc(p.body[restIndex:], isAmount) {
 		return nil
 	}
-	return &Interpretation{step.ReadAsMissingPart, expr.Subtract(whole.toNode(), sumFacts(parts))}
+	return &Interpretation{Schema: step.ReadAsMissingPart, Expression: expr.Subtract(whole.toNode(), sumFacts(parts))}
 }
 
 // readShortfall handles "needs 7, already has 2: how many more does she need?".
@@ -104,5 +105,5 @@ func readShortfall(p problem) *Interpretation {
 	if len(goals) != 1 || len(done) == 0 || p.hasNewWords("buy", "add", "earn", "save") || goals[0].isAdditional || goals[0].clause.hasWord("still", "just") || !areAll(done, isProgress) {
 		return nil
 	}
-	return &Interpretation{step.ReadAsMissingPart, expr.Subtract(goals[0].toNode(), sumFacts(done))}
+	return &Interpretation{Schema: step.ReadAsMissingPart, Expression: expr.Subtract(goals[0].toNode(), sumFacts(done))}
 }

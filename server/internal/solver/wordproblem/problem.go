@@ -13,8 +13,12 @@ const maxFactCount = 6
 
 // Interpretation is the calculation that a problem describes.
 type Interpretation struct {
-	Schema     step.Message
+	Schema step.Message
+	// Expression is the calculation. A problem about unknown numbers has Equations in its place.
 	Expression *expr.Node
+	Equations  []expr.Relation
+	// Unit follows the answer where the calculation changes it, as for an area.
+	Unit string
 }
 
 type question struct {
@@ -41,6 +45,9 @@ var schemas = []func(problem) *Interpretation{
 
 // Interpret returns the calculation for a problem in normalized text, or nil.
 func Interpret(text string) *Interpretation {
+	if interpretation := matchStockForm(text); interpretation != nil {
+		return interpretation
+	}
 	parsed, isParsed := parse(text)
 	if !isParsed || parsed.needsConversion() {
 		return nil

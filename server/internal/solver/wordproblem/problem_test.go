@@ -1,10 +1,6 @@
 package wordproblem
 
-import (
-	"testing"
-
-	"querent/internal/solver/expr"
-)
+import "testing"
 
 func TestInterpret(t *testing.T) {
 	for name, current := range map[string]struct{ problem, expected string }{
@@ -14,6 +10,13 @@ func TestInterpret(t *testing.T) {
 		"gains and losses":      {"Omar had twenty stamps. He lost 3 and bought 6 more. How many stamps does he have now?", "20 − 3 + 6"},
 		"gain by another verb":  {"Omar grew 9 beets. He ate 2 of them and picked 4 more the next day. How many beets does he have now?", "9 − 2 + 4"},
 		"gift to the owner":     {"Lia has 4 shells. Her aunt gave her 5 more. How many shells does Lia have now?", "4 + 5"},
+		"passive gift":          {"Lia had 4 shells. She was given 5 shells. How many shells does she have now?", "4 + 5"},
+		"cost of purchases":     {"Lia bought a pen for $3 and a book for $5. How much did she spend?", "3 + 5"},
+		"unit price":            {"3 pens cost $6. How much do 5 pens cost?", "(6/3) × 5"},
+		"discount":              {"A shirt costs $20. It is 25% off. What is the sale price?", "20(1 − 25%)"},
+		"interest":              {"Lia invests $400 at 3% per year. How much simple interest does she earn in 2 years?", "400 × 3% × 2"},
+		"area":                  {"A rectangle is 5 cm long and 3 cm wide. What is its area?", "5 × 3"},
+		"mean":                  {"What is the average of 4, 8 and 12?", "(4 + 8 + 12)/3"},
 		"money":                 {"Lia had $20. She spent $7.50. How much money does she have left?", "20 − 7.5"},
 		"initial amount":        {"Kai gave away 6 cards. Now he has 10 cards. How many cards did he have at first?", "10 + 6"},
 		"missing change":        {"Kai had 15 grapes. He ate some. Now he has 9 grapes. How many grapes did he eat?", "15 − 9"},
@@ -42,6 +45,9 @@ func TestInterpretDeclines(t *testing.T) {
 		"mixed units":       "Lia had 2 liters of juice. She drank 300 milliliters. How many milliliters are left?",
 		"ambiguous pronoun": "Kai has 9 pens. Omar has 4 pens. He loses 2. How many pens does Kai have?",
 		"unwritten number":  "Lia has 10 pears and buys 2 more. She eats half. How many pears does she have?",
+		"vague loss":        "Lia has 5 boxes with 6 eggs in each box. She breaks a few. How many eggs does she have?",
+		"unknown verb":      "Lia had 30 beads. She lost 4 beads. Then she smashed another 3. How many beads does she have left?",
+		"unclear direction": "There are 12 birds in a tree. 5 birds fly in. How many birds are there now?",
 		"negative result":   "Kai had 3 cards. He lost 5 cards. How many cards does he have left?",
 		"not a question":    "Kai has 3 cards and Lia has 5.",
 	} {
@@ -58,8 +64,8 @@ func FuzzInterpret(f *testing.F) {
 	f.Add("Kai has 8 coins. Lia has 3 times as many coins as Kai. How many coins does Lia have?")
 	f.Add("If 24 nuts go into groups of 6 for $2 each, how many groups are there?")
 	f.Fuzz(func(t *testing.T, text string) {
-		if interpretation := Interpret(text); interpretation != nil && expr.Approximate(interpretation.Expression) < 0 {
-			t.Errorf("Interpret(%q) = %s, which is negative", text, interpretation.Expression)
+		if interpretation := Interpret(text); interpretation != nil && (interpretation.Expression == nil) == (interpretation.Equations == nil) {
+			t.Errorf("Interpret(%q) = %+v, expected either an expression or equations", text, interpretation)
 		}
 	})
 }

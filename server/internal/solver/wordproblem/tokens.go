@@ -24,6 +24,7 @@ var (
 	tokenPattern    = regexp.MustCompile(`\d+(?:\.\d+|/\d+)?|\pL+|[^\s'"-]`)
 	currencyPattern = regexp.MustCompile(`[$€£] ?(\d+(?:\.\d+)?)(?: dollars?\b)?`)
 	pronounOne      = regexp.MustCompile(`(?i)\b(each|every|the|no|that|this) one\b|\bone (day|morning|evening|afternoon|night)\b`)
+	vagueAmount     = regexp.MustCompile(`(?i)\b(?:a few|a couple(?: of)?|a lot(?: of)?|several)\b`)
 	titlePattern    = regexp.MustCompile(`\b(Mrs?|Ms|Dr) ?\. ?`)
 	possessive      = regexp.MustCompile(` ?' ?s\b`)
 	sentenceEnds    = newWordSet(". ? !")
@@ -34,6 +35,7 @@ var (
 func splitSentences(text string) []phrase {
 	text = titlePattern.ReplaceAllString(text, "")
 	text = numbers.ReplaceCardinals(pronounOne.ReplaceAllString(text, "$1$2"))
+	text = vagueAmount.ReplaceAllString(text, "some")
 	text = currencyPattern.ReplaceAllString(text, "$1 dollars")
 	text = strings.ReplaceAll(possessive.ReplaceAllString(text, " its"), "n't", " not")
 	words := tokenPattern.FindAllString(text, -1)
