@@ -5,7 +5,7 @@ import { pressButton, submitQuery } from "./actions";
 test("a typed problem is solved and its quiz is scored", async ({ page }) => {
   await page.goto("/");
   await page.getByRole("tab", { name: "Lens" }).click();
-  await page.getByText("Homework", { exact: true }).click();
+  await page.getByRole("radio", { name: "Homework" }).click();
   await pressButton(page, "Type a problem");
   await page.getByRole("textbox", { name: "Problem" }).fill("3(x - 2) = 9");
   await pressButton(page, "Solve");

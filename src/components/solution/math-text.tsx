@@ -26,7 +26,7 @@ function Run({ run, size }: { run: MathRun; size: Size }): ReactElement {
     return (
       <View className="mx-0.5 max-w-full">
         <Text className={twMerge(classes.small, "px-0.5 text-center")}>{run.numerator}</Text>
-        <View className="h-[1.5px] bg-foreground" />
+        <View className="h-px bg-foreground" />
         <Text className={twMerge(classes.small, "px-0.5 text-center")}>{run.denominator}</Text>
       </View>
     );

@@ -47,6 +47,9 @@ export function SolutionCard({
       </View>
       <View className="items-start gap-2 self-stretch">
         {!solution.isInterpreted && <ProblemText solution={solution} />}
+        <Text variant="overline" color="muted" className="mt-1">
+          {t("answer")}
+        </Text>
         <AnswerText solution={solution} />
         <CheckNote solution={solution} />
       </View>

@@ -47,7 +47,12 @@ export function QuizScore({ items, outcomes, onRestart }: QuizScoreProps): React
               />
               <View className="flex-1 items-start">
                 <Text color="muted">{question}</Text>
-                <Text variant="button">{options[correctIndex]}</Text>
+                <View className="flex-row flex-wrap items-center gap-x-2">
+                  <Text variant="overline" color="muted">
+                    {t("answer")}
+                  </Text>
+                  <Text variant="button">{options[correctIndex]}</Text>
+                </View>
               </View>
             </View>
           ))}
