@@ -22,14 +22,14 @@ test("a dismissal removes the card and lowers its interest's weight to 0.9", asy
 
   await chooseFromRidgeMenu("Not interested");
 
-  await waitFor(() => expect(screen.queryByText(RIDGE_TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(RIDGE_TITLE)).not.toBeOnTheScreen());
   expect(await getHikingWeight(services)).toBe(0.9);
 });
 
 test("undo restores the card and the weight", async () => {
   const { services } = await renderApp({ settings: SIGNED_IN });
   await chooseFromRidgeMenu("Not interested");
-  await waitFor(() => expect(screen.queryByText(RIDGE_TITLE)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(RIDGE_TITLE)).not.toBeOnTheScreen());
 
   await pressButton("Undo");
 
