@@ -52,6 +52,7 @@ func listAuthenticatedOperations(t *testing.T) (operations []authenticatedOperat
 // createOwnedData stores secretText under ownedID in each kind of resource that a user can own.
 func createOwnedData(t *testing.T, client *apptest.Client) {
 	mustSendJSON(t, client, http.MethodPut, "/history/"+ownedID, httpapi.HistoryEntryRequest{Query: secretText, InputType: "text"}, nil)
+	mustSendJSON(t, client, http.MethodPost, "/threads/"+ownedID+"/messages", apptest.NewAnswerRequest(secretText), nil)
 }
 
 func mustSendJSON(t *testing.T, client *apptest.Client, method, path string, request, response any) {
