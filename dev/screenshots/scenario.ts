@@ -18,8 +18,9 @@ interface Scenario extends LaunchOptions {
 
 /** Waits until images have loaded and transitions have ended. */
 async function waitForIdleFrame(page: Page): Promise<void> {
+  // A lazy image outside the viewport never loads, so each one is made eager.
   await page.waitForFunction(
-    "[...document.images].every((image) => image.complete) && " +
+    "[...document.images].every((image) => (image.loading = 'eager') && image.complete) && " +
       "document.getAnimations().every((animation) => " +
       "animation.playState !== 'running' || animation.effect.getTiming().iterations === Infinity)",
   );
