@@ -60,7 +60,7 @@ export function AnswerActions({ threadId, answer, isLast }: AnswerActionsProps):
           iconSize={ICON_SIZE}
           label={t("answer.regenerate")}
           disabled={!isOnline}
-          onPress={() => reviseAnswer(services, threadId, "regenerate")}
+          onPress={() => void reviseAnswer(services, threadId, "regenerate")}
         />
       )}
       {isLast && answer.canContinue && (
@@ -69,7 +69,7 @@ export function AnswerActions({ threadId, answer, isLast }: AnswerActionsProps):
             variant="ai"
             label={t("answer.continue")}
             disabled={!isOnline}
-            onPress={() => reviseAnswer(services, threadId, "continue")}
+            onPress={() => void reviseAnswer(services, threadId, "continue")}
           />
         </View>
       )}

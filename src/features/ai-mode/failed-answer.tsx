@@ -34,7 +34,7 @@ export function FailedAnswer({ threadId, failure = "error" }: FailedAnswerProps)
         icon="refresh"
         label={t("common:actions.retry")}
         disabled={!isOnline}
-        onPress={() => retryAnswer(services, threadId)}
+        onPress={() => void retryAnswer(services, threadId)}
         className="min-h-11"
       />
     </View>

@@ -1,5 +1,6 @@
 import { lexer, type MarkedToken, type Token, type Tokens } from "marked";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
@@ -7,11 +8,20 @@ import { Text } from "@/components/ui/text";
 
 import { MarkdownInline, type CitationProps } from "./markdown-inline";
 
+const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08FF]/;
+
 function MarkdownList({ list, ...props }: CitationProps & { list: Tokens.List }): ReactElement {
+  const { i18n } = useTranslation();
+  // The markers follow the text, which can be quoted from a page of the opposite direction.
+  const isReversed = RIGHT_TO_LEFT_LETTER.test(list.raw) !== (i18n.dir() === "rtl");
   return (
     <View role="list" className="gap-1.5">
       {list.items.map((item, index) => (
-        <View key={index} role="listitem" className="flex-row gap-1.5">
+        <View
+          key={index}
+          role="listitem"
+          className={twMerge("gap-1.5", isReversed ? "flex-row-reverse" : "flex-row")}
+        >
           <Text
             aria-hidden={!list.ordered}
             variant="answer"

@@ -14,17 +14,15 @@ const EMPTY = { name: "AiMode" } as const;
 const ASKED = { name: "AiMode", params: { prompt: "fix zipper" } } as const;
 const HOUR_MS = 60 * 60 * 1000;
 
-const OTHER_DEVICE_MESSAGES = (["user", "assistant"] as const).map(
-  (role): ServerMessage => ({
-    id: role,
-    threadId: "remote",
-    role,
-    text: `${role} text`,
-    links: [],
-    status: "done",
-    createdAt: "2026-01-02T10:00:00Z",
-  }),
-);
+const OTHER_DEVICE_MESSAGES = (["user", "assistant"] as const).map((role): ServerMessage => ({
+  id: role,
+  threadId: "remote",
+  role,
+  text: `${role} text`,
+  links: [],
+  status: "done",
+  createdAt: "2026-01-02T10:00:00Z",
+}));
 
 async function deleteZipperThread(): Promise<void> {
   await pressButton("Threads");
@@ -65,7 +63,7 @@ test("a corrupt thread does not affect the others", async () => {
 
 test("with save history off a thread is labelled and never saved", async () => {
   const { restart } = await renderApp({ route: EMPTY });
-  act(() => useSettingsStore.setState({ saveHistory: false }));
+  await act(async () => useSettingsStore.setState({ saveHistory: false }));
   await sendMessage("fix zipper");
   await waitForAnswer();
   expect(screen.getByText(/^Temporary thread/)).toBeOnTheScreen();
@@ -140,7 +138,7 @@ describe("signed in", () => {
     await app.changeSettings({ isOffline: false });
 
     await waitFor(() => expect(app.services.api.deleteThread).toHaveBeenCalledTimes(1));
-    expect(screen.getByText("No threads yet")).toBeOnTheScreen();
+    expect(await screen.findByText("No threads yet")).toBeOnTheScreen();
   });
 
   test("the end of the session removes the account's threads", async () => {

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { ConfirmDialog } from "@/components/ui/confirm-dialog";
@@ -55,12 +55,14 @@ export function ThreadList({ currentThreadId, onOpen }: ThreadListProps): ReactE
   }
 
   const emptyView = (
-    <StateView
-      inline
-      icon="forum"
-      title={t("threads.emptyTitle")}
-      message={t("threads.emptyMessage")}
-    />
+    <View className="px-6">
+      <StateView
+        inline
+        icon="forum"
+        title={t("threads.emptyTitle")}
+        message={t("threads.emptyMessage")}
+      />
+    </View>
   );
   return (
     <>
