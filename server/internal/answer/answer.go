@@ -95,7 +95,7 @@ func (s *Service) StreamAnswer(ctx context.Context, request Request, sink Sink) 
 	if err != nil {
 		return Answer{}, err
 	}
-	if solved, isSolved := s.solveProblem(ctx, question, found); isSolved {
+	if solved, isSolved := s.solveProblem(modelContext, question, found); isSolved {
 		return solved, sendAnswer(solved, sink)
 	}
 	if s.options.Chat != nil {

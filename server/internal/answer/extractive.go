@@ -147,9 +147,11 @@ func isStatement(sentence string) bool {
 	return !strings.HasSuffix(sentence, "?") && !strings.HasSuffix(sentence, ":") && !strings.Contains(sentence, passage.RedactionMark)
 }
 
-// selectSupport returns the best sentence of each other page that answers nearly as well as the lead.
+// selectSupport returns the sentences that answer nearly as well as the lead. A query of few words
+// matches most of a page, so it gets only one sentence from each other page.
 func (c *composer) selectSupport(part finding, ranked []passage.Evidence, leadMatch *passage.Match, maxWords int) []passage.Quote {
-	const maxSharedTerms = 0.7
+	const maxSharedTerms, minSpecificQueryWords = 0.7, 3
+	isSpecific := len(part.retrieval.Query.Words) >= minSpecificQueryWords
 	analyzer := leadMatch.Document.Analyzer
 	leadTerms := collectTerms(analyzer, c.blocks[len(c.blocks)-1], false)
 	usedMatches := []*passage.Match{leadMatch}
@@ -157,7 +159,7 @@ func (c *composer) selectSupport(part finding, ranked []passage.Evidence, leadMa
 	for _, evidence := range ranked {
 		isStrong := evidence.Score >= minSupportScore*ranked[0].Score && evidence.Coverage >= minSupportScore*ranked[0].Coverage &&
 			passage.HasEnoughEvidence(part.retrieval.Query, []passage.Evidence{evidence})
-		if isStrong && isProse(evidence) && !slices.Contains(usedMatches, evidence.Match) &&
+		if isStrong && isProse(evidence) && (isSpecific || !slices.Contains(usedMatches, evidence.Match)) && c.isNew(evidence.GetText()) &&
 			collectTerms(analyzer, evidence.GetText(), false).computeShareIn(leadTerms) < maxSharedTerms {
 			support, usedMatches = append(support, evidence), append(usedMatches, evidence.Match)
 		}

@@ -2,6 +2,7 @@ package answer
 
 import (
 	"slices"
+	"strings"
 
 	"querent/internal/passage"
 )
@@ -22,11 +23,23 @@ func (c *composer) addIdeas(part finding) {
 			continue
 		}
 		visited = append(visited, match)
-		if ideas := c.keepNewQuotes(listMainPoints(part, match)); len(ideas) > 0 && len(c.sources) < maxIdeaSources {
+		if ideas := limitIdeas(c.keepNewQuotes(listMainPoints(part, match))); len(ideas) > 0 && len(c.sources) < maxIdeaSources {
 			c.addHeading(part.retrieval.FindHit(match).NewResult(passage.Snippet{}).Title)
-			c.addLabeledLists(part, ideas[:min(len(ideas), maxIdeasPerSource)])
+			c.addLabeledLists(part, ideas)
 		}
 	}
+}
+
+// limitIdeas cuts ideas to maxIdeasPerSource, but never inside a list of steps, which would mislead.
+func limitIdeas(ideas []passage.Quote) []passage.Quote {
+	isStep := func(quote passage.Quote) bool {
+		return quote.Match.Document.ListSentences()[quote.SentenceIndex].Kind == passage.Step
+	}
+	end := min(len(ideas), maxIdeasPerSource)
+	for end > 0 && end < len(ideas) && isStep(ideas[end]) && isStep(ideas[end-1]) {
+		end--
+	}
+	return ideas[:end]
 }
 
 // addLabeledLists keeps the page's own headings, without which "Climb to the castle" loses its "Saturday".
@@ -62,7 +75,8 @@ func listMainPoints(part finding, match *passage.Match) []passage.Quote {
 	sentences := match.Document.ListSentences()
 	for index := 0; index < len(sentences) && len(points) < maxCandidates; _, index = findBlock(sentences, index) {
 		text := match.Document.GetSentenceText(index)
-		if sentences[index].Kind != passage.Heading && isStatement(text) && !passage.IsAnaphoric(text) && passage.CountWords(text) <= maxIdeaWords {
+		isSentence := strings.TrimRight(text, ".!。") != text
+		if sentences[index].Kind == passage.Step || isSentence && isStatement(text) && !passage.IsAnaphoric(text) && passage.CountWords(text) <= maxIdeaWords {
 			points = append(points, passage.Quote{Match: match, SentenceIndex: index, Text: text})
 		}
 	}

@@ -66,6 +66,9 @@ func splitQuestions(text string) []string {
 	var parts []string
 	for part := range strings.SplitSeq(marked, "\x00") {
 		part = strings.TrimSpace(part)
+		if len(parts) == 0 && len(strings.Fields(part)) < minPartWords {
+			break
+		}
 		if len(parts) > 0 && (len(strings.Fields(part)) < minPartWords || len(parts) == maxParts) {
 			parts[len(parts)-1] = strings.TrimSpace(parts[len(parts)-1] + " " + part)
 		} else if part != "" {

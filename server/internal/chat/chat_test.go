@@ -72,7 +72,10 @@ func TestStreamReportsTruncationAfterTheText(t *testing.T) {
 
 func TestEndingTheIterationClosesTheUpstreamRequest(t *testing.T) {
 	server := chattest.StartWithReply(t, chattest.Reply{Text: "Air", Ending: chattest.Stall})
-	for range server.NewClient().Stream(t.Context(), question) {
+	for _, err := range server.NewClient().Stream(t.Context(), question) {
+		if err != nil {
+			t.Fatal(err)
+		}
 		break
 	}
 	<-server.ListRequests()[0].Disconnected

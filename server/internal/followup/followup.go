@@ -39,7 +39,7 @@ func Resolve(history []Turn, question, language string) []Reading {
 	var readings []Reading
 	for _, candidate := range state.listInterpretations(words) {
 		if len(candidate.context) > 0 {
-			candidate.context = slices.Concat(candidate.context, expandDefiniteReference(words, history, language))
+			candidate.context = slices.Concat(candidate.context, expandDefiniteReference(words, history, language), findRecentThing(words, history, candidate.subject, language))
 		}
 		var missing []word
 		for _, w := range candidate.context {

@@ -34,7 +34,8 @@ var (
 	// anaphors refer to an earlier subject. The last line is Spanish and French.
 	anaphors = newWordSet(`it its itself they them their theirs themselves he him his himself she her hers herself ones
 		él ella ellos ellas eso esto ello su sus elle ils elles ça cela leur leurs`)
-	personalAnaphors = newWordSet(`he him his himself she her hers herself`)
+	personalAnaphors   = newWordSet(`he him his himself she her hers herself`)
+	impersonalAnaphors = newWordSet(`it its this that`)
 	// demonstratives are anaphors unless they start a relative clause.
 	demonstratives = newWordSet(`this that these those`)
 	// contrastWords ask for more of what the thread is about.

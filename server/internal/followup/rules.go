@@ -76,7 +76,7 @@ func hasAnaphor(words []word) bool {
 
 // isDummyPronoun recognizes the "it" of "how long does it take to boil an egg".
 func isDummyPronoun(words []word) bool {
-	isInfinitiveConstruction := len(words) > 3 && words[0].lowercase == "it" && words[2].lowercase == "to" &&
+	isInfinitiveConstruction := len(words) > 4 && words[0].lowercase == "it" && words[2].lowercase == "to" &&
 		slices.Contains([]string{"take", "cost", "mean", "safe", "possible", "ok", "okay", "best", "better", "bad", "hard", "easy"}, words[1].lowercase)
 	return isInfinitiveConstruction && len(listPhrases(words[4:])) > 0
 }
@@ -118,6 +118,24 @@ func expandDefiniteReference(words []word, history []Turn, language string) []wo
 			if len(phrase) > 1 && len(phrase) <= maxSubjectWords && containsWord(phrase, words[index+1]) {
 				return phrase
 			}
+		}
+	}
+	return nil
+}
+
+// findRecentThing resolves "it" in a thread about a person: to a name in the last turn, as in "was
+// it a success?" after "she wrote Frankenstein".
+func findRecentThing(words []word, history []Turn, subject []word, language string) []word {
+	isAboutPerson := slices.ContainsFunc(history, func(turn Turn) bool {
+		return containsWordOf(parseWords(turn.Question, language), personalAnaphors)
+	})
+	if !isAboutPerson || !hasAnaphor(words) || !containsWordOf(words, impersonalAnaphors) {
+		return nil
+	}
+	last := history[len(history)-1]
+	for _, phrase := range listPhrases(parseWords(last.Question+". "+last.Answer, language)) {
+		if containsName(phrase) && countShared(phrase, subject) == 0 && len(phrase) <= maxSubjectWords {
+			return phrase
 		}
 	}
 	return nil
