@@ -31,6 +31,7 @@ var countedRows = []struct{ name, rows string }{
 	{"Images searchable by photo", "indexed_images"},
 	{"Feeds", "feeds"},
 	{"Feed cards", "feed_cards"},
+	{"Songs", "songs"},
 	{"Stored images", "stored_images"},
 }
 

@@ -23,13 +23,13 @@ type matchedFilter struct {
 // spectrum, held tones and broadband beats.
 func newMatchedFilter(power spectrogram) *matchedFilter {
 	const (
-		maxContrast, minVariance  = 4, 0.05
+		minVariance               = 0.05
 		heldToneFrames, beatBins  = 12, 8
 		backgroundSmoothingFrames = 2
 	)
 	subtract := func(value, mean float32) float32 { return value - mean }
 	contrast := power.averageOverFrequency(backgroundRadiusBins).averageOverTime(backgroundSmoothingFrames, backgroundSmoothingFrames)
-	contrast.update(power, func(background, value float32) float32 { return min(max(value-background, 0), maxContrast) })
+	contrast.update(power, func(background, value float32) float32 { return max(value-background, 0) })
 	contrast.update(contrast.averageOverTime(heldToneFrames, heldToneFrames), subtract)
 	contrast.update(contrast.averageOverFrequency(beatBins), subtract)
 

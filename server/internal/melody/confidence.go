@@ -13,8 +13,9 @@ const (
 	// distanceFloor keeps the logarithm of a perfect match finite.
 	distanceFloor = 0.1
 
-	// The weights of the logistic function.
-	bias, marginWeight, distanceWeight, spreadWeight, durationWeight = -5.7, 9, 1.5, 0.8, 0.6
+	// The weights of the logistic function. The bias is set so that 0.5 accepts under 5% of the
+	// hums of songs that are not in the catalogue.
+	bias, marginWeight, distanceWeight, spreadWeight, durationWeight = -6, 9, 1.7, 0.8, 0.65
 )
 
 // estimateConfidence returns the probability that current was hummed. It grows with the margin to

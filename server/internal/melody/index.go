@@ -9,7 +9,7 @@ import (
 
 const (
 	// The first stage passes scannedWindowCount windows to the second, which passes alignedWindowCount.
-	scannedWindowCount, alignedWindowCount = 4000, 300
+	scannedWindowCount, alignedWindowCount = 4000, 400
 	maxWindowsPerSong                      = 3
 	// The second and third stages merge this many pitch frames into one.
 	coarseFactor, fineFactor = 4, 2
