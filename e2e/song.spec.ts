@@ -56,7 +56,9 @@ async function humTune(tune: (number | null)[], check: (page: Page) => Promise<v
 
 test("a hummed tune is identified and its title can be searched", () =>
   humTune(TWINKLE, async (page) => {
-    await expect(page.getByRole("heading", { name: "Twinkle, Twinkle, Little Star" })).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: "Twinkle, Twinkle, Little Star" }),
+    ).toBeVisible();
 
     await pressButton(page, "Search this song");
 

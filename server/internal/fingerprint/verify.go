@@ -6,8 +6,9 @@ import (
 )
 
 const (
-	// matchScore has a confidence of 0.5. Unrelated music with a similar tempo and key stays below it.
-	matchScore = 7.5
+	// matchScore has a confidence of 0.5. Unrelated music scores about 5, and another track that
+	// is built from the same samples can reach 12.
+	matchScore = 11.2
 	// confidenceSteepness is the slope of the logit over the logarithm of the score.
 	confidenceSteepness = 6
 )
