@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import type { SongSourceType } from "@/api/song-api";
 import { Banner } from "@/components/ui/banner";
@@ -50,7 +50,15 @@ export function StartView({ onStart }: StartProps): ReactElement {
     <SongLayout footer={<SourceButtons preferred="hum" onStart={onStart} />}>
       {!isOnline && <Banner icon="cloud-off" message={t("offline")} />}
       <View className={`grow items-center justify-center pt-2 ${isCompact ? "gap-4" : "gap-7"}`}>
-        <RecordDisc progress={0} />
+        {/* The disc is a shortcut for the Hum button, which screen readers already reach. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onStart("hum")}
+          className="active:opacity-70"
+        >
+          <RecordDisc progress={0} />
+        </Pressable>
         <View className="max-w-xs gap-2">
           <Text role="heading" variant="headline" className="text-center">
             {t("start.title")}
