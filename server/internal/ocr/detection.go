@@ -10,15 +10,15 @@ import (
 const (
 	maxLineAngle  = 40 * math.Pi / 180
 	minAlignment  = 0.4
-	minLineHeight = 6
+	minLineHeight = 5
 	// minQuality rejects foliage, bricks and the other textures that form chains.
-	minQuality = 0.45
+	minQuality = 0.35
 	// minLoneGlyphQuality is stricter, because one component is little evidence.
 	minLoneGlyphQuality = 0.75
 	maxOverlap          = 0.5
 	// These limits, the last in pixels, bound the recognition time of a photo.
 	maxCandidateCount = 250
-	maxChainCount = 2000
+	maxChainCount     = 2000
 	maxTotalCropWidth = 150_000
 )
 
@@ -27,8 +27,12 @@ type candidate struct {
 	box        Box
 	polarity   polarity
 	glyphCount int
-	quality    float64
-	crop       crop
+	// glyphs are in a pyramid level with levelStride, which is reduced by levelFactor.
+	glyphs      chain
+	levelStride int
+	levelFactor float64
+	quality     float64
+	crop        crop
 	// score ranks overlapping candidates: longer and cleaner ones are higher.
 	score float64
 }
@@ -100,9 +104,12 @@ func evaluateChain(levels pyramid, level int, glyphs chain, pageAngle float64) (
 	}
 	factor := float64(int(1) << level)
 	line = candidate{
-		box:        Box{box.CenterX * factor, box.CenterY * factor, box.Width * factor, box.Height * factor, angle},
-		polarity:   glyphs[0].polarity,
-		glyphCount: len(glyphs),
+		box:         Box{box.CenterX * factor, box.CenterY * factor, box.Width * factor, box.Height * factor, angle},
+		polarity:    glyphs[0].polarity,
+		glyphCount:  len(glyphs),
+		glyphs:      glyphs,
+		levelStride: levels[level].Stride,
+		levelFactor: factor,
 	}
 	quality := measureQuality(levels, line.box, line.polarity)
 	if quality < minQuality || line.isLoneGlyph() && quality < minLoneGlyphQuality {

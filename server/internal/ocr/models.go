@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"slices"
 	"strings"
+	"unicode"
 
 	"golang.org/x/sync/errgroup"
 	"golang.org/x/text/language"
@@ -21,6 +22,8 @@ const (
 	minSettledConfidence = 0.8
 	minProbeConfidence   = 0.7
 	minProbeLead         = 0.15
+	// Bricks and railings read confidently as a few repeated strokes, such as ー and ニ.
+	minProbeLetterCount = 2
 )
 
 // model is an installed Tesseract language.
@@ -118,7 +121,9 @@ func (r *Recognizer) probeOtherScripts(ctx context.Context, readings []reading, 
 	for index, other := range others {
 		group.Go(func() error {
 			probed, err := r.runTesseract(ctx, candidates, other)
-			confidences[index] = measureMeanConfidence(probed)
+			if countDistinctLetters(joinReadings(probed)) >= minProbeLetterCount {
+				confidences[index] = measureMeanConfidence(probed)
+			}
 			return err
 		})
 	}
@@ -130,4 +135,15 @@ func (r *Recognizer) probeOtherScripts(ctx context.Context, readings []reading, 
 		}
 	}
 	return best, err
+}
+
+// countDistinctLetters omits the letters that are only horizontal strokes.
+func countDistinctLetters(text string) int {
+	letters := map[rune]bool{}
+	for _, character := range text {
+		if unicode.IsLetter(character) && !strings.ContainsRune("ーニ一二三", character) {
+			letters[character] = true
+		}
+	}
+	return len(letters)
 }

@@ -116,5 +116,8 @@ func (r *Recognizer) readCandidates(ctx context.Context, candidates []candidate,
 			return nil, err
 		}
 	}
-	return selectLegible(readings), nil
+	if !options.IsIncidental {
+		err = r.retryDoubtful(ctx, readings, bestModel)
+	}
+	return selectLegible(readings), err
 }

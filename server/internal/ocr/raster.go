@@ -11,7 +11,7 @@ const minPyramidEdge = 160
 // pyramid holds a photo's luminance. Level n is reduced by a factor of 2^n.
 type pyramid []*image.Gray
 
-func buildPyramid(picture *image.NRGBA) pyramid {
+func toGray(picture *image.NRGBA) *image.Gray {
 	gray := image.NewGray(image.Rectangle{Max: picture.Rect.Size()})
 	for y := range gray.Rect.Dy() {
 		source, target := picture.Pix[y*picture.Stride:], gray.Pix[y*gray.Stride:(y+1)*gray.Stride]
@@ -19,6 +19,11 @@ func buildPyramid(picture *image.NRGBA) pyramid {
 			target[x] = uint8((77*int(source[4*x]) + 150*int(source[4*x+1]) + 29*int(source[4*x+2])) >> 8)
 		}
 	}
+	return gray
+}
+
+func buildPyramid(picture *image.NRGBA) pyramid {
+	gray := toGray(picture)
 	levels := pyramid{gray}
 	for size := gray.Rect.Size(); max(size.X, size.Y) >= minPyramidEdge && min(size.X, size.Y) >= 2; size = gray.Rect.Size() {
 		gray = halveImage(gray)

@@ -12,7 +12,8 @@ import (
 )
 
 const (
-	minLineConfidence = 0.45
+	minLineConfidence     = 0.45
+	minMatchingConfidence = 0.15
 	// A line of fewer than minLongLineLength letters and digits needs minShortLineConfidence.
 	minLongLineLength      = 4
 	minShortLineConfidence = 0.75
@@ -72,6 +73,12 @@ func (r reading) measureConfidence() float64 { return measureMeanConfidence([]re
 
 func (r reading) isLegible() bool {
 	length := countAlphanumerics(r.getText())
+	// Tesseract's confidence is low for display type that it reads well. One character per glyph is
+	// independent evidence.
+	if r.glyphCount >= 3 && r.quality >= minLoneGlyphQuality && r.measureConfidence() >= minMatchingConfidence &&
+		4*length >= 3*r.glyphCount && 4*length <= 5*r.glyphCount && length >= 3 {
+		return true
+	}
 	if length < minLongLineLength {
 		return length > 0 && r.measureConfidence() >= minShortLineConfidence
 	}

@@ -1,9 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import type { LensResult } from "@/api/lens-api";
 import type { TextBlock, Translation } from "@/api/translation-api";
 import { useAnalyzePhoto } from "@/hooks/use-analyze-photo";
+import { MAX_QUERY_LENGTH } from "@/lib/query";
+import { recordSearch } from "@/stores/history";
 
 import { copyPlacements } from "./overlay-layout";
 import { useLanguages } from "./use-languages";
@@ -22,6 +24,7 @@ export function useTranslatedPhoto(photoUri: string): TranslatedPhotoState {
   const analyzePhoto = useAnalyzePhoto();
   const { support, source, target } = useLanguages();
   const [correction, setCorrection] = useState<{ text: string; recognized?: Translation }>();
+  const isRecordedRef = useRef(false);
   const request = {
     ...(correction ? { text: correction.text } : { photoUri }),
     sourceLanguage: source,
@@ -29,9 +32,17 @@ export function useTranslatedPhoto(photoUri: string): TranslatedPhotoState {
   };
   const query = useQuery({
     queryKey: ["translation", request],
-    queryFn: ({ signal }) => analyzePhoto({ mode: "translate", ...request }, signal),
+    async queryFn({ signal }) {
+      const result = await analyzePhoto({ mode: "translate", ...request }, signal);
+      const text = result.recognizedText?.replace(/\s+/g, " ").slice(0, MAX_QUERY_LENGTH);
+      // A capture is one history entry, whatever languages it is translated into.
+      if (text && !isRecordedRef.current) recordSearch({ query: text, inputType: "image" });
+      isRecordedRef.current ||= Boolean(text);
+      return result;
+    },
     enabled: !support.isLoading,
     staleTime: Infinity,
+    gcTime: 0,
   });
   const translation = query.data?.translation;
   const recognized = correction ? correction.recognized : translation;
