@@ -7,6 +7,7 @@ import (
 	"net/url"
 	"regexp"
 	"strings"
+	"unicode"
 
 	"golang.org/x/text/currency"
 
@@ -82,14 +83,33 @@ func parsePrice(priceCell, currencyCell string) (amount, code string, err error)
 	if parts == nil {
 		return "", "", fmt.Errorf("price %q is not a non-negative number", priceCell)
 	}
-	written := cmp.Or(currencyCell, parts[1], parts[3])
-	if code = strings.ToUpper(cmp.Or(currenciesBySymbol[written], written)); code != "" {
-		if _, err := currency.ParseISO(code); err != nil {
-			return "", "", fmt.Errorf("currency %q is not an ISO 4217 code; put one, such as USD, in the currency column", written)
-		}
+	if code, err = resolveCurrency(parts[1]+parts[3], currencyCell); err != nil {
+		return "", "", fmt.Errorf("price %q: %w", priceCell, err)
 	}
 	amount, err = parseAmount(strings.NewReplacer(" ", "", "'", "", "’", "").Replace(parts[2]), code)
 	return amount, code, err
+}
+
+// resolveCurrency returns the ISO code of the currency column, or else of the text around the amount.
+func resolveCurrency(affix, currencyCell string) (string, error) {
+	parseCode := func(text string) (string, bool) {
+		unit, err := currency.ParseISO(cmp.Or(currenciesBySymbol[text], text))
+		return unit.String(), err == nil
+	}
+	written := cmp.Or(currencyCell, affix)
+	code, isCode := parseCode(written)
+	affixCode, isAffixCode := parseCode(affix)
+	switch {
+	case written == "":
+		return "", nil
+	case !isCode:
+		return "", fmt.Errorf("%q is not an ISO 4217 code; put one, such as USD, in the currency column", written)
+	case isAffixCode && affixCode != code:
+		return "", fmt.Errorf("its currency differs from %q in the currency column", currencyCell)
+	case !isAffixCode && affix != "" && !strings.ContainsFunc(affix, func(r rune) bool { return unicode.Is(unicode.Sc, r) }):
+		return "", errors.New("it is not a non-negative number")
+	}
+	return code, nil
 }
 
 func parseAmount(text, currencyCode string) (string, error) {

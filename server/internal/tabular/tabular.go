@@ -53,7 +53,7 @@ func ReadFile(path string, requiredColumns ...string) ([]Row, error) {
 // any letter case. The header determines the delimiter.
 func Parse(content []byte, requiredColumns ...string) ([]Row, error) {
 	decoded, _, err := transform.Bytes(unicode.BOMOverride(encoding.UTF8Validator), content)
-	if err != nil || slices.Contains(decoded, 0) {
+	if err != nil || !utf8.Valid(decoded) || slices.Contains(decoded, 0) {
 		return nil, errors.New(`the file is not UTF-8 text; save it as "CSV UTF-8"`)
 	}
 	text := strings.NewReplacer("\r\n", "\n", "\r", "\n").Replace(norm.NFC.String(string(decoded)))
@@ -121,9 +121,6 @@ func newRow(line int, header, record []string, delimiter rune) Row {
 	for index, cell := range record[:min(len(record), len(header))] {
 		if strings.Contains(cell, "\n") && strings.Count(cell, string(delimiter)) >= len(header) && len(record) < len(header) {
 			return Row{Line: line, Err: errors.New("a quoted cell has no closing quote and includes the following lines")}
-		}
-		if !utf8.ValidString(cell) {
-			return Row{Line: line, Err: errors.New("the row is not UTF-8 text")}
 		}
 		cells[header[index]] = strings.TrimSpace(cell)
 	}

@@ -101,8 +101,12 @@ func (c *classifier) rankClasses(probabilities []float32, threshold float32) []P
 			predictions = append(predictions, Prediction{name, scientificName, min(1, float64(probability)), index})
 		}
 	}
-	slices.SortStableFunc(predictions, func(a, b Prediction) int { return cmp.Compare(b.Confidence, a.Confidence) })
+	slices.SortStableFunc(predictions, compareConfidence)
 	return predictions
+}
+
+func compareConfidence(a, b Prediction) int {
+	return cmp.Compare(b.Confidence, a.Confidence)
 }
 
 // parseLabel reads "tench, Tinca tinca" from ImageNet and "Aramus guarauna (Limpkin)" from iNaturalist.

@@ -3,14 +3,15 @@ package vision
 import (
 	"image"
 	"slices"
+	"strings"
 )
 
 const (
 	// minGroupProbability is the total probability of a specialist's classes from which it runs.
-	minGroupProbability = 0.4
+	minGroupProbability = 0.5
 	// minSpeciesConfidence is higher than MinCertainConfidence because a specialist also names the
 	// species that it was not trained on, as their nearest relative.
-	minSpeciesConfidence = 0.75
+	minSpeciesConfidence = 0.85
 	maxSubjects          = 4
 )
 
@@ -53,7 +54,7 @@ func (s specialist) sumProbabilities(probabilities []float32) (sum float32) {
 }
 
 // ListSubjects returns the predictions that are probable enough to show, best first. For a bird, an
-// insect or a plant, a species classifier replaces them when it is confident.
+// insect or a plant, a species classifier replaces them when it is confident, and otherwise adds to them.
 func (r *Recognizer) ListSubjects(picture image.Image, recognition Recognition) ([]Prediction, error) {
 	subjects := slices.DeleteFunc(slices.Clone(recognition.Predictions), func(p Prediction) bool { return p.Confidence < minConfidence })
 	for _, specialist := range r.specialists {
@@ -66,13 +67,28 @@ func (r *Recognizer) ListSubjects(picture image.Image, recognition Recognition) 
 			return nil, err
 		}
 		species := speciesClassifier.rankClasses(speciesClassifier.run(cropCenter(picture)).Probabilities, minConfidence)
+		for index := range species {
+			species[index].Confidence *= min(1, float64(groupProbability))
+		}
 		if len(species) > 0 && species[0].Confidence >= minSpeciesConfidence {
-			for index := range species {
-				species[index].Confidence *= min(1, float64(groupProbability))
-			}
 			subjects = species
+		} else {
+			subjects = addAlternatives(subjects, species)
 		}
 		break
 	}
 	return subjects[:min(len(subjects), maxSubjects)], nil
+}
+
+// addAlternatives keeps the general label first, and follows it with the species that are less probable.
+func addAlternatives(general, species []Prediction) []Prediction {
+	if len(general) == 0 {
+		return nil
+	}
+	best := general[0]
+	alternatives := slices.DeleteFunc(slices.Concat(general[1:], species), func(p Prediction) bool {
+		return p.Confidence < minConfidence || p.Confidence > best.Confidence || strings.EqualFold(p.Name, best.Name)
+	})
+	slices.SortStableFunc(alternatives, compareConfidence)
+	return append([]Prediction{best}, alternatives...)
 }
