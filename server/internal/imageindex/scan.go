@@ -95,10 +95,7 @@ func (s *scanner) scan(records []*record) scanResult {
 			result.nearestByHash.offer(candidate{current, similarity - float32(hashDistance)})
 		}
 	}
-	getThreshold := func(best float32) float32 {
-		return max(minSimilarity, min(best, typicalBestSimilarity)-maxSimilarityGap)
-	}
-	visualThreshold, productThreshold := getThreshold(bestSimilarity), getThreshold(bestProductSimilarity)
+	visualThreshold, productThreshold := s.computeThreshold(bestSimilarity), s.computeThreshold(bestProductSimilarity)
 	for index, similarity := range similarities {
 		if similarity < productThreshold || !s.hasTerms(records[index]) {
 			continue
@@ -117,9 +114,20 @@ func (s *scanner) scan(records []*record) scanResult {
 func (s *scanner) measureSimilarity(current *record, hashDistance int) float32 {
 	colorSimilarity := s.histogram.computeCosine(current.histogram)
 	if len(s.embedding.values) == 0 || len(current.embedding.values) == 0 {
+		if len(s.colors) > 0 {
+			colorSimilarity = 1 // The requested color replaces the photo's.
+		}
 		return fallbackHistogramWeight*colorSimilarity + fallbackHashWeight*(1-float32(hashDistance)/hashBits)
 	}
 	return s.embedding.computeCosine(current.embedding) + histogramWeight*colorSimilarity
+}
+
+// computeThreshold returns the lowest similarity of a match. Filter words already narrow the matches.
+func (s *scanner) computeThreshold(bestSimilarity float32) float32 {
+	if len(s.terms) > 0 {
+		return minSimilarity
+	}
+	return max(minSimilarity, min(bestSimilarity, typicalBestSimilarity)-maxSimilarityGap)
 }
 
 func (s *scanner) hasTerms(current *record) bool {

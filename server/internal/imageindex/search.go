@@ -75,7 +75,7 @@ func (i *Index) Search(ctx context.Context, query Query) (hits Hits, err error) 
 		if err != nil {
 			return err
 		}
-		result := search.scan(current.records)
+		result := search.scan(search.selectShortlist(current.records, shortlistSize))
 		comparisons, copies, err := verifyCandidates(ctx, tx, search.match, result)
 		if err != nil {
 			return err

@@ -26,12 +26,13 @@ type snapshot struct {
 	records []*record
 }
 
-// record holds what a scan needs of one row, in about 1.7 KB.
+// record holds what a scan needs of one row, in about 1.8 KB.
 type record struct {
 	id int64
 	// imageKey is equal for rows that have the same image.
 	imageKey             uint64
 	hash                 imagematch.Hash
+	sketch               sketch
 	embedding, histogram vector
 	colorShares          []byte
 	terms                []analysis.Term
@@ -92,6 +93,7 @@ func scanRecord(row pgx.CollectableRow) (*record, error) {
 	}
 	scanned.imageKey, scanned.hash = maphash.String(imageKeySeed, imageID), imagematch.Hash(found.Hash)
 	scanned.embedding, scanned.histogram = newVector(found.Embedding), newVector(found.ColorHistogram)
+	scanned.sketch = newSketch(scanned.embedding.values)
 	scanned.terms = slices.Clone(listTerms(description + " " + color))
 	// The color that a shop states outweighs the one in its picture.
 	for word := range strings.FieldsFuncSeq(color, func(r rune) bool { return !unicode.IsLetter(r) }) {

@@ -1,21 +1,23 @@
-import { skipToken, useQuery } from "@tanstack/react-query";
 import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, ScrollView, View } from "react-native";
+import { ActivityIndicator, Keyboard, ScrollView, View } from "react-native";
 
 import type { PhotoEffect } from "@/api/lens-api";
 import { ErrorView } from "@/components/error-view";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import type { IconName } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { TextField } from "@/components/ui/text-field";
 import { MOTION_DURATION_MS } from "@/constants/theme";
 import { useColors } from "@/hooks/use-colors";
-import { useServices } from "@/platform/services";
-import { getRequestLocale } from "@/stores/settings";
+import { isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
+import { useFeature } from "@/stores/flags";
 
 import { useSharePhoto } from "./use-share-photo";
+import { useTransform, type Transform } from "./use-transform";
 
 const EFFECTS: { effect: PhotoEffect; icon: IconName }[] = [
   { effect: "enhance", icon: "auto-fix-high" },
@@ -23,32 +25,53 @@ const EFFECTS: { effect: PhotoEffect; icon: IconName }[] = [
   { effect: "sketch", icon: "draw" },
 ];
 
-/** Shows the photo with an effect, and shares the result. */
+function PromptField({ onSubmit }: { onSubmit: (prompt: string) => void }): ReactElement {
+  const { t } = useTranslation("lens");
+  const [text, setText] = useState("");
+
+  function submitPrompt(): void {
+    Keyboard.dismiss();
+    if (isValidQuery(text)) onSubmit(text.trim());
+  }
+
+  return (
+    <TextField
+      icon="auto-awesome"
+      label={t("transform.prompt")}
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={submitPrompt}
+      maxLength={MAX_QUERY_LENGTH}
+      enterKeyHint="go"
+      className="mx-5 rounded-3xl pe-0.5"
+      trailing={
+        <IconButton
+          icon="arrow-forward"
+          color="primary"
+          label={t("transform.apply")}
+          disabled={!isValidQuery(text)}
+          onPress={submitPrompt}
+        />
+      }
+    />
+  );
+}
+
+/** Shows the photo with an effect or a described change, and shares the result. */
 export function TransformEditor({ photoUri }: { photoUri: string }): ReactElement {
-  const { t } = useTranslation(["lens", "common"]);
-  const { api, photos } = useServices();
+  const { t } = useTranslation("lens");
   const colors = useColors();
   const sharePhoto = useSharePhoto();
-  const [effect, setEffect] = useState<PhotoEffect | null>(null);
-  const transform = useQuery({
-    queryKey: ["transform", photoUri, effect],
-    queryFn: effect
-      ? async ({ signal }) =>
-          api.transformPhoto(
-            { image: await photos.openFile(photoUri), effect, ...getRequestLocale() },
-            signal,
-          )
-      : skipToken,
-    staleTime: Infinity,
-    gcTime: 60_000,
-  });
-  const shownUri = transform.data ?? photoUri;
+  const hasPrompt = useFeature("image_create");
+  const [transform, setTransform] = useState<Transform>({});
+  const result = useTransform(photoUri, transform);
+  const shownUri = result.data ?? photoUri;
 
   return (
     <View className="flex-1 gap-3 pb-3">
       <View className="mx-5 flex-1 overflow-hidden rounded-2xl bg-muted/10">
-        {transform.isError && !transform.isFetching ? (
-          <ErrorView error={transform.error} onRetry={transform.refetch} />
+        {result.isError && !result.isFetching ? (
+          <ErrorView error={result.error} onRetry={result.refetch} />
         ) : (
           <Image
             source={shownUri}
@@ -58,7 +81,7 @@ export function TransformEditor({ photoUri }: { photoUri: string }): ReactElemen
             style={{ flex: 1 }}
           />
         )}
-        {transform.isFetching && (
+        {result.isFetching && (
           <View className="absolute inset-0 items-center justify-center gap-2 bg-background/[0.72]">
             <ActivityIndicator aria-hidden size="large" color={colors.primary} />
             <Text role="status" variant="label">
@@ -73,20 +96,21 @@ export function TransformEditor({ photoUri }: { photoUri: string }): ReactElemen
         className="shrink-0 grow-0"
         contentContainerClassName="gap-2 px-5"
       >
-        {EFFECTS.map((option) => (
+        {EFFECTS.map(({ effect, icon }) => (
           <Chip
-            key={option.effect}
-            icon={option.icon}
-            label={t(`transform.${option.effect}`)}
-            selected={option.effect === effect}
-            onPress={() => setEffect(option.effect === effect ? null : option.effect)}
+            key={effect}
+            icon={icon}
+            label={t(`transform.${effect}`)}
+            selected={effect === transform.effect}
+            onPress={() => setTransform(effect === transform.effect ? {} : { effect })}
           />
         ))}
       </ScrollView>
+      {hasPrompt && <PromptField onSubmit={(prompt) => setTransform({ prompt })} />}
       <Button
         icon="ios-share"
         label={t("transform.share")}
-        disabled={!transform.data}
+        disabled={!result.data}
         onPress={() => sharePhoto(shownUri)}
         className="mx-5"
       />
