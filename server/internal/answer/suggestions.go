@@ -8,9 +8,8 @@ import (
 	"time"
 	"unicode/utf8"
 
-	"github.com/maypok86/otter/v2"
-
 	"querent/internal/analysis"
+	"querent/internal/cache"
 	"querent/internal/chat"
 	"querent/internal/search"
 )
@@ -26,8 +25,8 @@ const (
 // the model: it gets what an earlier keystroke started. Completions are only ever returned for a
 // query that begins with the text that they were made from, so they reveal no one else's query.
 type SuggestionGenerator struct {
-	client *chat.Client
-	cache  *otter.Cache[suggestionKey, []string]
+	client      *chat.Client
+	completions *cache.Cache[suggestionKey, []string]
 	// busy admits one model request at a time, so that typing cannot starve the answers.
 	busy sync.Mutex
 }
@@ -38,9 +37,9 @@ type suggestionKey struct {
 
 // NewSuggestionGenerator returns a generator. With a nil client it adds nothing.
 func NewSuggestionGenerator(client *chat.Client) *SuggestionGenerator {
-	return &SuggestionGenerator{client: client, cache: otter.Must(&otter.Options[suggestionKey, []string]{
-		MaximumSize:      maxCachedPrefixes,
-		ExpiryCalculator: otter.ExpiryWriting[suggestionKey, []string](suggestionLifetime),
+	return &SuggestionGenerator{client: client, completions: cache.New[suggestionKey](cache.Options[[]string]{
+		Capacity: maxCachedPrefixes,
+		Lifetime: suggestionLifetime,
 	})}
 }
 
@@ -52,7 +51,7 @@ func (g *SuggestionGenerator) TopUpSuggestions(ctx context.Context, partialQuery
 		return suggestions
 	}
 	for end := len(typed); end >= minPrefixLength; end-- {
-		completions, _ := g.cache.GetIfPresent(suggestionKey{typed[:end], language})
+		completions, _ := g.completions.Get(suggestionKey{typed[:end], language})
 		for _, completion := range completions {
 			isMatch := strings.HasPrefix(completion, typed) && completion != typed && analysis.FindPhoneNumbers(completion) == nil
 			if isMatch && len(suggestions) < search.MaxSuggestions && !slices.Contains(suggestions, completion) {
@@ -61,7 +60,7 @@ func (g *SuggestionGenerator) TopUpSuggestions(ctx context.Context, partialQuery
 		}
 	}
 	key := suggestionKey{typed, language}
-	if _, isCached := g.cache.GetIfPresent(key); !isCached && len(suggestions) < search.MaxSuggestions && g.busy.TryLock() {
+	if _, isCached := g.completions.Get(key); !isCached && len(suggestions) < search.MaxSuggestions && g.busy.TryLock() {
 		go g.generateCompletions(context.WithoutCancel(ctx), key)
 	}
 	return suggestions
@@ -77,5 +76,5 @@ func (g *SuggestionGenerator) generateCompletions(ctx context.Context, key sugge
 	for index, completion := range completions {
 		completions[index] = strings.ToLower(completion)
 	}
-	g.cache.Set(key, completions)
+	g.completions.Set(key, completions)
 }

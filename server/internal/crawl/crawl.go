@@ -8,8 +8,8 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/maypok86/otter/v2"
 
+	"querent/internal/cache"
 	"querent/internal/fetch"
 	"querent/internal/ingest"
 	"querent/internal/robots"
@@ -44,7 +44,7 @@ type Crawler struct {
 	fetcher *fetch.Fetcher
 	pages   *ingest.Service
 
-	imageHostRules *otter.Cache[string, robots.Rules]
+	imageHostRules *cache.Cache[string, robots.Rules]
 }
 
 // New returns a Crawler.

@@ -8,8 +8,7 @@ import (
 	"net/url"
 	"time"
 
-	"github.com/maypok86/otter/v2"
-
+	"querent/internal/cache"
 	"querent/internal/fetch"
 	"querent/internal/ingest"
 	"querent/internal/robots"
@@ -82,28 +81,28 @@ func listSitemaps(host *host) []discovery {
 	return sitemaps
 }
 
-func newImageHostRulesCache() *otter.Cache[string, robots.Rules] {
-	return otter.Must(&otter.Options[string, robots.Rules]{
-		MaximumSize:      maxCachedImageHosts,
-		ExpiryCalculator: otter.ExpiryWriting[string, robots.Rules](imageHostRulesLifetime),
+func newImageHostRulesCache() *cache.Cache[string, robots.Rules] {
+	return cache.New[string](cache.Options[robots.Rules]{
+		Capacity: maxCachedImageHosts,
+		Lifetime: imageHostRulesLifetime,
 	})
 }
 
 // newImageLoader downloads the images of the pages of host. An image on another host, such as a
 // CDN, is subject to that host's robots.txt, and is paced by the pages that show it.
 func (c *Crawler) newImageLoader(host *host) ingest.ImageLoader {
-	loadRules := otter.LoaderFunc[string, robots.Rules](func(ctx context.Context, origin string) (robots.Rules, error) {
+	loadRules := func(ctx context.Context, origin string) (robots.Rules, error) {
 		content, err := downloadRobotsFile(ctx, c.fetcher.Get, origin)
 		if err != nil {
 			return robots.DisallowAll, ctx.Err()
 		}
 		return robots.Parse(string(content), fetch.ProductToken), nil
-	})
+	}
 	return func(ctx context.Context, address *url.URL) ([]byte, error) {
 		get, rules := host.get, host.rules
 		if origin := weburl.GetOrigin(address); origin != host.origin {
 			var err error
-			if rules, err = c.imageHostRules.Get(ctx, origin, loadRules); err != nil {
+			if rules, err = c.imageHostRules.GetOrLoad(ctx, origin, loadRules); err != nil {
 				return nil, err
 			}
 			get = c.fetcher.Get

@@ -1,14 +1,15 @@
 package httpapi
 
 import (
+	"context"
 	"net/http"
 	"time"
 
-	"github.com/maypok86/otter/v2"
 	"golang.org/x/sync/semaphore"
 	"golang.org/x/time/rate"
 
 	"querent/internal/apperror"
+	"querent/internal/cache"
 )
 
 const (
@@ -20,13 +21,13 @@ const (
 // limitRate gives each client a token bucket that holds and refills requestsPerMinute tokens.
 func limitRate(operations operationTable, requestsPerMinute int) MiddlewareFunc {
 	refillInterval := time.Minute / time.Duration(requestsPerMinute)
-	limiters := otter.Must(&otter.Options[string, *rate.Limiter]{MaximumSize: maxTrackedClients})
-	newLimiter := func() (limiter *rate.Limiter, cancel bool) {
-		return rate.NewLimiter(rate.Every(refillInterval), requestsPerMinute), false
+	limiters := cache.New[string](cache.Options[*rate.Limiter]{Capacity: maxTrackedClients})
+	newLimiter := func(context.Context, string) (*rate.Limiter, error) {
+		return rate.NewLimiter(rate.Every(refillInterval), requestsPerMinute), nil
 	}
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			limiter, _ := limiters.ComputeIfAbsent(getClientKey(r.Context()), newLimiter)
+			limiter, _ := limiters.GetOrLoad(context.WithoutCancel(r.Context()), getClientKey(r.Context()), newLimiter) // newLimiter cannot fail.
 			if !operations[r.Pattern].isRateLimitExempt && !limiter.Allow() {
 				err := apperror.New(apperror.RateLimited, "rate_limited", "more than %d requests per minute", requestsPerMinute)
 				err.RetryAfter = refillInterval

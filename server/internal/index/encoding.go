@@ -64,9 +64,9 @@ func (l *postingList) add(ordinal uint32, frequency uint8) {
 	l.frequencies = append(l.frequencies, frequency)
 }
 
-func (l postingList) estimateBytes() uint32 {
+func (l postingList) estimateBytes() int {
 	const entryOverheadBytes, postingBytes = 160, 5
-	return uint32(entryOverheadBytes + postingBytes*len(l.ordinals))
+	return entryOverheadBytes + postingBytes*len(l.ordinals)
 }
 
 // encodePostings writes the count as a varint, one byte per frequency, then the gaps between

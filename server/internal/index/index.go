@@ -9,7 +9,8 @@ import (
 	"sync/atomic"
 
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/maypok86/otter/v2"
+
+	"querent/internal/cache"
 )
 
 const postingsCacheBytes = 160 << 20
@@ -19,16 +20,16 @@ const postingsCacheBytes = 160 << 20
 type Index struct {
 	pool          *pgxpool.Pool
 	latestState   atomic.Pointer[state]
-	postingsCache *otter.Cache[postingsKey, postingList]
+	postingsCache *cache.Cache[postingsKey, postingList]
 }
 
 // New returns the Index stored in pool's database.
 func New(pool *pgxpool.Pool) *Index {
 	return &Index{
 		pool: pool,
-		postingsCache: otter.Must(&otter.Options[postingsKey, postingList]{
-			MaximumWeight: postingsCacheBytes,
-			Weigher:       func(_ postingsKey, list postingList) uint32 { return list.estimateBytes() },
+		postingsCache: cache.New[postingsKey](cache.Options[postingList]{
+			Capacity: postingsCacheBytes,
+			Weigh:    postingList.estimateBytes,
 		}),
 	}
 }

@@ -61,7 +61,7 @@ func (s *Snapshot) LoadTerms(ctx context.Context, terms []analysis.Term) error {
 		}
 		s.postings[term] = make([]postingList, len(s.segments))
 		for segmentIndex, segment := range s.segments {
-			list, isCached := s.index.postingsCache.GetIfPresent(postingsKey{segment.id, term})
+			list, isCached := s.index.postingsCache.Get(postingsKey{segment.id, term})
 			s.postings[term][segmentIndex] = list
 			if !isCached {
 				missingSegmentIDs, missingTerms = append(missingSegmentIDs, segment.id), append(missingTerms, int64(term))

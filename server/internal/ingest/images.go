@@ -9,10 +9,10 @@ import (
 	"runtime"
 	"time"
 
-	"github.com/maypok86/otter/v2"
 	ico "github.com/sergeymakinen/go-ico"
 	"golang.org/x/sync/semaphore"
 
+	"querent/internal/cache"
 	"querent/internal/imagestore"
 	"querent/internal/photo"
 )
@@ -37,10 +37,10 @@ type imageKey struct {
 
 // newImageIDCache remembers the icon and the default image that all pages of a site share, and
 // remembers a failure as an empty id.
-func newImageIDCache() *otter.Cache[imageKey, string] {
-	return otter.Must(&otter.Options[imageKey, string]{
-		MaximumSize:      maxCachedImageIDs,
-		ExpiryCalculator: otter.ExpiryWriting[imageKey, string](imageIDLifetime),
+func newImageIDCache() *cache.Cache[imageKey, string] {
+	return cache.New[imageKey](cache.Options[string]{
+		Capacity: maxCachedImageIDs,
+		Lifetime: imageIDLifetime,
 	})
 }
 
@@ -57,7 +57,7 @@ func (s *Service) storeFirstImage(ctx context.Context, loadImage ImageLoader, si
 			}
 			return s.images.Put(ctx, picture, size)
 		}
-		if id, err := s.imageIDs.Get(ctx, imageKey{address.String(), size}, otter.LoaderFunc[imageKey, string](store)); id != "" || err != nil {
+		if id, err := s.imageIDs.GetOrLoad(ctx, imageKey{address.String(), size}, store); id != "" || err != nil {
 			return id, err
 		}
 	}

@@ -10,8 +10,8 @@ import (
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/maypok86/otter/v2"
 
+	"querent/internal/cache"
 	"querent/internal/imagestore"
 	"querent/internal/index"
 	"querent/internal/spam"
@@ -30,7 +30,7 @@ type Service struct {
 	index        *index.Index
 	images       *imagestore.Store
 	imageIndexer ImageIndexer
-	imageIDs     *otter.Cache[imageKey, string]
+	imageIDs     *cache.Cache[imageKey, string]
 }
 
 // NewService returns a Service.

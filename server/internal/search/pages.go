@@ -5,9 +5,8 @@ import (
 	"slices"
 	"sync"
 
-	"github.com/maypok86/otter/v2"
-
 	"querent/internal/analysis"
+	"querent/internal/cache"
 	"querent/internal/index"
 	"querent/internal/passage"
 )
@@ -30,11 +29,11 @@ type loadedPage struct {
 	phoneKeys []string
 }
 
-func newPageCache() *otter.Cache[int64, *loadedPage] {
-	return otter.Must(&otter.Options[int64, *loadedPage]{
-		MaximumWeight: pageCacheBytes,
-		Weigher: func(_ int64, page *loadedPage) uint32 {
-			return uint32(cachedBytesPerPage + cachedBytesPerTextByte*len(page.Text))
+func newPageCache() *cache.Cache[int64, *loadedPage] {
+	return cache.New[int64](cache.Options[*loadedPage]{
+		Capacity: pageCacheBytes,
+		Weigh: func(page *loadedPage) int {
+			return cachedBytesPerPage + cachedBytesPerTextByte*len(page.Text)
 		},
 	})
 }
@@ -69,7 +68,7 @@ func (s *Service) loadHits(ctx context.Context, snapshot *index.Snapshot, query 
 	hits := make([]*Hit, len(candidates))
 	var missingIDs []int64
 	for position, candidate := range candidates {
-		page, isCached := s.pageCache.GetIfPresent(candidate.PageID)
+		page, isCached := s.pageCache.Get(candidate.PageID)
 		hits[position] = &Hit{candidate: candidate, page: page, score: candidate.Score}
 		if !isCached {
 			missingIDs = append(missingIDs, candidate.PageID)

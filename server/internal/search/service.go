@@ -6,8 +6,7 @@ import (
 	"context"
 	"time"
 
-	"github.com/maypok86/otter/v2"
-
+	"querent/internal/cache"
 	"querent/internal/index"
 	"querent/internal/passage"
 )
@@ -20,7 +19,7 @@ const resultsPerPage = 10
 // Service answers searches from the text index.
 type Service struct {
 	index     *index.Index
-	pageCache *otter.Cache[int64, *loadedPage]
+	pageCache *cache.Cache[int64, *loadedPage]
 	now       func() time.Time
 }
 
