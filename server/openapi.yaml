@@ -529,6 +529,30 @@ paths:
 
   # ---- Voice ----
 
+  /transcriptions:
+    post:
+      operationId: transcribeAudio
+      summary: Turn a spoken question into text.
+      description: |
+        A clip without speech gives an empty text. A bad clip is refused with `empty_audio`,
+        `unsupported_audio` or `audio_too_long`, and a failure of the configured transcription
+        server gives `transcription_failed`. The clip is not stored.
+      x-feature: voice
+      x-compute-intensive: true
+      x-max-body-bytes: 10551296
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: "#/components/schemas/TranscriptionRequest" }
+      responses:
+        "200":
+          description: The words that were spoken.
+          content:
+            application/json:
+              schema: { $ref: "#/components/schemas/Transcription" }
+        default: { $ref: "#/components/responses/Problem" }
+
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -1428,3 +1452,20 @@ components:
           description: Path of the cover, relative to the API address.
 
     # ---- Voice ----
+
+    TranscriptionRequest:
+      type: object
+      required: [audio, region, language]
+      properties:
+        audio:
+          type: string
+          format: binary
+          description: At most 30 s of M4A, WebM, Ogg, WAV, FLAC or MP3.
+        region: { $ref: "#/components/schemas/Region" }
+        language: { $ref: "#/components/schemas/Language" }
+
+    Transcription:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string }

@@ -22,6 +22,7 @@ var loadSteps = []loadStep{
 	{"businesses", verifyBusinesses},
 	{"songs", loadSongs},
 	{"feeds", loadFeeds},
+	{"speech model", loadSpeechModel},
 }
 
 func loadFixtures(ctx context.Context, application *app.App, catalog *fixtures.Catalog) error {

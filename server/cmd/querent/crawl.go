@@ -46,7 +46,8 @@ func newCrawlCommand() *cobra.Command {
 				}
 			}
 			progress := newImportProgress(command, "pages")
-			return errors.Join(feedsError, progress.finish(application.Crawler.Crawl(command.Context(), seedURLs, options, progress)))
+			crawlError := progress.finish(application.Crawler.Crawl(command.Context(), seedURLs, options, progress))
+			return errors.Join(feedsError, crawlError, updateSpeechModel(command, application))
 		}),
 	}
 	flags := command.Flags()

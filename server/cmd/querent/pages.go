@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/spf13/cobra"
@@ -17,7 +18,8 @@ func newImportPagesCommand() *cobra.Command {
 		Args:  cobra.ExactArgs(1),
 		RunE: runWithApp(func(command *cobra.Command, arguments []string, application *app.App) error {
 			progress := newImportProgress(command, "pages")
-			return progress.finish(application.Pages.Import(command.Context(), arguments[0], baseURL, progress))
+			importError := progress.finish(application.Pages.Import(command.Context(), arguments[0], baseURL, progress))
+			return errors.Join(importError, updateSpeechModel(command, application))
 		}),
 	}
 	command.Flags().StringVar(&baseURL, "base-url", "", "URL at which the directory PATH is published")
@@ -39,7 +41,7 @@ func newRemovePagesCommand() *cobra.Command {
 				return err
 			}
 			fmt.Fprintf(command.OutOrStdout(), "Removed pages: %d\n", removedCount)
-			return nil
+			return updateSpeechModel(command, application)
 		}),
 	}
 }

@@ -74,7 +74,7 @@ func (s *Service) interpretRequest(ctx context.Context, request Request) (*quest
 			q.earlierAnswers += message.Text + "\n"
 		}
 	}
-	if photo := request.Messages[q.index].Photo; photo != nil {
+	if photo := request.Messages[q.index].Photo; photo != nil && q.refersToPhoto() {
 		description, err := s.describePhoto(ctx, photo, request.Language)
 		q.photo = &description
 		return q, err

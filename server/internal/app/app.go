@@ -32,6 +32,7 @@ import (
 	"querent/internal/search"
 	"querent/internal/signin"
 	"querent/internal/song"
+	"querent/internal/speech"
 	"querent/internal/thread"
 )
 
@@ -67,6 +68,7 @@ type App struct {
 
 	AudioDecoder *audio.Decoder
 	Songs        *song.Service
+	Speech       *speech.Service
 
 	// Chat and ImageGenerator are nil when their server is not configured.
 	Chat           *chat.Client
@@ -105,6 +107,7 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 	a.Images = imagestore.New(a.Pool)
 	a.AudioDecoder = audio.NewDecoder(a.Runner)
 	a.Songs = song.NewService(a.Pool, a.AudioDecoder, a.Images)
+	a.buildSpeech()
 	a.buildContentServices()
 	a.Chat = chat.NewClient(chat.Config{URL: a.Config.ChatURL, Model: a.Config.ChatModel, APIKey: a.Config.ChatAPIKey, ContextTokens: a.Config.ChatContextTokens})
 	a.ImageGenerator = imagegen.NewClient(a.Config.ImageGenerationURL)
@@ -122,7 +125,8 @@ func (a *App) NewHandler() (http.Handler, error) {
 		Pool:      a.Pool,
 		WebSearch: a.Search,
 
-		Songs: a.Songs,
+		Songs:  a.Songs,
+		Speech: a.Speech,
 
 		Accounts: a.Accounts,
 		SignIn:   a.SignIn,
@@ -145,7 +149,8 @@ func (a *App) NewHandler() (http.Handler, error) {
 	})
 }
 
-// Close releases the database connections.
+// Close releases the database connections and temporary files.
 func (a *App) Close() {
+	a.Speech.Close()
 	a.Pool.Close()
 }

@@ -27,6 +27,8 @@ func (a *App) ListComponents() []Component {
 		{Name: "song search", FeatureKeys: []string{"song"}, IsAvailable: runner.IsInstalled(audio.Program), Requirement: "install ffmpeg"},
 		{Name: "text recognition", FeatureKeys: []string{"translate"}, IsAvailable: a.Lens.TextRecognizer != nil, Requirement: "install Tesseract"},
 		{Name: "translation of sentences", IsAvailable: a.Chat != nil || runner.IsInstalled(translate.Program), Requirement: "install Apertium or set CHAT_URL"},
+		{Name: "voice", FeatureKeys: []string{"voice", "live"}, IsAvailable: a.Speech.IsAvailable(), Languages: a.Speech.ListLanguages(), Requirement: "install ffmpeg, and set TRANSCRIPTION_URL or install pocketsphinx and pocketsphinx-en-us"},
+		{Name: "speech model from indexed pages", IsAvailable: a.Speech.CanBuildModel() || a.Config.TranscriptionURL != "", Requirement: "install pocketsphinx and sphinxbase-utils"},
 		{Name: "generated answers", IsAvailable: a.Chat != nil, Requirement: "set CHAT_URL and CHAT_MODEL"},
 		{Name: "image creation", FeatureKeys: []string{"image_create"}, IsAvailable: a.ImageGenerator != nil, Requirement: "set IMAGE_GENERATION_URL"},
 	}

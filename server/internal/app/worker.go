@@ -16,6 +16,7 @@ func (a *App) RunWorker(ctx context.Context) error {
 		{Name: "images:embed", Interval: time.Hour, Run: a.ImageIndex.EmbedMissing},
 		{Name: "crawl:revisit", Interval: crawl.RevisitInterval, Run: a.Crawler.Revisit},
 		{Name: "images:cleanup", Interval: 6 * time.Hour, Run: a.Images.RemoveUnreferenced},
+		{Name: "speech:model", Interval: time.Hour, Run: a.Speech.UpdateModel},
 		{Name: "feeds:refresh", Interval: time.Minute, Run: a.Feeds.RefreshDueSources},
 	})
 }

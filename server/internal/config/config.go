@@ -40,7 +40,11 @@ type Config struct {
 
 	ImageGenerationURL string `env:"IMAGE_GENERATION_URL"`
 
-	TranscriptionURL string `env:"TRANSCRIPTION_URL"`
+	TranscriptionURL       string   `env:"TRANSCRIPTION_URL"`
+	TranscriptionModel     string   `env:"TRANSCRIPTION_MODEL" envDefault:"whisper-1"`
+	TranscriptionAPIKey    string   `env:"TRANSCRIPTION_API_KEY"`
+	TranscriptionLanguages []string `env:"TRANSCRIPTION_LANGUAGES"`
+	PocketSphinxModelDir   string   `env:"POCKETSPHINX_MODEL_DIR" envDefault:"/usr/share/pocketsphinx/model/en-us"`
 }
 
 // Parse builds a Config from environment, a map of variable names to values.

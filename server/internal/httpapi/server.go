@@ -24,6 +24,7 @@ import (
 	"querent/internal/search"
 	"querent/internal/signin"
 	"querent/internal/song"
+	"querent/internal/speech"
 	"querent/internal/thread"
 )
 
@@ -32,7 +33,8 @@ type Server struct {
 	Pool      *pgxpool.Pool
 	WebSearch *search.Service
 
-	Songs *song.Service
+	Songs  *song.Service
+	Speech *speech.Service
 
 	Accounts *account.Service
 	SignIn   *signin.Service
