@@ -58,6 +58,16 @@ const config: ExpoConfig = {
         granularPermissions: [],
       },
     ],
+    [
+      "react-native-audio-api",
+      {
+        iosBackgroundMode: false,
+        androidForegroundService: false,
+        androidPermissions: [],
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+      },
+    ],
     "expo-secure-store",
     "expo-web-browser",
   ],

@@ -5,6 +5,7 @@ import { createHttpApi } from "@/api/search-api";
 import { App } from "@/app";
 import { parseApiUrl } from "@/lib/api-url";
 import { createDeviceServices } from "@/platform/device-services";
+import { deviceLiveAudio } from "@/platform/live-audio";
 import type { Services } from "@/platform/services";
 import { getSessionToken } from "@/stores/session";
 
@@ -14,6 +15,7 @@ const services: Services = {
   ...createDeviceServices(),
   apiUrl,
   api: createHttpApi(apiUrl, getSessionToken),
+  liveAudio: deviceLiveAudio,
 };
 
 registerRootComponent((): ReactElement => createElement(App, { services }));

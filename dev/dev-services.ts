@@ -16,6 +16,8 @@ import type { FakeControls } from "./fakes/controls";
 import { createFakeNetwork, createFakePermissions } from "./fakes/devices";
 import { createFakeMicrophone } from "./fakes/microphone";
 import { createFakeStorages, type StoreStates } from "./fakes/storage";
+import { createFakeLiveAudio, createFakeSpeech } from "./fakes/voice";
+import { createDevLiveAudio } from "./live-audio";
 
 const isBrowser = Platform.OS === "web";
 const metroOrigin = isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`;
@@ -37,6 +39,7 @@ export function createDevServices(): Services {
     apiUrl,
     api: createHttpApi(apiUrl, getSessionToken),
     links: fixtureLinks,
+    liveAudio: createDevLiveAudio(),
     ...(isBrowser && createBrowserStandIns()),
   };
 }
@@ -51,8 +54,10 @@ export function createFakeApiServices(controls: FakeControls, stores?: StoreStat
     apiUrl: "",
     api: createFakeApi(controls),
     camera: createFakeCamera(controls, services.camera),
+    liveAudio: createFakeLiveAudio(controls),
     network: createFakeNetwork(controls),
     permissions: createFakePermissions(controls, services.permissions),
     recorder: createRecorder(createFakeMicrophone(controls)),
+    speech: createFakeSpeech(controls, services.speech),
   };
 }

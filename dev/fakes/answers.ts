@@ -1,6 +1,7 @@
 import type { ServerMessage } from "@/api/ai-mode-api";
 
 import { EGG_PAGE, SLIDER_PAGE, SPLIT_ZIPPER_PAGE, TENT_ZIPPER_PAGE } from "./pages";
+import { PLANT_ANSWER, WATERING_ANSWER } from "./plant-answers";
 
 export type CannedAnswer = Pick<
   ServerMessage,
@@ -75,6 +76,8 @@ const NO_ANSWER: CannedAnswer = {
 const ANSWERS: [RegExp, CannedAnswer][] = [
   [/tool/i, TOOLS_ANSWER],
   [/ vs /i, COMPARISON_ANSWER],
+  [/plant/i, PLANT_ANSWER],
+  [/water/i, WATERING_ANSWER],
   [/egg/i, EGG_ANSWER],
   [/replace|missing/i, ALTERNATIVE_ANSWER],
   [/zipper|this|^$/i, STEPS_ANSWER],

@@ -12,6 +12,7 @@ import { createFakeHistoryApi } from "./history-api";
 import { createFakeLensApi } from "./lens-api";
 import { createFakeSongApi } from "./song-api";
 import { createFakeTranslationApi } from "./translation-api";
+import { createFakeVoiceApi } from "./voice";
 import { createFakeWebSearchApi } from "./web-search-api";
 
 /** The fake `SearchApi`. Latency, forced errors and offline apply here, to every domain. */
@@ -25,6 +26,7 @@ export function createFakeApi(controls: FakeControls): SearchApi {
     ...createFakeTranslationApi(),
     ...createFakeAiModeApi(controls),
     ...createFakeFeedApi(controls),
+    ...createFakeVoiceApi(controls),
     ...createFakeWebSearchApi(historyApi),
   };
 

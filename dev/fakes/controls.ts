@@ -35,6 +35,12 @@ const DEFAULT_SETTINGS = {
   isMicrophoneBusy: false,
   isMicrophoneSilent: false,
   isSongUnknown: false,
+  /** The fake voice pauses long enough to end an utterance. */
+  isSpeakerPausing: true,
+  /** What is said to the listening sheet, and what remains to be said to Live. */
+  voiceTranscript: "fix zipper",
+  liveQuestions: ["what is this plant", "how often do i water it"],
+  isSpeechStalled: false,
 };
 
 export type FakeSettings = typeof DEFAULT_SETTINGS;

@@ -3,13 +3,25 @@ import type { Microphone } from "@/platform/recorder";
 import type { FakeControls } from "./controls";
 
 const CLIP = { uri: "file:///fake/clip.m4a", name: "clip.m4a", type: "audio/mp4" };
+/** The lengths of a phrase and of the pause after it, in level readings. */
+const PHRASE_LENGTH = 20;
+const PAUSE_LENGTH = 14;
 
 export interface FakeMicrophone extends Microphone {
   isOpen: boolean;
 }
 
-/** A voice that rises and falls, unless `controls` make the microphone silent or busy. */
-export function createFakeMicrophone(controls: FakeControls): FakeMicrophone {
+interface FakeSpeaker {
+  isSilent?: () => boolean;
+  /** Returns the URI of the clip that has just ended. */
+  takeUri?: () => string;
+}
+
+/** A voice that rises, falls and pauses, unless `controls` make the microphone silent or busy. */
+export function createFakeMicrophone(
+  controls: FakeControls,
+  { isSilent, takeUri }: FakeSpeaker = {},
+): FakeMicrophone {
   const microphone: FakeMicrophone = {
     isOpen: false,
     async open() {
@@ -18,13 +30,16 @@ export function createFakeMicrophone(controls: FakeControls): FakeMicrophone {
       let readCount = 0;
       return {
         readDecibels() {
-          const { isMicrophoneBusy, isMicrophoneSilent } = controls.getState();
+          const { isMicrophoneBusy, isMicrophoneSilent, isSpeakerPausing } = controls.getState();
           if (isMicrophoneBusy) return undefined;
-          return isMicrophoneSilent ? -160 : -20 + 9 * Math.sin(readCount++ * 0.9);
+          if (isMicrophoneSilent || isSilent?.()) return -160;
+          const position = readCount++ % (PHRASE_LENGTH + PAUSE_LENGTH);
+          if (isSpeakerPausing && position >= PHRASE_LENGTH) return -55;
+          return -20 + 9 * Math.sin(readCount * 0.9);
         },
         async close() {
           microphone.isOpen = false;
-          return CLIP;
+          return { ...CLIP, uri: takeUri?.() ?? CLIP.uri };
         },
       };
     },

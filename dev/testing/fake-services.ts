@@ -8,6 +8,7 @@ import type { FakeControls } from "../fakes/controls";
 import { createFakeNetwork, createFakePermissions } from "../fakes/devices";
 import { createFakeMicrophone } from "../fakes/microphone";
 import { createFakeStorages, type StoreStates } from "../fakes/storage";
+import { createFakeLiveAudio } from "../fakes/voice";
 
 function createAsyncStub(): jest.Mock<Promise<void>> {
   return jest.fn(async () => {});
@@ -24,6 +25,7 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     clipboard: { copyText: createAsyncStub() },
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
     links: { openUrl: createAsyncStub(), openSettings: createAsyncStub() },
+    liveAudio: createFakeLiveAudio(controls),
     locale: {
       getLanguage: () => "en",
       getRegion: () => "US",

@@ -6,6 +6,7 @@ import { createHttpClient } from "./http-client";
 import { createLensApi, type LensApi } from "./lens-api";
 import { createSongApi, type SongApi } from "./song-api";
 import { createTranslationApi, type TranslationApi } from "./translation-api";
+import { createVoiceApi, type VoiceApi } from "./voice-api";
 import { createWebSearchApi, type WebSearchApi } from "./web-search-api";
 
 /** The whole server API. Every member is an async method that rejects with an `ApiError`. */
@@ -18,6 +19,7 @@ export type SearchApi =
   & LensApi
   & SongApi
   & TranslationApi
+  & VoiceApi
   & WebSearchApi;
 
 export function createHttpApi(baseUrl: string, getToken: () => string | null): SearchApi {
@@ -30,6 +32,7 @@ export function createHttpApi(baseUrl: string, getToken: () => string | null): S
     ...createLensApi(http),
     ...createSongApi(http),
     ...createTranslationApi(http),
+    ...createVoiceApi(http),
     ...createWebSearchApi(http),
   };
 }

@@ -20,7 +20,7 @@ const BAR_OFFSETS = Array.from(
   (_, index) => index - LEVEL_COUNT + 1,
 );
 
-interface LevelHistory {
+export interface LevelHistory {
   /** The latest levels from 0 to 1, newest first. */
   levels: SharedValue<number[]>;
   addLevel: (level: number) => void;

@@ -6,6 +6,7 @@ import { lens } from "./lens";
 import { feed } from "./feed";
 import { search } from "./search";
 import { song } from "./song";
+import { voice } from "./voice";
 import { translate } from "./translate";
 
 /** One namespace per feature, each with a catalogue per interface language. */
@@ -18,6 +19,7 @@ export const namespaces = {
   feed,
   search,
   song,
+  voice,
   translate,
 };
 

@@ -12,6 +12,7 @@ import { HomeworkScreen } from "@/features/homework/homework-screen";
 import { QuizScreen } from "@/features/homework/quiz-screen";
 import { LensResultsScreen } from "@/features/lens/lens-results-screen";
 import { FeedSettingsScreen } from "@/features/feed/feed-settings-screen";
+import { LiveScreen } from "@/features/live/live-screen";
 import { SearchScreen } from "@/features/search/search-screen";
 import { SongScreen } from "@/features/song/song-screen";
 import { useColors, useColorSchemeName } from "@/hooks/use-colors";
@@ -51,6 +52,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           name="Song"
           component={SongScreen}
           layout={({ children }) => <FeatureGate feature="song">{children}</FeatureGate>}
+        />
+        <Stack.Screen
+          name="Live"
+          component={LiveScreen}
+          layout={({ children }) => <FeatureGate feature="live">{children}</FeatureGate>}
         />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen

@@ -52,7 +52,7 @@ export type RootStackParamList = {
   Homework: undefined;
   /** `items` is the first round; without it the questions are requested for `problem`. */
   Quiz: { problem: string; items?: QuizItem[] };
-  Live: undefined;
+  Live: { isFromLink?: boolean } | undefined;
   Song: undefined;
   History: undefined;
   FeedSettings: undefined;

@@ -20,7 +20,7 @@ import { deviceVideos } from "./videos";
  * The services that both entry points share. One whose library throws on import without its
  * native module is omitted here and added by each entry point.
  */
-export type DeviceServices = Omit<Services, "api" | "apiUrl">;
+export type DeviceServices = Omit<Services, "api" | "apiUrl" | "liveAudio">;
 
 export function createDeviceServices(): DeviceServices {
   return {

@@ -7,6 +7,7 @@ import type { AuthBrowser } from "./auth-browser";
 import type { Clipboard } from "./clipboard";
 import type { Haptics } from "./haptics";
 import type { Links } from "./links";
+import type { LiveAudio } from "./live-audio";
 import type { Locale } from "./locale";
 import type { Network } from "./network";
 import type { Permissions } from "./permissions";
@@ -28,6 +29,7 @@ export interface Services {
   clipboard: Clipboard;
   haptics: Haptics;
   links: Links;
+  liveAudio: LiveAudio;
   locale: Locale;
   network: Network;
   permissions: Permissions;

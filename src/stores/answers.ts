@@ -118,7 +118,11 @@ export function sendQuestion(
 }
 
 /** Repeats the last request with the same ids, or answers a question that has no answer. */
-export async function retryAnswer(services: AnswerServices, threadId: string): Promise<void> {
+export async function retryAnswer(
+  services: AnswerServices,
+  threadId: string,
+  { isBrief }: Pick<Question, "isBrief"> = {},
+): Promise<void> {
   const messages = getThread(threadId)?.messages ?? [];
   const failed = messages.at(-1)?.status === "failed" ? messages.at(-1) : undefined;
   const history = failed ? messages.slice(0, -1) : messages;
@@ -130,7 +134,7 @@ export async function retryAnswer(services: AnswerServices, threadId: string): P
     ...(previous.isTemporary && { isTemporary: true }),
   });
   const action = previous.role === "user" ? "answer" : "continue";
-  await runAttempt(services, { threadId, history, answer, action });
+  await runAttempt(services, { threadId, history, answer, action, isBrief });
 }
 
 /** Replaces the last answer, or appends the rest of it as a new message. */

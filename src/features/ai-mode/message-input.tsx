@@ -113,6 +113,7 @@ export function MessageInput({
           )}
           {isOnline && (
             <VoiceButton
+              purpose="dictation"
               color="muted"
               onTranscript={(transcript) => setText((typed) => `${typed} ${transcript}`.trim())}
             />

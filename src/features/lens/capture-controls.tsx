@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Pressable, View } from "react-native";
@@ -5,9 +6,11 @@ import { ActivityIndicator, Pressable, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { TextInput } from "@/components/ui/text-field";
+import { VoiceButton } from "@/components/voice-button";
 import { useColors } from "@/hooks/use-colors";
 import { MAX_QUERY_LENGTH } from "@/lib/query";
 import type { LensMode } from "@/navigation/routes";
+import { useFeature } from "@/stores/flags";
 
 const SHUTTER_ICONS: Record<LensMode, IconName> = {
   search: "search",
@@ -47,7 +50,24 @@ export function WordsField({ words, onChange }: WordsFieldProps): ReactElement {
           onPress={() => onChange("")}
         />
       )}
+      <VoiceButton purpose="dictation" color="foreground" onTranscript={onChange} />
     </View>
+  );
+}
+
+/** Without Live, an empty view keeps the shutter centred. */
+function LiveButton(): ReactElement {
+  const { t } = useTranslation("voice");
+  const navigation = useNavigation();
+  if (!useFeature("live")) return <View className="h-12 w-12" />;
+  return (
+    <IconButton
+      variant="scrim"
+      icon="graphic-eq"
+      label={t("live.title")}
+      onPress={() => navigation.navigate("Live")}
+      className="h-12 w-12"
+    />
   );
 }
 
@@ -93,7 +113,7 @@ export function ShutterRow({
           )}
         </View>
       </Pressable>
-      <View className="h-12 w-12" />
+      <LiveButton />
     </View>
   );
 }
