@@ -26,9 +26,7 @@ const metroOrigin = isBrowser ? window.location.origin : `http://${Constants.exp
 const fixtureLinks: Links = {
   ...deviceLinks,
   openUrl: (url) =>
-    Linking.openURL(
-      url.replace(/^https?:\/\/([^/]+\.example)(?=\/|$)/, `${metroOrigin}/sites/$1`),
-    ),
+    Linking.openURL(url.replace(/^https?:\/\/([^/]+\.example)(?=\/|$)/, `${metroOrigin}/sites/$1`)),
 };
 
 /** The device's services with the dev server, which Metro forwards to. */

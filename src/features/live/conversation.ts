@@ -67,7 +67,10 @@ export function createConversation(
   services: ConversationServices,
   { onLevel, captureFrame }: ConversationInputs,
 ): Conversation {
-  const store = createStore<ConversationState>(() => ({ turn: { phase: "ready" }, isMuted: false }));
+  const store = createStore<ConversationState>(() => ({
+    turn: { phase: "ready" },
+    isMuted: false,
+  }));
   const threadId = createId();
   let controller = new AbortController();
   let audioSession: Promise<LiveAudioSession> | undefined;

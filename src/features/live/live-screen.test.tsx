@@ -11,7 +11,11 @@ const advanceTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function renderLive(settings = {}, params = undefined) {
   const liveAudio = createFakeLiveAudio(createFakeControls(settings));
-  const app = await renderApp({ route: { name: "Live", params }, settings, services: { liveAudio } });
+  const app = await renderApp({
+    route: { name: "Live", params },
+    settings,
+    services: { liveAudio },
+  });
   await advanceTime(100);
   return { ...app, microphone: liveAudio.microphone };
 }

@@ -38,7 +38,12 @@ export function LiveTopBar({ isStarted, isActive, onFlip }: LiveTopBarProps): Re
         </Text>
       </View>
       {onFlip && (
-        <IconButton variant="scrim" icon="flip-camera-ios" label={t("live.flip")} onPress={onFlip} />
+        <IconButton
+          variant="scrim"
+          icon="flip-camera-ios"
+          label={t("live.flip")}
+          onPress={onFlip}
+        />
       )}
     </View>
   );

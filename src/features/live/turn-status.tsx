@@ -84,7 +84,9 @@ export function TurnStatus({ turn, conversation, levelHistory }: TurnStatusProps
 
   const isAnswering = turn.phase === "thinking" || turn.phase === "speaking";
   const status = t(
-    turn.phase === "listening" && turn.isRepeat ? "live.status.repeat" : `live.status.${turn.phase}`,
+    turn.phase === "listening" && turn.isRepeat
+      ? "live.status.repeat"
+      : `live.status.${turn.phase}`,
   );
   return (
     <Pressable
