@@ -50,6 +50,8 @@ func startServer(t *testing.T) runningServer {
 				"REDIS_URL":      cmp.Or(os.Getenv("TEST_REDIS_URL"), "redis://127.0.0.1:6379/14"),
 				"DEV_API_PORT":   apiPort,
 				"DEV_SITES_PORT": sitesPort,
+				// An empty directory skips the speech model, which the API tests cover.
+				"POCKETSPHINX_MODEL_DIR": stateDirectory,
 			},
 			sitesDirectory: filepath.Join("..", sitesDirectory),
 			stateDirectory: stateDirectory,

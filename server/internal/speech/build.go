@@ -16,15 +16,15 @@ import (
 // CompilerProgram turns an ARPA model into the binary form that the decoder loads at once.
 const CompilerProgram = "sphinx_lm_convert"
 
-var (
+const (
 	maxIndexedWords = 25_000
 	maxGeneralWords = 15_000
-	// minGeneralFrequency prunes the stock model to about a tenth of its n-grams.
-	minGeneralFrequency float32 = 5e-7
+	// minGeneralFrequency is the share of running text below which a stock n-gram is dropped.
+	minGeneralFrequency = 5e-7
 
-	indexedWeight  float32 = 0.5
-	generalWeight  float32 = 0.25
-	questionWeight float32 = 0.25
+	indexedWeight  = 0.5
+	generalWeight  = 0.25
+	questionWeight = 0.25
 
 	buildTimeout = 5 * time.Minute
 )

@@ -28,7 +28,8 @@ const (
 	utteranceList = "stdin 0 3100\n"
 )
 
-// searchArguments narrow the search. docs/benchmarks/speech.md has their effect.
+// searchArguments cap the hypotheses per frame, and leave silence removal to trimToSpeech.
+// Narrower beams, or skipping the second pass, cost more accuracy than they save time.
 var searchArguments = strings.Fields("-maxhmmpf 3000 -maxwpf 10 -remove_silence no")
 
 func (s *Service) isSphinxInstalled() bool {
