@@ -49,7 +49,9 @@ export function Transcript({ messages, hasCamera }: TranscriptProps): ReactEleme
             key={message.id}
             className={index > 0 ? "mt-4" : undefined}
             onLayout={({ nativeEvent }) => {
-              if (message.id === lastQuestion.id) lastQuestionOffset.current = nativeEvent.layout.y;
+              if (message.id !== lastQuestion.id) return;
+              lastQuestionOffset.current = nativeEvent.layout.y;
+              scrollToLastQuestion();
             }}
           >
             <Text color="muted">{message.text}</Text>
