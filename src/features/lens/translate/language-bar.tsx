@@ -36,13 +36,15 @@ export function LanguageBar({ detectedSource, variant, onPress }: LanguageBarPro
       <View className={variant === "scrim" ? "rounded-full bg-background/[0.72] p-1" : undefined}>
         <Icon name="arrow-forward" size={18} color={variant === "scrim" ? "foreground" : "muted"} />
       </View>
-      <Chip
-        variant="filled"
-        label={getName(target)}
-        accessibilityLabel={`${t("languages.target")}: ${getName(target)}`}
-        trailingIcon="expand-more"
-        onPress={() => onPress("target")}
-      />
+      <View className="max-w-[50%]">
+        <Chip
+          variant="filled"
+          label={getName(target)}
+          accessibilityLabel={`${t("languages.target")}: ${getName(target)}`}
+          trailingIcon="expand-more"
+          onPress={() => onPress("target")}
+        />
+      </View>
     </View>
   );
 }

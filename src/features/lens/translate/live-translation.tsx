@@ -62,7 +62,7 @@ export function LiveTranslation({ cameraRef, insets }: PreviewOverlayProps): Rea
         />
       </View>
       <View
-        className="absolute inset-x-4 flex-row items-center justify-center gap-2"
+        className="absolute inset-x-4 flex-row items-center justify-end gap-2"
         style={{ bottom: insets.bottom + 8 }}
       >
         {notice !== undefined && translation?.status === "source_unknown" && (

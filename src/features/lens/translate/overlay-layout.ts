@@ -13,8 +13,10 @@ export interface PhotoRect extends Size {
 
 export const LINE_HEIGHT_RATIO = 1.2;
 /** Slightly above the mean advance of a semibold Latin letter, in font sizes. */
-const LETTER_WIDTH = 0.56;
+const LETTER_WIDTH = 0.52;
 const CAPITAL_WIDTH = 0.7;
+/** The size of the original text, as a share of its padded line. */
+const FONT_SIZE_PER_LINE = 0.68;
 const MAX_ZOOM = 3;
 const TEXT_MARGIN = 0.07;
 const MIN_CONTRAST = 4.5;
@@ -87,7 +89,7 @@ export function fitText(
   originalLineCount: number,
 ): { fontSize: number; lineCount: number } {
   const wrappingLoss = 0.85;
-  const maxFontSize = box.height / LINE_HEIGHT_RATIO / originalLineCount;
+  const maxFontSize = (FONT_SIZE_PER_LINE * box.height) / originalLineCount;
   let best = { fontSize: 0, lineCount: 1 };
   for (let lineCount = 1; lineCount <= 2 * originalLineCount; lineCount++) {
     const availableWidth = box.width * lineCount * (lineCount > 1 ? wrappingLoss : 1);
