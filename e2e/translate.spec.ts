@@ -21,7 +21,7 @@ test("acceptance check 7: French text gets an English overlay, live and on a cap
 }) => {
   await page.goto("/");
   await page.getByRole("tab", { name: "Lens" }).click();
-  await page.getByText("Translate", { exact: true }).click();
+  await page.getByRole("radio", { name: "Translate" }).click();
 
   await expect(getOverlay(page)).toContainText("Dish of the day");
   await expect(page.getByRole("button", { name: /French \(detected\)/ })).toBeVisible();
