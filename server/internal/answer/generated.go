@@ -4,9 +4,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"strings"
 	"time"
 
+	"querent/internal/apperror"
 	"querent/internal/chat"
 )
 
@@ -35,7 +37,8 @@ func (s *Service) generateAnswer(ctx context.Context, q *question, found *findin
 	case answer.Text == "":
 		return Answer{}, errors.Join(errNoModelOutput, err)
 	case err != nil && !answer.CanContinue:
-		return Answer{}, err
+		slog.WarnContext(ctx, "the chat model failed during an answer", "error", err)
+		return Answer{}, apperror.New(apperror.Unavailable, "model_failed", "the chat model failed during the answer")
 	}
 	answer.RelatedQuestions = listRelatedQuestions(q, found, answer.Text)
 	if written := s.generateRelatedQuestions(ctx, q, answer.Text); len(written) > 0 {

@@ -3,7 +3,6 @@ package database
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"runtime"
 	"strings"
@@ -36,6 +35,7 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if poolConfig.ConnConfig.ConnectTimeout == 0 {
 		poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	}
+	poolConfig.ConnConfig.DialFunc = labelConnections(poolConfig.ConnConfig.DialFunc)
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("open pool for DATABASE_URL: %w", err)
@@ -50,14 +50,4 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 // ReadSnapshot runs read in a read-only transaction in which every statement sees the same data.
 func ReadSnapshot(ctx context.Context, pool *pgxpool.Pool, read func(tx pgx.Tx) error) error {
 	return pgx.BeginTxFunc(ctx, pool, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}, read)
-}
-
-// IsUnavailable reports whether err means that PostgreSQL is down, starting or shutting down.
-func IsUnavailable(err error) bool {
-	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
-		return true
-	}
-	const operatorInterventionClass = "57P"
-	serverError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && strings.HasPrefix(serverError.Code, operatorInterventionClass)
 }

@@ -7,6 +7,8 @@ import (
 	"html/template"
 	"log/slog"
 	"net/http"
+
+	"querent/internal/database"
 )
 
 //go:embed templates
@@ -79,6 +81,9 @@ func classifyError(err error) (status int, textKey string) {
 		if errors.Is(err, failure.cause) {
 			return failure.status, failure.textKey
 		}
+	}
+	if database.IsUnavailable(err) {
+		return http.StatusServiceUnavailable, "serverError"
 	}
 	return http.StatusInternalServerError, "serverError"
 }
