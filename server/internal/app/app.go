@@ -13,6 +13,7 @@ import (
 	"querent/internal/account"
 	"querent/internal/answer"
 	"querent/internal/audio"
+	"querent/internal/capacity"
 	"querent/internal/chat"
 	"querent/internal/config"
 	"querent/internal/crawl"
@@ -52,6 +53,8 @@ type App struct {
 	Pool    *pgxpool.Pool
 	Runner  *runner.Runner
 	Metrics *httpapi.Metrics
+	// Capacity is shared by all photo and audio requests.
+	Capacity *capacity.Limiter
 
 	Index  *index.Index
 	Search *search.Service
@@ -90,6 +93,7 @@ func New(ctx context.Context, settings config.Config, overrides Overrides) (*App
 		return nil, err
 	}
 	app := &App{Config: settings, Pool: pool, Runner: runner.New(runtime.GOMAXPROCS(0)), Metrics: httpapi.NewMetrics()}
+	app.Capacity = capacity.NewLimiter(max(1, runtime.GOMAXPROCS(0)/2))
 	if err := app.buildServices(ctx, overrides); err != nil {
 		pool.Close()
 		return nil, err
@@ -146,6 +150,7 @@ func (a *App) NewHandler() (http.Handler, error) {
 		RateLimitPerMinute: a.Config.RateLimitPerMinute,
 		TrustedProxyCIDRs:  a.Config.TrustedProxyCIDRs,
 		Metrics:            a.Metrics,
+		Capacity:           a.Capacity,
 	})
 }
 

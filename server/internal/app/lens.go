@@ -22,6 +22,7 @@ func (a *App) buildLens() error {
 		Recognizer: recognizer,
 		ImageIndex: a.ImageIndex,
 		WebSearch:  a.Search,
+		Capacity:   a.Capacity,
 
 		// Translate mode.
 		TextRecognizer: ocr.New(a.Runner),

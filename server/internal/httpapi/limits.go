@@ -5,18 +5,14 @@ import (
 	"net/http"
 	"time"
 
-	"golang.org/x/sync/semaphore"
 	"golang.org/x/time/rate"
 
 	"querent/internal/apperror"
 	"querent/internal/cache"
+	"querent/internal/capacity"
 )
 
-const (
-	maxTrackedClients = 100_000
-	// queuedRequestsPerSlot is how many compute-intensive requests may wait for each running one.
-	queuedRequestsPerSlot = 4
-)
+const maxTrackedClients = 100_000
 
 // limitRate gives each client a token bucket that holds and refills requestsPerMinute tokens.
 func limitRate(operations operationTable, requestsPerMinute int) MiddlewareFunc {
@@ -39,29 +35,20 @@ func limitRate(operations operationTable, requestsPerMinute int) MiddlewareFunc 
 	}
 }
 
-// limitConcurrency runs at most slotCount compute-intensive requests at once and refuses those
-// that do not fit in a short queue, so that text search keeps the other cores.
-func limitConcurrency(operations operationTable, slotCount int) MiddlewareFunc {
-	running := semaphore.NewWeighted(int64(slotCount))
-	admitted := semaphore.NewWeighted(int64(slotCount * (1 + queuedRequestsPerSlot)))
+// limitConcurrency runs each compute-intensive operation in a slot of limiter.
+func limitConcurrency(operations operationTable, limiter *capacity.Limiter) MiddlewareFunc {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			if !operations[r.Pattern].isComputeIntensive {
 				next.ServeHTTP(w, r)
 				return
 			}
-			if !admitted.TryAcquire(1) {
-				err := apperror.New(apperror.Unavailable, "overloaded", "the server is at capacity for photo and audio requests")
-				err.RetryAfter = time.Second
+			release, err := limiter.Acquire(r.Context())
+			if err != nil {
 				writeProblem(w, r, err)
 				return
 			}
-			defer admitted.Release(1)
-			if err := running.Acquire(r.Context(), 1); err != nil {
-				writeProblem(w, r, err)
-				return
-			}
-			defer running.Release(1)
+			defer release()
 			next.ServeHTTP(w, r)
 		})
 	}

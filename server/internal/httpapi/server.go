@@ -7,7 +7,6 @@ package httpapi
 import (
 	"net/http"
 	"net/netip"
-	"runtime"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -15,6 +14,7 @@ import (
 	"querent/internal/account"
 	"querent/internal/answer"
 	"querent/internal/apperror"
+	"querent/internal/capacity"
 	"querent/internal/feature"
 	"querent/internal/feed"
 	"querent/internal/history"
@@ -58,6 +58,7 @@ type Options struct {
 	RateLimitPerMinute int
 	TrustedProxyCIDRs  []netip.Prefix
 	Metrics            *Metrics
+	Capacity           *capacity.Limiter
 }
 
 // NewHandler returns the handler of the whole API.
@@ -83,7 +84,7 @@ func NewHandler(server *Server, options Options) (http.Handler, error) {
 		ErrorHandlerFunc: writeDecodingProblem,
 		// The last middleware runs first.
 		Middlewares: []MiddlewareFunc{
-			limitConcurrency(operations, max(1, runtime.GOMAXPROCS(0)/2)),
+			limitConcurrency(operations, options.Capacity),
 			requireFeature(operations, server.Features),
 			validateRequest(operations),
 			authenticate(operations, server.Accounts),

@@ -3,25 +3,20 @@ package lens
 import (
 	"context"
 	"image"
-	"runtime"
 	"strings"
 
 	"golang.org/x/sync/errgroup"
-	"golang.org/x/sync/semaphore"
 
 	"querent/internal/ocr"
 )
 
-// descriptionSlots bounds the photos of search and AI Mode requests, which the API's limit on
-// compute-intensive operations does not cover.
-var descriptionSlots = semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))
-
 // DescribePhoto returns the subject of file, when it is probable, and the text in it.
 func (s *Service) DescribePhoto(ctx context.Context, file []byte, language string) (labels []string, text string, err error) {
-	if err := descriptionSlots.Acquire(ctx, 1); err != nil {
+	release, err := s.Capacity.Acquire(ctx)
+	if err != nil {
 		return nil, "", err
 	}
-	defer descriptionSlots.Release(1)
+	defer release()
 	picture, err := Request{Image: file}.decodePhoto(ocr.MaxUsefulEdge)
 	if err != nil {
 		return nil, "", err

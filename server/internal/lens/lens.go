@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"querent/internal/apperror"
+	"querent/internal/capacity"
 	"querent/internal/imageindex"
 	"querent/internal/ocr"
 	"querent/internal/photo"
@@ -59,6 +60,8 @@ type Service struct {
 	Recognizer *vision.Recognizer
 	ImageIndex *imageindex.Index
 	WebSearch  *search.Service
+	// Capacity bounds DescribePhoto, whose callers are not compute-intensive operations.
+	Capacity *capacity.Limiter
 
 	// Translate mode. TextRecognizer is nil without Tesseract.
 	TextRecognizer *ocr.Recognizer

@@ -1,0 +1,56 @@
+package capacity
+
+import (
+	"context"
+	"errors"
+	"testing"
+	"testing/synctest"
+)
+
+// fillLimiter takes the only slot, and queues requests that send their results when they end.
+func fillLimiter(ctx context.Context, t *testing.T) (limiter *Limiter, release func(), results chan error) {
+	limiter, results = NewLimiter(1), make(chan error, queuedRequestsPerSlot)
+	release, err := limiter.Acquire(ctx)
+	if err != nil {
+		t.Fatal(err)
+	}
+	for range queuedRequestsPerSlot {
+		go func() {
+			release, err := limiter.Acquire(ctx)
+			if err == nil {
+				release()
+			}
+			results <- err
+		}()
+	}
+	synctest.Wait()
+	return limiter, release, results
+}
+
+func TestQueuedRequestsRunOnlyAfterARelease(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		_, release, results := fillLimiter(t.Context(), t)
+		if len(results) > 0 {
+			t.Fatal("a queued request ended while the slot was taken")
+		}
+		release()
+		for range queuedRequestsPerSlot {
+			if err := <-results; err != nil {
+				t.Error(err)
+			}
+		}
+	})
+}
+
+func TestCanceledRequestsLeaveTheQueue(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		ctx, cancel := context.WithCancel(t.Context())
+		limiter, _, _ := fillLimiter(ctx, t)
+		cancel()
+		synctest.Wait()
+
+		if _, err := limiter.Acquire(ctx); !errors.Is(err, context.Canceled) {
+			t.Errorf("error = %v, expected the request to be admitted and then canceled", err)
+		}
+	})
+}
