@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"net/netip"
 	"net/url"
+	"reflect"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -50,6 +51,11 @@ type Config struct {
 // Parse builds a Config from environment, a map of variable names to values.
 func Parse(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	// A ParseError names the struct field, which an operator does not know.
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return Config{}, fmt.Errorf("%s is invalid: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, fmt.Errorf("invalid configuration: %w", err)
 	}

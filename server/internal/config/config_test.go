@@ -37,6 +37,7 @@ func TestInvalidVariableIsNamedInTheError(t *testing.T) {
 		"PUBLIC_URL":            "http://search.example",
 		"RATE_LIMIT_PER_MINUTE": "0",
 		"CHAT_URL":              "localhost:11434",
+		"TRUSTED_PROXY_CIDRS":   "192.0.2.1",
 	} {
 		t.Run(variable, func(t *testing.T) {
 			environment := newServingEnvironment()
