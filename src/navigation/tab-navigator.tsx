@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { FeatureGate, FeatureUnavailable } from "@/components/feature-gate";
+import { FeatureGate } from "@/components/feature-gate";
 import type { IconName } from "@/components/ui/icon";
 import { LensScreen } from "@/features/lens/lens-screen";
 import { AiModeScreen } from "@/features/ai-mode/ai-mode-screen";
@@ -34,10 +34,6 @@ function HomeNavigator(): ReactElement {
       />
     </HomeStack.Navigator>
   );
-}
-
-function UnavailableScreen(): ReactElement {
-  return <FeatureUnavailable cause="server" />;
 }
 
 /** A hidden tab keeps its route, so that a deep link to it can say why it is unavailable. */

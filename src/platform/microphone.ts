@@ -21,6 +21,7 @@ function setRecordingMode(allowsRecording: boolean): Promise<void> {
 /** Records AAC in an M4A file. Only the `Recorder` opens it. */
 export const deviceMicrophone: Microphone = {
   async open() {
+    // eslint-disable-next-line import/namespace -- AudioModule is a native object, which the rule takes for a namespace.
     const recorder = new AudioModule.AudioRecorder(RECORDING_OPTIONS);
     async function releaseSession(): Promise<void> {
       recorder.release();
