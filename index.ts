@@ -8,14 +8,17 @@ import { createDeviceServices } from "@/platform/device-services";
 import { deviceLiveAudio } from "@/platform/live-audio";
 import type { Services } from "@/platform/services";
 import { getSessionToken } from "@/stores/session";
+import { registerDeviceWidgets } from "@/widgets/device-widgets";
 
 const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+const deviceServices = createDeviceServices();
 
 const services: Services = {
-  ...createDeviceServices(),
+  ...deviceServices,
   apiUrl,
   api: createHttpApi(apiUrl, getSessionToken),
   liveAudio: deviceLiveAudio,
+  widgets: registerDeviceWidgets(deviceServices),
 };
 
 registerRootComponent((): ReactElement => createElement(App, { services }));

@@ -1,3 +1,5 @@
+const { platformSelect } = require("nativewind/theme");
+
 const palette = require("./src/constants/palette.json");
 
 // Each colour is a CSS variable, which ThemeScope sets for the light or the dark scheme.
@@ -11,8 +13,14 @@ module.exports = {
   darkMode: "class",
   presets: [require("nativewind/preset")],
   theme: {
-    // Tailwind's base styles take the colour of an empty input from gray-400.
-    extend: { colors: { ...colors, gray: { 400: "rgb(var(--color-muted))" } } },
+    extend: {
+      // Tailwind's base styles take the colour of an empty input from gray-400.
+      colors: { ...colors, gray: { 400: "rgb(var(--color-muted))" } },
+      // The preset's name for Android, "mono", is not a font family there.
+      fontFamily: {
+        mono: platformSelect({ ios: "Menlo", android: "monospace", default: "monospace" }),
+      },
+    },
     fontSize: {
       xs: ["12px", "16px"],
       sm: ["13px", "18px"],

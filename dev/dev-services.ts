@@ -1,5 +1,4 @@
-import Constants from "expo-constants";
-import { Linking, Platform } from "react-native";
+import { Linking, NativeModules, Platform } from "react-native";
 
 import { createHttpApi } from "@/api/search-api";
 import { createDeviceServices } from "@/platform/device-services";
@@ -9,6 +8,7 @@ import type { Services } from "@/platform/services";
 import { getSessionToken } from "@/stores/session";
 
 import { createBrowserStandIns } from "./browser-stand-ins";
+import { registerDevWidgets } from "./dev-widgets";
 import { fakeAuthBrowser } from "./fakes/account-api";
 import { createFakeApi } from "./fakes/api";
 import { createFakeCamera } from "./fakes/camera";
@@ -20,7 +20,10 @@ import { createFakeLiveAudio, createFakeSpeech } from "./fakes/voice";
 import { createDevLiveAudio } from "./live-audio";
 
 const isBrowser = Platform.OS === "web";
-const metroOrigin = isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`;
+// A development build has no `hostUri` in its configuration, but knows where its bundle came from.
+const metroOrigin = isBrowser
+  ? window.location.origin
+  : new URL(NativeModules.SourceCode.getConstants().scriptURL).origin;
 
 /** Opens the fixture sites, whose hosts do not resolve, through Metro; in a browser, in a new tab. */
 const fixtureLinks: Links = {
@@ -32,12 +35,14 @@ const fixtureLinks: Links = {
 /** The device's services with the dev server, which Metro forwards to. */
 export function createDevServices(): Services {
   const apiUrl = `${metroOrigin}/api`;
+  const deviceServices = createDeviceServices();
   return {
-    ...createDeviceServices(),
+    ...deviceServices,
     apiUrl,
     api: createHttpApi(apiUrl, getSessionToken),
     links: fixtureLinks,
     liveAudio: createDevLiveAudio(),
+    widgets: registerDevWidgets(deviceServices),
     ...(isBrowser && createBrowserStandIns()),
   };
 }

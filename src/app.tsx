@@ -10,6 +10,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { BackgroundSync } from "@/components/background-sync";
+import { AppDialogContext, DialogHost } from "@/components/ui/dialog-host";
 import { ICON_FONT } from "@/components/ui/icon";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast-host";
@@ -47,9 +48,11 @@ function AppContent({
 
   return (
     <ThemeScope scheme={scheme}>
-      <RootNavigator initialState={initialNavigationState} />
-      <ToastHost />
-      <SessionExpiredDialog />
+      <AppDialogContext value={<SessionExpiredDialog />}>
+        <RootNavigator initialState={initialNavigationState} />
+        <ToastHost />
+        <DialogHost />
+      </AppDialogContext>
       <BackgroundSync />
       {children}
     </ThemeScope>

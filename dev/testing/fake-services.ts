@@ -6,6 +6,7 @@ import { createFakeApi } from "../fakes/api";
 import { createFakeCamera, createFakePhotos, createFakeVideos } from "../fakes/camera";
 import type { FakeControls } from "../fakes/controls";
 import { createFakeNetwork, createFakePermissions } from "../fakes/devices";
+import { createFakeIncomingLinks } from "../fakes/incoming-links";
 import { createFakeMicrophone } from "../fakes/microphone";
 import { createFakeStorages, type StoreStates } from "../fakes/storage";
 import { createFakeLiveAudio } from "../fakes/voice";
@@ -24,6 +25,7 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     camera: createFakeCamera(controls),
     clipboard: { copyText: createAsyncStub() },
     haptics: { playImpact: jest.fn(), playSelection: jest.fn() },
+    incomingLinks: createFakeIncomingLinks(),
     links: { openUrl: createAsyncStub(), openSettings: createAsyncStub() },
     liveAudio: createFakeLiveAudio(controls),
     locale: {
@@ -37,6 +39,7 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     photoLibrary: { saveImage: jest.fn(async () => "saved" as const) },
     photos: createFakePhotos(),
     videos: createFakeVideos(),
+    widgets: { update: createAsyncStub() },
     recorder: createRecorder(createFakeMicrophone(controls)),
     speech: { speakText: createAsyncStub(), stopSpeaking: jest.fn() },
     sharing: { shareText: createAsyncStub(), shareFile: createAsyncStub() },

@@ -6,14 +6,16 @@ import { useAccountSync } from "@/hooks/use-account-sync";
 import { useFlagsQuery } from "@/hooks/use-flags-query";
 import { useServices } from "@/platform/services";
 import { startQueueReplay } from "@/stores/offline-queue";
+import { useWidgetSync } from "@/widgets/use-widget-sync";
 
 /** Enough for suggestions. The History screen loads the rest. */
 const RECENT_ENTRY_COUNT = 200;
 
-/** Keeps the stores and the server in step. It draws nothing, so its updates render no screen. */
+/** Syncs the stores, the server and the widgets. It draws nothing, so its updates render no screen. */
 export function BackgroundSync(): null {
   const { api, photos } = useServices();
   useFlagsQuery();
+  useWidgetSync();
   useAccountSync(RECENT_ENTRY_COUNT);
   useEffect(() => startQueueReplay(api, photos), [api, photos]);
   useEffect(() => {

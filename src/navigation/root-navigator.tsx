@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type InitialState } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type InitialState,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import type { ReactElement } from "react";
@@ -19,11 +24,14 @@ import { useColors, useColorSchemeName } from "@/hooks/use-colors";
 
 import type { RootStackParamList } from "./routes";
 import { TabNavigator } from "./tab-navigator";
+import { useDeepLinks } from "./use-deep-links";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
   const { t, i18n } = useTranslation();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const launchState = useDeepLinks(navigationRef);
   const { background, border, foreground, primary, error } = useColors();
   const theme = {
     ...DefaultTheme,
@@ -40,9 +48,10 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={theme}
       direction={i18n.dir()}
-      initialState={initialState}
+      initialState={launchState ?? initialState}
       documentTitle={{ formatter: () => t("appName") }}
       onReady={hideSplashScreen}
     >

@@ -2,7 +2,8 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 
 import type { InputType, Overview, QuizItem } from "@/api/types";
 
-export type LensMode = "search" | "translate" | "homework" | "shop" | "identify";
+export const LENS_MODES = ["search", "translate", "homework", "shop", "identify"] as const;
+export type LensMode = (typeof LENS_MODES)[number];
 
 /** A photo, or the frame of a video, in the search box. */
 export type Attachment = { photoUri: string; inputType: "image" | "video" };
@@ -40,7 +41,8 @@ export type HomeStackParamList = {
 export type TabParamList = {
   HomeTab: NavigatorScreenParams<HomeStackParamList> | undefined;
   AiMode: AiModeParams | undefined;
-  Lens: { mode?: LensMode } | undefined;
+  /** With `isFromLink`, live translation sends no frame before a tap. */
+  Lens: { mode?: LensMode; isFromLink?: boolean } | undefined;
 };
 
 export type RootStackParamList = {

@@ -2,9 +2,10 @@ import { deviceCamera } from "./camera";
 import { deviceAuthBrowser } from "./auth-browser";
 import { deviceClipboard } from "./clipboard";
 import { deviceHaptics } from "./haptics";
+import { deviceIncomingLinks } from "./incoming-links";
 import { deviceLinks } from "./links";
 import { deviceLocale } from "./locale";
-import { deviceMicrophone } from "./microphone";
+import { deviceMicrophone, prepareAudioSession } from "./microphone";
 import { createDeviceNetwork } from "./network";
 import { devicePermissions } from "./permissions";
 import { devicePhotoLibrary } from "./photo-library";
@@ -20,14 +21,16 @@ import { deviceVideos } from "./videos";
  * The services that both entry points share. One whose library throws on import without its
  * native module is omitted here and added by each entry point.
  */
-export type DeviceServices = Omit<Services, "api" | "apiUrl" | "liveAudio">;
+export type DeviceServices = Omit<Services, "api" | "apiUrl" | "liveAudio" | "widgets">;
 
 export function createDeviceServices(): DeviceServices {
+  prepareAudioSession();
   return {
     authBrowser: deviceAuthBrowser,
     camera: deviceCamera,
     clipboard: deviceClipboard,
     haptics: deviceHaptics,
+    incomingLinks: deviceIncomingLinks,
     links: deviceLinks,
     locale: deviceLocale,
     network: createDeviceNetwork(),

@@ -1,9 +1,14 @@
 import { AudioModule, RecordingPresets, setAudioModeAsync } from "expo-audio";
+import { Platform } from "react-native";
 
 import type { Microphone } from "./recorder";
 
+const PRESET = RecordingPresets.HIGH_QUALITY;
+
 const RECORDING_OPTIONS = {
-  ...RecordingPresets.HIGH_QUALITY,
+  ...PRESET,
+  // The native constructor reads the format from the top level, where `useAudioRecorder` puts it.
+  ...Platform.select<object>({ ios: PRESET.ios, android: PRESET.android }),
   numberOfChannels: 1,
   bitRate: 96_000,
   isMeteringEnabled: true,
@@ -18,6 +23,11 @@ function setRecordingMode(allowsRecording: boolean): Promise<void> {
   });
 }
 
+/** In the default session of iOS, the silent switch would mute an answer that is read aloud. */
+export function prepareAudioSession(): void {
+  if (Platform.OS === "ios") setRecordingMode(false).catch(console.warn);
+}
+
 /** Records AAC in an M4A file. Only the `Recorder` opens it. */
 export const deviceMicrophone: Microphone = {
   async open() {
@@ -30,7 +40,6 @@ export const deviceMicrophone: Microphone = {
 
     try {
       await setRecordingMode(true);
-      // The options are repeated because only this call selects those of the platform.
       await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
       recorder.record();
     } catch (error) {

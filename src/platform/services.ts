@@ -6,6 +6,7 @@ import type { Camera } from "./camera";
 import type { AuthBrowser } from "./auth-browser";
 import type { Clipboard } from "./clipboard";
 import type { Haptics } from "./haptics";
+import type { IncomingLinks } from "./incoming-links";
 import type { Links } from "./links";
 import type { LiveAudio } from "./live-audio";
 import type { Locale } from "./locale";
@@ -18,6 +19,7 @@ import type { Sharing } from "./sharing";
 import type { Speech } from "./speech";
 import type { KeyValueStorage } from "./storage";
 import type { Videos } from "./videos";
+import type { Widgets } from "./widgets";
 
 /** Everything outside JavaScript that the app uses. An entry point hands it to `App`. */
 export interface Services {
@@ -28,6 +30,7 @@ export interface Services {
   camera: Camera;
   clipboard: Clipboard;
   haptics: Haptics;
+  incomingLinks: IncomingLinks;
   links: Links;
   liveAudio: LiveAudio;
   locale: Locale;
@@ -41,6 +44,7 @@ export interface Services {
   speech: Speech;
   storage: KeyValueStorage;
   videos: Videos;
+  widgets: Widgets;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

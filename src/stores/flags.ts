@@ -5,7 +5,7 @@ import type { Schemas } from "@/api/types";
 import { getFlagStatus, type FlagStatus } from "@/lib/flag-rules";
 
 import { createPersistedStore } from "./persisted-store";
-import { useRequestLocale } from "./settings";
+import { useRequestLocale, type RequestLocale } from "./settings";
 
 export type FeatureKey = Schemas["FeatureKey"];
 
@@ -43,13 +43,19 @@ export async function refreshFlags(api: SearchApi): Promise<Schemas["FlagsRespon
   return response;
 }
 
+export function selectFeatureStatus(
+  flags: z.infer<typeof flagsSchema>["flags"],
+  key: FeatureKey,
+  locale: RequestLocale,
+): FeatureStatus {
+  if (!flags) return "unknown";
+  const flag = flags.find((candidate) => candidate.key === key);
+  return flag ? getFlagStatus(flag, locale) : "server";
+}
+
 export function useFeatureStatus(key: FeatureKey): FeatureStatus {
   const locale = useRequestLocale();
-  return useFlagsStore(({ flags }) => {
-    if (!flags) return "unknown";
-    const flag = flags.find((candidate) => candidate.key === key);
-    return flag ? getFlagStatus(flag, locale) : "server";
-  });
+  return useFlagsStore(({ flags }) => selectFeatureStatus(flags, key, locale));
 }
 
 /** Whether to show the feature's buttons. */

@@ -8,6 +8,7 @@ import { twMerge } from "tailwind-merge";
 
 import { MOTION_DURATION_MS } from "@/constants/theme";
 
+import { DialogHost } from "./dialog-host";
 import { Overlay } from "./overlay";
 import { Text } from "./text";
 
@@ -86,6 +87,7 @@ export function Sheet(props: SheetProps): ReactElement {
       position="flex-end"
     >
       <SheetPanel {...props} />
+      <DialogHost />
     </Overlay>
   );
 }

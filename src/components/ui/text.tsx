@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 const VARIANT_CLASSES = {
@@ -28,6 +28,9 @@ const COLOR_CLASSES = {
   error: "text-error",
 };
 
+/** iOS aligns text by the system language, and mirrors only an explicit alignment for Arabic. */
+const ALIGNMENT_CLASS = Platform.OS === "ios" && "text-left";
+
 export type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TextProps extends NativeTextProps {
@@ -43,7 +46,12 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      className={twMerge(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      className={twMerge(
+        ALIGNMENT_CLASS,
+        VARIANT_CLASSES[variant],
+        COLOR_CLASSES[color],
+        className,
+      )}
       {...props}
     />
   );

@@ -16,8 +16,6 @@ import { showToast } from "@/stores/toast";
 
 import { DraftAttachments } from "./draft-attachments";
 
-const MIN_INPUT_HEIGHT = 44;
-
 interface MessageInputProps {
   isFollowUp: boolean;
   isAnswering: boolean;
@@ -40,7 +38,6 @@ export function MessageInput({
   const isOnline = useIsOnline();
   const hasImageCreation = useFeature("image_create");
   const [text, setText] = useState("");
-  const [contentHeight, setContentHeight] = useState(0);
   const [hasChosenImage, setHasChosenImage] = useState(false);
 
   const isImageCreation = hasImageCreation && hasChosenImage;
@@ -95,13 +92,11 @@ export function MessageInput({
             value={text}
             onChangeText={setText}
             onSubmitEditing={sendDraft}
-            onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
             readOnly={!isOnline}
             multiline
             blurOnSubmit
             enterKeyHint="send"
-            className="max-h-32 flex-1 leading-6"
-            style={{ height: Math.max(MIN_INPUT_HEIGHT, text ? contentHeight : 0) }}
+            className="max-h-32 min-h-11 flex-1 leading-6 web:[field-sizing:content]"
           />
           {hasImageCreation && !isImageCreation && (
             <IconButton

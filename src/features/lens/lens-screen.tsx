@@ -51,7 +51,7 @@ function LensCamera({ mode }: { mode: LensMode }): ReactElement {
     return () => navigation.setOptions(appTabBar);
   }, [navigation, isUnusable, appTabBar, darkTabBar]);
 
-  const changeMode = (nextMode: LensMode): void => navigation.setParams({ mode: nextMode });
+  const changeMode = (nextMode: LensMode): void => navigation.replaceParams({ mode: nextMode });
   const openResults = (photoUri: string, addedWords: string): void =>
     navigation.navigate("LensResults", { photoUri, mode, addedWords: addedWords.trim() });
 

@@ -4,11 +4,9 @@ import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { Text } from "@/components/ui/text";
-import type { LensMode } from "@/navigation/routes";
+import { LENS_MODES, type LensMode } from "@/navigation/routes";
 import { useServices } from "@/platform/services";
 import { useFeature } from "@/stores/flags";
-
-const MODES: LensMode[] = ["search", "translate", "homework", "shop", "identify"];
 
 export function useAvailableModes(): LensMode[] {
   const isAvailable = {
@@ -18,7 +16,7 @@ export function useAvailableModes(): LensMode[] {
     shop: true,
     identify: useFeature("identify"),
   };
-  return MODES.filter((mode) => isAvailable[mode]);
+  return LENS_MODES.filter((mode) => isAvailable[mode]);
 }
 
 interface ModeChipsProps {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -12,8 +12,6 @@ import type { Attachment } from "@/navigation/routes";
 import { AttachButton } from "./attach-button";
 import { AttachmentPreview } from "./attachment-preview";
 import { AiModeChip, VoiceSearchButton } from "./input-buttons";
-
-const MIN_INPUT_HEIGHT = 44;
 
 interface SearchBoxProps {
   text: string;
@@ -32,7 +30,6 @@ export function SearchBox({
   onSubmit,
 }: SearchBoxProps): ReactElement {
   const { t } = useTranslation(["search", "common"]);
-  const [contentHeight, setContentHeight] = useState(0);
   const length = getQueryLength(text);
   const isValid = isValidQuery(text);
   const canSubmit = isValid || (attachment !== undefined && length === 0);
@@ -47,14 +44,12 @@ export function SearchBox({
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={() => canSubmit && onSubmit()}
-          onContentSizeChange={(event) => setContentHeight(event.nativeEvent.contentSize.height)}
           autoFocus
           multiline
           blurOnSubmit
           autoCapitalize="none"
           enterKeyHint="search"
-          className="max-h-36 flex-1 text-xl"
-          style={{ height: Math.max(MIN_INPUT_HEIGHT, text ? contentHeight : 0) }}
+          className="max-h-36 min-h-11 flex-1 text-xl web:[field-sizing:content]"
         />
         {text !== "" && (
           <IconButton

@@ -1,3 +1,4 @@
+import { useRoute, type RouteProp } from "@react-navigation/native";
 import { Image } from "expo-image";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import type { TabParamList } from "@/navigation/routes";
 import { useIsOnline } from "@/stores/connectivity";
 
 import type { PreviewOverlayProps } from "../mode-extensions";
@@ -22,9 +24,12 @@ export function LiveTranslation({ cameraRef, insets }: PreviewOverlayProps): Rea
   const { t, i18n } = useTranslation("translate");
   const isOnline = useIsOnline();
   const languages = useLanguageStore();
+  const { params } = useRoute<RouteProp<TabParamList, "Lens">>();
   const [size, setSize] = useState<Size>({ width: 1, height: 1 });
   // Choosing another language ends a pause, since the frozen translation no longer applies.
-  const [pausedLanguages, setPausedLanguages] = useState<typeof languages>();
+  const [pausedLanguages, setPausedLanguages] = useState(
+    params?.isFromLink ? languages : undefined,
+  );
   const [pickerSide, setPickerSide] = useState<LanguageSide | null>(null);
   const isPaused = pausedLanguages === languages;
   const { frame, hasFailed } = useLiveTranslation(cameraRef, isOnline && !isPaused && !pickerSide);

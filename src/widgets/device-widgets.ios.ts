@@ -1,0 +1,1 @@
+export { registerIosWidgets as registerDeviceWidgets } from "./ios/register";
