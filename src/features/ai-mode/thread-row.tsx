@@ -1,4 +1,5 @@
-import { isThisYear, isToday } from "date-fns";
+import { isThisYear } from "date-fns/isThisYear";
+import { isToday } from "date-fns/isToday";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
