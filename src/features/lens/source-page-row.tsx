@@ -22,9 +22,11 @@ export function SourcePageRow({ page, isOldest }: SourcePageRowProps): ReactElem
   const date =
     page.publishedAt &&
     new Date(page.publishedAt).toLocaleDateString(i18n.language, { dateStyle: "medium" });
+  const badge = isOldest && date !== undefined ? t("oldest") : undefined;
   return (
     <Pressable
       role="link"
+      accessibilityLabel={[page.title, page.source, date, badge].filter(Boolean).join(", ")}
       onPress={() => openLink(page.url)}
       className="flex-row items-center gap-3 active:opacity-70"
     >
@@ -42,7 +44,7 @@ export function SourcePageRow({ page, isOldest }: SourcePageRowProps): ReactElem
           <Text variant="meta" color="muted">
             {date ?? t("undated")}
           </Text>
-          {isOldest && date !== undefined && <Badge label={t("oldest")} />}
+          {badge !== undefined && <Badge label={badge} />}
         </View>
       </View>
     </Pressable>
