@@ -109,7 +109,7 @@ func (c *Crawler) readResponse(ctx context.Context, host *host, visit *visit, re
 	var document *extract.Document
 	if visit.Source != sourceSitemap && len(response.Body) > 0 {
 		if document, visit.err = extract.Parse(response.Body, response.URL, response.Header); visit.err != nil {
-			return nil
+			return nil //nolint:nilerr // The visit records the error.
 		}
 	}
 	visit.setState(stateSkipped)

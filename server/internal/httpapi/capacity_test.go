@@ -25,7 +25,7 @@ func startFullServer(t *testing.T) *apptest.Server {
 			}
 		}()
 	}
-	<-refusals
+	t.Log("capacity is reached:", <-refusals)
 	return server
 }
 

@@ -22,7 +22,7 @@ import (
 )
 
 func init() {
-	openapi3.DefineStringFormatCallback("uuid", uuid.Validate)
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 }
 
 // validateRequest checks the parameters and the body of a request against openapi.yaml.

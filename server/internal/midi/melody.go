@@ -79,7 +79,8 @@ func scoreMelody(part Part, voice []Note) float64 {
 		}
 	}
 	noteCount := float64(len(voice))
-	register := math.Exp(-math.Pow((keySum/noteCount-singingKey)/singingRangeKeys, 2))
+	registerDistance := (keySum/noteCount - singingKey) / singingRangeKeys
+	register := math.Exp(-registerDistance * registerDistance)
 	monophony := noteCount / float64(len(part.Notes))
 	speed := min(1, maxSingableNotesPerSecond*soundingSeconds/noteCount)
 	score := math.Sqrt(soundingSeconds) * register * monophony * speed * (0.15 + stepCount/noteCount)

@@ -3,7 +3,6 @@ package passage
 import (
 	"strings"
 	"unicode/utf16"
-	"unicode/utf8"
 )
 
 const (
@@ -82,8 +81,7 @@ func truncateText(text string, maxBytes int) string {
 	}
 	end := strings.LastIndexByte(text[:maxBytes], ' ')
 	if end < maxBytes/2 {
-		for end = maxBytes; !utf8.RuneStart(text[end]); end-- {
-		}
+		end = len(strings.ToValidUTF8(text[:maxBytes], ""))
 	}
 	return strings.TrimRight(text[:end], ",;:") + ellipsis
 }

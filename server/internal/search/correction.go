@@ -65,7 +65,7 @@ func correctSpelling(ctx context.Context, snapshot *index.Snapshot, retrieval *R
 }
 
 // isLikelyTypo decides for a word whose stem is indexed. "zippers" is not a typo of "zipper", and
-// "cafe" is not one of "café", but "begining" is one of "beginning".
+// "cafe" is not one of "café", but "stoped" is one of "stopped".
 func isLikelyTypo(word passage.Word, correction queryToken, dictionaries []*spelling.Dictionary) bool {
 	typed, intended := analysis.Fold(word.Text), analysis.Fold(correction.text)
 	isSameStem := slices.Equal(word.Terms, correction.terms)

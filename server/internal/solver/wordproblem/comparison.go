@@ -29,14 +29,14 @@ func readDifference(p problem) *Interpretation {
 	for index, current := range p.facts {
 		isCompared := index == left || index == right
 		// A gain or loss elsewhere may have changed the amounts that the question asks about.
-		if asksState && !(minuend.isFinal && subtrahend.isFinal) && (current.isAdditional || (!isCompared && current.verb != minuend.verb)) {
+		if asksState && (!minuend.isFinal || !subtrahend.isFinal) && (current.isAdditional || (!isCompared && current.verb != minuend.verb)) {
 			return nil
 		}
 		if isCompared && !isUnordered && !hasAskedVerb(current, words) {
 			return nil
 		}
 	}
-	if p.question.isFinal && !(minuend.isFinal && subtrahend.isFinal) {
+	if p.question.isFinal && (!minuend.isFinal || !subtrahend.isFinal) {
 		return nil
 	}
 	asksSmaller := slices.ContainsFunc(words, func(current token) bool { return comparatives[current.word] < 0 })

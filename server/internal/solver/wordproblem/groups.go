@@ -63,7 +63,7 @@ func divideEvenly(schema step.Message, total, divisor *expr.Node, isMoney bool) 
 	if err != nil {
 		return nil
 	}
-	if digitCount, isTerminating := value.FloatPrec(); !value.IsInt() && !(isMoney && isTerminating && digitCount <= 2) {
+	if digitCount, isTerminating := value.FloatPrec(); !value.IsInt() && (!isMoney || !isTerminating || digitCount > 2) {
 		return nil
 	}
 	return &Interpretation{Schema: schema, Expression: quotient}
@@ -82,7 +82,7 @@ func readSharing(p problem) *Interpretation {
 	groups := filterFacts(p.facts, func(current fact) bool { return !isItem(current) })
 	// Sharing "with 3 friends" may or may not count the one who shares.
 	isShared := p.body.hasWord("equally", "evenly", "among", "share", "shares", "shared", "split", "divided") && !p.body.hasWord("with")
-	if len(items) == 0 || len(groups) != 1 || (groups[0].noun.head != group.head && !(isShared && (group.head == "person" || group.head == ""))) {
+	if len(items) == 0 || len(groups) != 1 || (groups[0].noun.head != group.head && (!isShared || (group.head != "person" && group.head != ""))) {
 		return nil
 	}
 	total := combineAmounts(items, p)

@@ -79,7 +79,7 @@ func readEntries(facts []fact, q question) (book ledger, isRead bool) {
 		case (isState || current.isInitial) && current.subject != owner && current.subject != "" && owner != "":
 			return ledger{}, false
 		case isState && current.isUnknown():
-		case isState && !current.isInitial && (current.isFinal || hasStarted) && !(current.isPart && !current.isFinal):
+		case isState && !current.isInitial && (current.isFinal || hasStarted) && (!current.isPart || current.isFinal):
 			if book.final != nil {
 				return ledger{}, false
 			}

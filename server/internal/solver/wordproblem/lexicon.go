@@ -1,7 +1,6 @@
 package wordproblem
 
 import (
-	"slices"
 	"strings"
 
 	"github.com/blevesearch/snowballstem"
@@ -17,10 +16,6 @@ func newWordSet(words string) wordSet {
 		set[stem(word)] = true
 	}
 	return set
-}
-
-func (s wordSet) containsAny(stems []string) bool {
-	return slices.ContainsFunc(stems, func(candidate string) bool { return s[candidate] })
 }
 
 var irregularForms = func() map[string]string {
