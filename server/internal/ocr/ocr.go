@@ -7,8 +7,8 @@ import (
 	"image"
 	"image/color"
 	"slices"
-	"sync"
 
+	"querent/internal/cache"
 	"querent/internal/runner"
 )
 
@@ -59,7 +59,7 @@ func New(programRunner *runner.Runner) *Recognizer {
 	}
 	return &Recognizer{
 		runner:     programRunner,
-		listModels: sync.OnceValues(func() ([]model, error) { return listInstalledModels(programRunner) }),
+		listModels: cache.MemoizeSuccess(func() ([]model, error) { return listInstalledModels(programRunner) }),
 	}
 }
 

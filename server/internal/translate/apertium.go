@@ -7,8 +7,8 @@ import (
 	"regexp"
 	"slices"
 	"strings"
-	"sync"
 
+	"querent/internal/cache"
 	"querent/internal/runner"
 )
 
@@ -32,7 +32,7 @@ type apertium struct {
 }
 
 func newApertium(programRunner *runner.Runner) *apertium {
-	return &apertium{runner: programRunner, listModes: sync.OnceValues(func() (map[Pair]string, error) {
+	return &apertium{runner: programRunner, listModes: cache.MemoizeSuccess(func() (map[Pair]string, error) {
 		modes := map[Pair]string{}
 		if !runner.IsInstalled(Program) {
 			return modes, nil

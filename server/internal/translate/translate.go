@@ -8,10 +8,10 @@ import (
 	"log/slog"
 	"slices"
 	"strings"
-	"sync"
 	"unicode"
 
 	"querent/internal/apperror"
+	"querent/internal/cache"
 	"querent/internal/chat"
 	"querent/internal/runner"
 )
@@ -60,7 +60,7 @@ type Service struct {
 // NewService returns a Service. chatClient may be nil, and Apertium need not be installed.
 func NewService(programRunner *runner.Runner, chatClient *chat.Client) *Service {
 	service := &Service{chat: chatClient, apertium: newApertium(programRunner)}
-	service.getRuleSupport = sync.OnceValues(service.listRuleSupport)
+	service.getRuleSupport = cache.MemoizeSuccess(service.listRuleSupport)
 	return service
 }
 
