@@ -14,7 +14,7 @@ import { startReading } from "./answer-reader";
 
 /** The time for the loudspeaker's last word to fade before the microphone opens. */
 export const ECHO_DECAY_MS = 300;
-/** A question goes without a frame when the camera takes longer. */
+/** How long a transcribed question waits for its frame before it goes without. */
 export const FRAME_TIMEOUT_MS = 2000;
 
 export type Turn =
@@ -121,7 +121,7 @@ export function createConversation(
       onFailure: handleRecordingFailure,
       onClip(clip) {
         const frame = captureFrame().catch(() => undefined);
-        void askQuestion(clip, Promise.race([frame, delay(FRAME_TIMEOUT_MS)]));
+        void askQuestion(clip, frame);
       },
     });
   }
@@ -142,7 +142,7 @@ export function createConversation(
     const signal = startStep({ phase: "thinking" });
     try {
       const text = await services.api.transcribeAudio({ audio, ...getRequestLocale() }, signal);
-      const imageUri = text ? await frame : undefined;
+      const imageUri = text ? await Promise.race([frame, delay(FRAME_TIMEOUT_MS)]) : undefined;
       if (signal.aborted) return;
       if (!text) return void listen(true);
       await speakAnswer(() => sendQuestion(services, threadId, { text, imageUri, isBrief: true }));
