@@ -6,7 +6,9 @@ const CLIP = { uri: "file:///clip.m4a" };
 
 function startRecording(readDecibels) {
   jest.useFakeTimers();
-  const recorder = createRecorder({ open: async () => ({ readDecibels, close: async () => CLIP }) });
+  const recorder = createRecorder({
+    open: async () => ({ readDecibels, close: async () => CLIP }),
+  });
   const controller = new AbortController();
   const callbacks = { onClip: jest.fn(), onFailure: jest.fn() };
   const finish = recordUtterance(recorder, { signal: controller.signal, ...callbacks });
