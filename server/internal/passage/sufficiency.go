@@ -19,7 +19,7 @@ const (
 	// missingNameWeight is per capitalized query word that the page never mentions.
 	missingNameWeight = 0.2
 
-	minConfidence = 1.28
+	minConfidence = 1.3
 	// completeCoverage is enough on its own, so that a query of one or two words can be answered.
 	completeCoverage = 0.999
 )
@@ -44,9 +44,10 @@ func computeConfidence(query Query, evidence Evidence) float64 {
 	confidence := paragraphWeight*evidence.contextWords.sumWeights(weights) +
 		ownWordWeight*float64(bits.OnesCount64(uint64(evidence.words))) +
 		adjacentPairWeight*float64(evidence.adjacentPairCount)
+	capitalizesNouns := evidence.Match.Document.Analyzer.Name == "de"
 	for index, word := range query.Words {
 		confidence += subjectWeight * weights[index] * frequencies[index] / (frequencies[index] + subjectSaturation)
-		if frequencies[index] == 0 && isName(query, word) {
+		if frequencies[index] == 0 && !capitalizesNouns && isName(query, word) {
 			confidence -= missingNameWeight
 		}
 	}
