@@ -14,8 +14,8 @@ import { startReading } from "./answer-reader";
 
 /** The time for the loudspeaker's last word to fade before the microphone opens. */
 export const ECHO_DECAY_MS = 300;
-/** How long a transcribed question waits for its frame before it goes without. */
-export const FRAME_TIMEOUT_MS = 2000;
+/** How long a transcribed question waits for its frame. "What is this?" has no answer without it. */
+export const FRAME_TIMEOUT_MS = 10_000;
 
 export type Turn =
   | { phase: "ready" | "thinking" | "speaking" | "muted" | "paused" | "microphoneBusy" | "ended" }
