@@ -36,6 +36,8 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		poolConfig.ConnConfig.ConnectTimeout = connectTimeout
 	}
 	poolConfig.ConnConfig.DialFunc = labelConnections(poolConfig.ConnConfig.DialFunc)
+	// Before a table has statistics, as after a large import, PostgreSQL compiles even index lookups.
+	poolConfig.ConnConfig.RuntimeParams["jit"] = "off"
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("open pool for DATABASE_URL: %w", err)
