@@ -39,8 +39,8 @@ func ListSteps(query Query, match *Match) []Quote {
 }
 
 // selectSteps returns the steps of the most relevant page whose list fits whole in maxWords: a list
-// that stops early would mislead. That page's best sentence goes before them, and another page's
-// direct answer after them, where they fit.
+// that stops early would mislead. That page's direct answer goes before them, and another page's
+// after them, where they fit.
 func selectSteps(query Query, ranked []Evidence, maxWords int) []Quote {
 	const minRelevance = 0.85
 	if len(query.Words) < 2 || asksForFact(query.Text) {
@@ -75,7 +75,7 @@ func selectSteps(query Query, ranked []Evidence, maxWords int) []Quote {
 		return nil
 	}
 	before := selectProse(func(evidence Evidence) bool {
-		return evidence.Match == steps[0].Match && evidence.Coverage >= minStepsCoverage
+		return evidence.Match == steps[0].Match && evidence.isDirectAnswer
 	})
 	after := selectProse(func(evidence Evidence) bool { return evidence.Match != steps[0].Match && evidence.isDirectAnswer })
 	return slices.Concat(before, steps, after)

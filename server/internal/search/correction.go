@@ -45,7 +45,9 @@ func correctSpelling(ctx context.Context, snapshot *index.Snapshot, retrieval *R
 	for _, word := range rareWords[:min(len(rareWords), maxCorrectedWords)] {
 		for _, candidate := range spelling.FindCorrections(strings.ToLower(word.Text), dictionaries) {
 			token := tokenizeQuery(candidate, analyzers)[0]
-			if word.PageCount > 0 && !isLikelyTypo(word, token, dictionaries) {
+			// Beside other words, a stop word would only remove the word from the query.
+			isRemoval := token.kind == analysis.StopWord && len(retrieval.Query.Words) > 1
+			if isRemoval || (word.PageCount > 0 && !isLikelyTypo(word, token, dictionaries)) {
 				break
 			}
 			isUsable, err := isSearchable(ctx, snapshot, token)

@@ -205,6 +205,7 @@ func TestCorrection(t *testing.T) {
 	for _, test := range []struct{ name, query, expected string }{
 		{"an unknown word is corrected", "fix ziper", "fix zipper"},
 		{"a misspelling with an indexed stem is corrected", "begining", "beginning"},
+		{"a word is not corrected to a stop word", "zipper thee", ""},
 		{"a correct query is not", "fix zipper", ""},
 		{"another form of an indexed word is not", "zippers", ""},
 		{"a query with good results is not", "fix broken jacket slider ziper", ""},
