@@ -6,6 +6,7 @@ import { App } from "@/app";
 
 import { DevPanel } from "./dev-panel";
 import { createDevServices, createFakeApiServices } from "./dev-services";
+import { exposeDisplayVariants } from "./display-variant";
 import { createFakeControls } from "./fakes/controls";
 import { createInitialState, readLaunchOptions } from "./launch-options";
 
@@ -15,6 +16,7 @@ const controls = createFakeControls(launchOptions?.settings);
 const services = usesFakeApi
   ? createFakeApiServices(controls, launchOptions?.stores)
   : createDevServices();
+if (launchOptions) exposeDisplayVariants();
 
 function DevApp(): ReactElement {
   return (

@@ -3,6 +3,7 @@ import path from "node:path";
 import { AxeBuilder } from "@axe-core/playwright";
 import { expect, test, type Page } from "@playwright/test";
 
+import type { DisplayVariant } from "../display-variant";
 import type { LaunchOptions } from "../launch-options";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "..", "..", "screenshots");
@@ -10,6 +11,8 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
 ];
+/** Font scales and languages to capture besides the defaults, such as "200%,ar". */
+const VARIANT_NAMES = process.env.SCREENSHOT_VARIANTS?.split(",").filter(Boolean) ?? [];
 
 interface Scenario extends LaunchOptions {
   /** Brings the screen into its state, and resolves when that state is visible. */
@@ -39,29 +42,46 @@ async function listViolations(page: Page): Promise<string[]> {
   );
 }
 
+function parseVariant(name: string): DisplayVariant {
+  return name.endsWith("%")
+    ? { fontScale: parseInt(name, 10) / 100, language: "en" }
+    : { fontScale: 1, language: name };
+}
+
 /**
- * Captures one state on the fake API as screenshots/<feature>/<name>-<width>-<scheme>.png, where
- * the feature is the name of the scenario file. With AXE=1 it also checks accessibility.
+ * Captures one state on the fake API as screenshots/<feature>/<name>-<width>-<variant>.png, where
+ * the feature is the name of the scenario file, and the variant is "light", "dark" or one of
+ * SCREENSHOT_VARIANTS. With AXE=1 it also checks accessibility.
  */
 export function defineScenario(name: string, { prepare, ...launchOptions }: Scenario): void {
   test(name, async ({ page }, testInfo) => {
     const feature = path.basename(testInfo.titlePath[0] ?? "", ".scenarios.ts");
+
+    async function captureViewports(variantName: string): Promise<void> {
+      for (const viewport of VIEWPORTS) {
+        await page.setViewportSize(viewport);
+        await waitForIdleFrame(page);
+        const fileName = `${name}-${viewport.width}-${variantName.replace("%", "")}.png`;
+        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, feature, fileName) });
+      }
+    }
+
     page.on("pageerror", (error) => expect.soft(error).toBeUndefined());
     await page.addInitScript(`globalThis.launchOptions = ${JSON.stringify(launchOptions)}`);
     await page.goto("/");
     await prepare(page);
 
-    for (const viewport of VIEWPORTS) {
-      await page.setViewportSize(viewport);
-      for (const colorScheme of ["light", "dark"] as const) {
-        await page.emulateMedia({ colorScheme });
-        await waitForIdleFrame(page);
-        const fileName = `${name}-${viewport.width}-${colorScheme}.png`;
-        await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, feature, fileName) });
-        if (process.env.AXE && viewport === VIEWPORTS[0]) {
-          expect.soft(await listViolations(page)).toEqual([]);
-        }
-      }
+    for (const colorScheme of ["light", "dark"] as const) {
+      await page.emulateMedia({ colorScheme });
+      await captureViewports(colorScheme);
+      if (process.env.AXE) expect.soft(await listViolations(page)).toEqual([]);
+    }
+
+    // A variant applies after `prepare`, which therefore finds elements by their English labels.
+    await page.emulateMedia({ colorScheme: "light" });
+    for (const variantName of VARIANT_NAMES) {
+      await page.evaluate((variant) => applyDisplayVariant(variant), parseVariant(variantName));
+      await captureViewports(variantName);
     }
   });
 }
