@@ -1,7 +1,14 @@
 import { configure } from "@testing-library/react-native";
 
 // Libraries that draw the interface use their own mocks. Device capabilities come from the fakes.
-jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-worklets", () => {
+  const worklets = jest.requireActual("react-native-worklets/src/mock");
+  // That mock draws a frame every millisecond, which makes seconds of fake time slow.
+  const frameIntervalMs = 50;
+  globalThis.requestAnimationFrame = (callback) =>
+    Number(setTimeout(() => callback(performance.now()), frameIntervalMs));
+  return worklets;
+});
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );

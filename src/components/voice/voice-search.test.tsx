@@ -5,12 +5,6 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createRecorder } from "@/platform/recorder";
 
-// Stepping these decorative animations through seconds of fake time is too slow.
-jest.mock("@/components/waveform", () => ({
-  ...jest.requireActual("@/components/waveform"),
-  Waveform: () => null,
-}));
-
 const advanceTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function speak(buttonName = "Search by voice") {

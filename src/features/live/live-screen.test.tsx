@@ -6,12 +6,6 @@ import { AppState } from "react-native";
 
 import { useThreadsStore } from "@/stores/threads";
 
-// Stepping these decorative animations through seconds of fake time is too slow.
-jest.mock("@/components/waveform", () => ({
-  ...jest.requireActual("@/components/waveform"),
-  Waveform: () => null,
-}));
-
 const TURN_MS = 3300;
 const advanceTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 

@@ -6,13 +6,6 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createRecorder } from "@/platform/recorder";
 import { useHistoryStore } from "@/stores/history";
 
-// Stepping these decorative animations through 10 s of fake time is too slow.
-jest.mock("./record-disc", () => ({ RecordDisc: () => null }));
-jest.mock("@/components/waveform", () => ({
-  ...jest.requireActual("@/components/waveform"),
-  Waveform: () => null,
-}));
-
 function renderSong(options = {}) {
   return renderApp({ route: { name: "Song" }, ...options });
 }
