@@ -30,7 +30,7 @@ test("a signed-in user's thread appears on a second device", async ({ page, brow
   await signIn(secondDevice, email);
   await secondDevice.getByRole("tab", { name: "AI Mode" }).click();
   await pressButton(secondDevice, "Threads");
-  await pressButton(secondDevice, /^fix zipper/);
+  await pressButton(secondDevice, /^Fix zipper/);
 
   await expect(secondDevice.getByText(/The tools for a zipper repair are/).last()).toBeVisible();
 });

@@ -24,21 +24,28 @@ export const SCENES = {
 
 /** Shows the scene that `controls` name. Without one it shows `device`, or else the shoe. */
 export function createFakeCamera(controls: FakeControls, device?: Camera): Camera {
-  function SceneViewfinder({ ref, onReady, photo }: CameraProps & { photo: Photo }): ReactElement {
-    useImperativeHandle(ref, () => ({ takePhoto: async () => photo }));
-    useEffect(() => onReady?.(), [onReady]);
+  function SceneViewfinder({ ref, facing, photo }: CameraProps & { photo: Photo }): ReactElement {
+    useImperativeHandle(
+      ref,
+      () => ({ takePhoto: async () => photo, takeFrame: async () => photo }),
+      [photo],
+    );
     return (
       <Image
         testID="viewfinder"
         source={photo.uri}
         accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, facing === "front" && { transform: [{ scaleX: -1 }] }]}
       />
     );
   }
 
   function Viewfinder(props: CameraProps): ReactElement {
     const scene = useStore(controls, (settings) => settings.cameraScene);
+    const { onError } = props;
+    useEffect(() => {
+      if (controls.getState().isCameraBusy) onError?.();
+    }, [onError]);
     if (!scene && device) return <device.Viewfinder {...props} />;
     return <SceneViewfinder {...props} photo={SCENES[scene ?? "shoe"]} />;
   }

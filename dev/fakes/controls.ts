@@ -25,6 +25,8 @@ const DEFAULT_SETTINGS = {
   regionBlockedFeatures: [] as FeatureKey[],
   unconfiguredFeatures: [] as FeatureKey[],
   isCameraDenied: false,
+  /** Another app holds the camera. */
+  isCameraBusy: false,
   /** The picture that replaces the camera's. */
   cameraScene: null as keyof typeof SCENES | null,
   /** A Lens result that replaces the one for `cameraScene`. */

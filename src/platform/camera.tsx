@@ -2,34 +2,34 @@ import { CameraView } from "expo-camera";
 import {
   useImperativeHandle,
   useRef,
+  useState,
   type ComponentType,
   type ReactElement,
   type Ref,
 } from "react";
 import { StyleSheet } from "react-native";
 
-import { devicePhotos, type Photo } from "./photos";
+import { renderPhoto, type Photo, type PhotoOptions } from "./photos";
+
+/** Enough to read signs and recognize objects, at a quarter of the pixels of a photo. */
+const FRAME_MAX_EDGE = 1024;
 
 export type CameraFacing = "back" | "front";
 
-export interface CaptureOptions {
-  maxEdge?: number;
-  /** For frames that are sampled without a press of the shutter. */
-  isSilent?: boolean;
-}
-
+/** The front camera's preview is mirrored, and its pictures are not. */
 export interface CameraHandle {
-  /** Rejects before `onReady`. */
-  takePhoto(options?: CaptureOptions): Promise<Photo>;
+  takePhoto(): Promise<Photo>;
+  /** Takes a smaller picture without the shutter sound. */
+  takeFrame(): Promise<Photo>;
 }
 
 export interface CameraProps {
-  ref?: Ref<CameraHandle>;
+  /** Null until the camera is ready: Android never answers a capture that starts earlier. */
+  ref?: Ref<CameraHandle | null>;
   facing?: CameraFacing;
   isTorchOn?: boolean;
   /** From 0 to 1, the device's maximum. */
   zoom?: number;
-  onReady?: () => void;
   onError?: () => void;
 }
 
@@ -38,21 +38,39 @@ export interface Camera {
   Viewfinder: ComponentType<CameraProps>;
 }
 
-function Viewfinder({ ref, facing, isTorchOn, zoom, onReady, onError }: CameraProps): ReactElement {
+function createHandle(view: CameraView): CameraHandle {
+  let lastCapture: Promise<unknown> = Promise.resolve();
+
+  async function takePicture(shutterSound: boolean, options?: PhotoOptions): Promise<Photo> {
+    // The camera takes one picture at a time, and the shutter may be pressed during a frame.
+    // With `pictureRef`, the full-size picture is never written to the cache directory.
+    const capture = lastCapture.then(() =>
+      view.takePictureAsync({ pictureRef: true, quality: 0.9, shutterSound }),
+    );
+    lastCapture = capture.catch(() => undefined);
+    const picture = await capture;
+    try {
+      return await renderPhoto(picture, options);
+    } finally {
+      // The browser's picture is a plain object.
+      picture.release?.();
+    }
+  }
+
+  return {
+    takePhoto: () => takePicture(true),
+    takeFrame: () => takePicture(false, { maxEdge: FRAME_MAX_EDGE }),
+  };
+}
+
+function Viewfinder({ ref, facing, isTorchOn, zoom, onError }: CameraProps): ReactElement {
   const viewRef = useRef<CameraView>(null);
-  const lastCaptureRef = useRef<Promise<unknown>>(Promise.resolve());
-  useImperativeHandle(ref, () => ({
-    async takePhoto({ maxEdge, isSilent = false } = {}) {
-      // The camera takes one picture at a time, and the shutter may be pressed during a sampled frame.
-      const capture = lastCaptureRef.current.then(() => {
-        if (!viewRef.current) throw new Error("takePhoto was called on an unmounted camera");
-        return viewRef.current.takePictureAsync({ quality: 0.9, shutterSound: !isSilent });
-      });
-      lastCaptureRef.current = capture.catch(() => undefined);
-      const picture = await capture;
-      return devicePhotos.preparePhoto(picture.uri, { maxEdge });
-    },
-  }));
+  const [isReady, setIsReady] = useState(false);
+  useImperativeHandle<CameraHandle | null, CameraHandle | null>(
+    ref,
+    () => (isReady && viewRef.current ? createHandle(viewRef.current) : null),
+    [isReady],
+  );
   return (
     <CameraView
       ref={viewRef}
@@ -60,7 +78,7 @@ function Viewfinder({ ref, facing, isTorchOn, zoom, onReady, onError }: CameraPr
       enableTorch={isTorchOn}
       zoom={zoom}
       animateShutter={false}
-      onCameraReady={onReady}
+      onCameraReady={() => setIsReady(true)}
       onMountError={onError}
       style={StyleSheet.absoluteFill}
     />

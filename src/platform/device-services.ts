@@ -1,5 +1,5 @@
-import { deviceCamera } from "./camera";
 import { deviceAuthBrowser } from "./auth-browser";
+import { deviceCamera } from "./camera";
 import { deviceClipboard } from "./clipboard";
 import { deviceHaptics } from "./haptics";
 import { deviceIncomingLinks } from "./incoming-links";

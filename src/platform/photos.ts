@@ -1,8 +1,9 @@
+import type { PictureRef } from "expo-camera";
 import { ImageManipulator, SaveFormat, type ImageResult } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 /** The long edge of every photo that leaves the device. At this size a JPEG is far below 10 MB. */
-export const MAX_PHOTO_EDGE = 2048;
+const MAX_PHOTO_EDGE = 2048;
 const JPEG_QUALITY = 0.8;
 
 /** An upright JPEG in the app's cache directory. */
@@ -39,12 +40,13 @@ export interface Photos {
   openFile(uri: string): Promise<PhotoFile>;
 }
 
-async function renderPhoto(
-  uri: string,
+/** Crops and resizes a URI or a picture in memory, and saves it as a JPEG. */
+export async function renderPhoto(
+  source: string | PictureRef,
   { maxEdge = MAX_PHOTO_EDGE, region }: PhotoOptions = {},
   base64 = false,
 ): Promise<ImageResult> {
-  const context = ImageManipulator.manipulate(uri);
+  const context = ImageManipulator.manipulate(source);
   const original = await context.renderAsync();
   let { width, height } = original;
   original.release();

@@ -2,8 +2,8 @@ import { createContext, use } from "react";
 
 import type { SearchApi } from "@/api/search-api";
 
-import type { Camera } from "./camera";
 import type { AuthBrowser } from "./auth-browser";
+import type { Camera } from "./camera";
 import type { Clipboard } from "./clipboard";
 import type { Haptics } from "./haptics";
 import type { IncomingLinks } from "./incoming-links";

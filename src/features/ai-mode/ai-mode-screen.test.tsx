@@ -150,7 +150,7 @@ describe("message states", () => {
 
     await restart(EMPTY);
     await pressButton("Threads");
-    await pressButton(/^fix zipper/);
+    await pressButton(/^Fix zipper/);
 
     expect(screen.getByText("This answer was interrupted.")).toBeOnTheScreen();
   });

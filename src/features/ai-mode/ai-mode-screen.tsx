@@ -13,12 +13,12 @@ import { useServices } from "@/platform/services";
 import { sendQuestion, stopAnswer, type Question } from "@/stores/answers";
 import { useIsOnline } from "@/stores/connectivity";
 import { useSettingsStore } from "@/stores/settings";
-import { isInProgress } from "@/stores/thread-model";
-import { seedThread, useThread } from "@/stores/threads";
+import { seedThread } from "@/stores/threads";
 
 import { EmptyThread } from "./empty-thread";
 import { MessageInput } from "./message-input";
 import { ThreadHeader } from "./thread-header";
+import { useThreadSummary } from "./thread-selectors";
 import { ThreadView } from "./thread-view";
 
 /** The route's params hold the open thread and the attached photo. */
@@ -27,10 +27,10 @@ export function AiModeScreen({ route }: ScreenProps<"AiMode">): ReactElement {
   const navigation = useNavigation<NavigationProp<TabParamList, "AiMode">>();
   const services = useServices();
   const { threadId, photoUri, seed, prompt } = route.params ?? {};
-  const thread = useThread(threadId);
+  const thread = useThreadSummary(threadId);
   const isOnline = useIsOnline();
   const savesHistory = useSettingsStore((settings) => settings.saveHistory);
-  const isTemporary = !savesHistory || thread?.messages.at(-1)?.isTemporary;
+  const isTemporary = !savesHistory || thread?.isTemporary;
 
   // A seed or a prompt starts one thread, whose id then replaces it.
   useEffect(() => {
@@ -76,10 +76,10 @@ export function AiModeScreen({ route }: ScreenProps<"AiMode">): ReactElement {
             !seed && !prompt && <EmptyThread onSend={(text) => send({ text })} />
           )}
         </View>
-        {thread?.messages.length !== 0 && (
+        {(!thread || thread.isLoaded) && (
           <MessageInput
             isFollowUp={thread !== undefined}
-            isAnswering={isInProgress(thread?.messages.at(-1))}
+            isAnswering={thread?.isAnswering ?? false}
             photoUri={photoUri}
             onChangePhoto={(uri) => navigation.setParams({ photoUri: uri })}
             onSend={send}

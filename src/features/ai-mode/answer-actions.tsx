@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
+import { useReadAloud } from "@/hooks/use-read-aloud";
 import { useTextActions } from "@/hooks/use-text-actions";
 import { convertToPlainText } from "@/lib/answer-text";
 import { removeCitations } from "@/lib/citations";
@@ -11,10 +12,10 @@ import { useServices } from "@/platform/services";
 import { reviseAnswer } from "@/stores/answers";
 import { useIsOnline } from "@/stores/connectivity";
 import { useFeature } from "@/stores/flags";
+import { useRequestLocale } from "@/stores/settings";
 import type { Message } from "@/stores/thread-model";
 
 import { formatMessages } from "./format-thread";
-import { useReadAloud } from "./use-read-aloud";
 
 const ICON_SIZE = 20;
 
@@ -30,6 +31,7 @@ export function AnswerActions({ threadId, answer, isLast }: AnswerActionsProps):
   const services = useServices();
   const { copyText, shareText } = useTextActions();
   const { isReading, toggleReading } = useReadAloud();
+  const { language } = useRequestLocale();
   const hasRegenerate = useFeature("regenerate");
   const isOnline = useIsOnline();
 
@@ -46,7 +48,7 @@ export function AnswerActions({ threadId, answer, isLast }: AnswerActionsProps):
         iconSize={ICON_SIZE}
         color={isReading ? "primary" : "muted"}
         label={isReading ? t("answer.stopReading") : t("answer.readAloud")}
-        onPress={() => toggleReading(removeCitations(convertToPlainText(answer.text)))}
+        onPress={() => toggleReading(removeCitations(convertToPlainText(answer.text)), language)}
       />
       <IconButton
         icon="ios-share"

@@ -1,16 +1,13 @@
 import type { TFunction } from "i18next";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { CitationSheet } from "@/components/citation-sheet";
-import { Icon } from "@/components/ui/icon";
 import { SectionTitle } from "@/components/ui/list";
-import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { splitCitations } from "@/lib/citations";
 import { isInProgress, type Message } from "@/stores/thread-model";
 
+import { AnswerCaption, AnswerFrame, AnswerSkeleton } from "./answer-parts";
 import { LinkChips } from "./link-chips";
 import { Markdown } from "./markdown";
 
@@ -31,27 +28,6 @@ function getCaption(message: Message, sourceCount: number, t: TFunction<"aiMode"
   return message.canContinue ? t("answer.stopped") : null;
 }
 
-export function AnswerCaption({ text }: { text: string }): ReactElement {
-  return (
-    <View className="flex-row items-center gap-2">
-      <Icon name="auto-awesome" size={16} color="secondary" />
-      <Text aria-live="polite" variant="label" color="secondary" className="shrink">
-        {text}
-      </Text>
-    </View>
-  );
-}
-
-export function AnswerSkeleton({ lineCount = 3 }: { lineCount?: number }): ReactElement {
-  return (
-    <SkeletonGroup className="gap-2.5 py-1">
-      {Array.from({ length: lineCount }, (_, index) => (
-        <Skeleton key={index} className={index === lineCount - 1 ? "h-3.5 w-3/5" : "h-3.5"} />
-      ))}
-    </SkeletonGroup>
-  );
-}
-
 export function AnswerBubble({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation("aiMode");
   const [citationNumber, setCitationNumber] = useState<number | null>(null);
@@ -61,7 +37,7 @@ export function AnswerBubble({ message }: { message: Message }): ReactElement {
   const isStreaming = isInProgress(message);
 
   return (
-    <View className="gap-3 rounded-2xl rounded-es bg-surface p-4">
+    <AnswerFrame>
       {caption !== null && <AnswerCaption text={caption} />}
       {text !== "" && (
         <Markdown
@@ -81,6 +57,6 @@ export function AnswerBubble({ message }: { message: Message }): ReactElement {
         citationNumber={citationNumber}
         onClose={() => setCitationNumber(null)}
       />
-    </View>
+    </AnswerFrame>
   );
 }

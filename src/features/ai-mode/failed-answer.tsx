@@ -10,6 +10,8 @@ import { retryAnswer } from "@/stores/answers";
 import { useIsOnline } from "@/stores/connectivity";
 import type { Message } from "@/stores/thread-model";
 
+import { AnswerFrame } from "./answer-parts";
+
 interface FailedAnswerProps {
   threadId: string;
   failure: Message["failure"];
@@ -21,8 +23,8 @@ export function FailedAnswer({ threadId, failure = "error" }: FailedAnswerProps)
   const isOnline = useIsOnline();
   const isStopped = failure === "stopped";
   return (
-    <View className="items-start gap-3 rounded-2xl rounded-es bg-surface p-4">
-      <View role="alert" className="max-w-full flex-row gap-2">
+    <AnswerFrame>
+      <View role="alert" className="flex-row gap-2">
         <Icon
           name={isStopped ? "stop-circle" : "error-outline"}
           color={isStopped ? "muted" : "error"}
@@ -35,8 +37,8 @@ export function FailedAnswer({ threadId, failure = "error" }: FailedAnswerProps)
         label={t("common:actions.retry")}
         disabled={!isOnline}
         onPress={() => void retryAnswer(services, threadId)}
-        className="min-h-11"
+        className="min-h-11 self-start"
       />
-    </View>
+    </AnswerFrame>
   );
 }

@@ -10,7 +10,7 @@ import { useServices } from "@/platform/services";
 import type { Message } from "@/stores/thread-model";
 import { showToast } from "@/stores/toast";
 
-import { AnswerCaption } from "./answer-bubble";
+import { AnswerCaption, AnswerFrame } from "./answer-parts";
 import { LocalImage } from "./local-image";
 
 /** The bar approaches this share of the expected time, since the estimate can be too short. */
@@ -87,12 +87,12 @@ function CreatedImage({ uri, aspectRatio }: { uri: string; aspectRatio?: number 
 
 export function ImageAnswer({ message }: { message: Message }): ReactElement {
   return (
-    <View className="gap-3 rounded-2xl rounded-es bg-surface p-4">
+    <AnswerFrame>
       {message.imageUri ? (
         <CreatedImage uri={message.imageUri} aspectRatio={message.imageAspectRatio} />
       ) : (
         <CreationProgress progress={message.progress} />
       )}
-    </View>
+    </AnswerFrame>
   );
 }

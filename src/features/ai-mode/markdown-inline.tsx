@@ -25,7 +25,7 @@ function renderToken(token: MarkedToken, citationProps: CitationProps): ReactNod
         </Span>
       );
     case "codespan":
-      return <Span className="rounded bg-muted/15 font-mono text-base">{token.text}</Span>;
+      return <Span className="rounded bg-muted/15 font-mono">{token.text}</Span>;
     case "br":
       return "\n";
     case "image":

@@ -7,12 +7,11 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-field";
 import { VoiceButton } from "@/components/voice-button";
+import { usePickPhoto } from "@/hooks/use-pick-photo";
 import { getQueryLength, isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
-import { useServices } from "@/platform/services";
 import type { Question } from "@/stores/answers";
 import { useIsOnline } from "@/stores/connectivity";
 import { useFeature } from "@/stores/flags";
-import { showToast } from "@/stores/toast";
 
 import { DraftAttachments } from "./draft-attachments";
 
@@ -34,7 +33,7 @@ export function MessageInput({
   onStop,
 }: MessageInputProps): ReactElement {
   const { t } = useTranslation("aiMode");
-  const { photos } = useServices();
+  const pickPhoto = usePickPhoto();
   const isOnline = useIsOnline();
   const hasImageCreation = useFeature("image_create");
   const [text, setText] = useState("");
@@ -54,11 +53,9 @@ export function MessageInput({
     setHasChosenImage(false);
   }
 
-  function attachPhoto(): void {
-    photos.pickPhoto().then(
-      (photo) => photo && onChangePhoto(photo.uri),
-      () => showToast({ message: t("input.photoError"), icon: "error-outline" }),
-    );
+  async function attachPhoto(): Promise<void> {
+    const photo = await pickPhoto();
+    if (photo) onChangePhoto(photo.uri);
   }
 
   return (
@@ -85,7 +82,7 @@ export function MessageInput({
             icon="add-photo-alternate"
             label={t("input.attachPhoto")}
             disabled={!isOnline}
-            onPress={attachPhoto}
+            onPress={() => void attachPhoto()}
           />
           <TextInput
             label={isImageCreation ? imageLabel : questionLabel}

@@ -1,48 +1,66 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
+import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
-import type { Message, Thread } from "@/stores/thread-model";
 
-import { groupTurns, Turn } from "./turn";
+import { useTurnIds } from "./thread-selectors";
+import { Turn } from "./turn";
 import { useFollowScroll } from "./use-follow-scroll";
 
+/** The list opens at its last turn, whose offset is known only once a whole page is laid out. */
+export const TURNS_PER_PAGE = 8;
+/** In viewports. Turns farther away are unmounted. */
+const WINDOW_SIZE = 9;
+
 interface MessageListProps {
-  thread: Thread;
+  threadId: string;
   onSend: (text: string) => void;
 }
 
-function getTurnId(turn: Message[]): string {
-  return turn[0]?.id ?? "";
-}
-
-export function MessageList({ thread, onSend }: MessageListProps): ReactElement {
+export function MessageList({ threadId, onSend }: MessageListProps): ReactElement {
   const { t } = useTranslation("aiMode");
-  const turns = groupTurns(thread.messages);
-  const { listRef, listProps, measureLastTurn, isJumpVisible, jumpToLatest } =
-    useFollowScroll<Message[]>();
+  const turnIds = useTurnIds(threadId);
+  const lastTurnId = turnIds.at(-1);
+  const lastPageIndex = turnIds.length - TURNS_PER_PAGE;
+  const [requestedIndex, setRequestedIndex] = useState(lastPageIndex);
+  // A deletion can shorten the thread while it is open.
+  const firstIndex = Math.max(0, Math.min(requestedIndex, lastPageIndex));
+  const { listRef, listProps, onLastTurnLayout, isJumpVisible, jumpToLatest } =
+    useFollowScroll(lastTurnId);
 
+  const earlierButton = (
+    <View className="items-center px-5 pt-2">
+      <Chip
+        icon="history"
+        label={t("showEarlier")}
+        onPress={() => setRequestedIndex(firstIndex - TURNS_PER_PAGE)}
+      />
+    </View>
+  );
   return (
     <View className="flex-1">
       <FlatList
         ref={listRef}
         testID="messages"
-        data={turns}
-        keyExtractor={getTurnId}
-        // The list opens at its last turn, whose offset is known only once all are laid out.
-        initialNumToRender={turns.length}
+        data={turnIds.slice(firstIndex)}
+        keyExtractor={(turnId) => turnId}
+        initialNumToRender={TURNS_PER_PAGE}
+        windowSize={WINDOW_SIZE}
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
-        renderItem={({ item, index }) => {
-          const isLast = index === turns.length - 1;
+        ListHeaderComponent={firstIndex > 0 ? earlierButton : null}
+        renderItem={({ item: turnId }) => {
+          const isLast = turnId === lastTurnId;
           return (
             <View
               className={isLast ? "pb-4" : undefined}
-              onLayout={(event) => isLast && measureLastTurn(getTurnId(item))(event)}
+              onLayout={(event) => isLast && onLastTurnLayout(event)}
             >
-              <Turn threadId={thread.id} messages={item} isLast={isLast} onSend={onSend} />
+              <Turn threadId={threadId} turnId={turnId} isLast={isLast} onSend={onSend} />
             </View>
           );
         }}

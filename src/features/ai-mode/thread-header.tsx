@@ -5,33 +5,27 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Sheet } from "@/components/ui/sheet";
 import { useTextActions } from "@/hooks/use-text-actions";
-import type { Thread } from "@/stores/thread-model";
+import { getThread } from "@/stores/threads";
 
-import { formatMessages } from "./format-thread";
+import { formatMessages, formatTitle } from "./format-thread";
 import { ThreadList } from "./thread-list";
+import type { ThreadSummary } from "./thread-selectors";
 
 interface ThreadHeaderProps {
-  thread: Thread | undefined;
+  thread: ThreadSummary | undefined;
   /** Receives undefined for a new thread. */
   onOpenThread: (threadId: string | undefined) => void;
-}
-
-function capitalize(text: string): string {
-  return text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
 }
 
 export function ThreadHeader({ thread, onOpenThread }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation("aiMode");
   const { shareText } = useTextActions();
   const [isListOpen, setIsListOpen] = useState(false);
-  const hasAnswer = thread?.messages.some(
-    ({ role, status, text }) => role === "assistant" && status === "done" && text,
-  );
 
   return (
     <>
       <ScreenHeader
-        title={thread ? capitalize(thread.title) || t("photoTitle") : t("title")}
+        title={thread ? formatTitle(thread.title, t) : t("title")}
         leading={
           <IconButton
             icon="menu"
@@ -41,11 +35,11 @@ export function ThreadHeader({ thread, onOpenThread }: ThreadHeaderProps): React
           />
         }
       >
-        {thread && hasAnswer && (
+        {thread?.hasAnswer && (
           <IconButton
             icon="ios-share"
             label={t("shareThread")}
-            onPress={() => shareText(formatMessages(thread.messages))}
+            onPress={() => shareText(formatMessages(getThread(thread.id)?.messages ?? []))}
           />
         )}
         {thread && (

@@ -26,7 +26,7 @@ const OTHER_DEVICE_MESSAGES = (["user", "assistant"] as const).map((role): Serve
 
 async function deleteZipperThread(): Promise<void> {
   await pressButton("Threads");
-  await pressButton("Delete fix zipper");
+  await pressButton("Delete Fix zipper");
   await pressButton("Delete");
 }
 
@@ -36,7 +36,7 @@ test("an anonymous thread reopens after a restart", async () => {
 
   await restart(EMPTY);
   await pressButton("Threads");
-  await pressButton(/^fix zipper/);
+  await pressButton(/^Fix zipper/);
 
   expect(screen.getByText(/Move the slider/)).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ describe("signed in", () => {
     await renderApp({ route: EMPTY, settings });
 
     await pressButton("Threads");
-    await pressButton(/^user text/);
+    await pressButton(/^User text/);
 
     expect(await screen.findByText("assistant text")).toBeOnTheScreen();
   });

@@ -14,6 +14,7 @@ import type { Thread } from "@/stores/thread-model";
 import { syncThreadList } from "@/stores/thread-sync";
 import { deleteThread, useThreadsStore } from "@/stores/threads";
 
+import { formatTitle } from "./format-thread";
 import { ThreadRow } from "./thread-row";
 
 const MAX_DIALOG_TITLE_LENGTH = 80;
@@ -88,7 +89,7 @@ export function ThreadList({ currentThreadId, onOpen }: ThreadListProps): ReactE
         visible={threadToDelete !== undefined}
         title={t("threads.deleteTitle")}
         message={t("threads.deleteMessage", {
-          title: threadToDelete?.title.slice(0, MAX_DIALOG_TITLE_LENGTH) || t("photoTitle"),
+          title: formatTitle(threadToDelete?.title.slice(0, MAX_DIALOG_TITLE_LENGTH) ?? "", t),
         })}
         confirmLabel={t("common:actions.delete")}
         onConfirm={confirmDeletion}

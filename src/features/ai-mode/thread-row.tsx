@@ -9,6 +9,8 @@ import { useServices } from "@/platform/services";
 import { useUser } from "@/stores/session";
 import type { Thread } from "@/stores/thread-model";
 
+import { formatTitle } from "./format-thread";
+
 interface ThreadRowProps {
   thread: Thread;
   isCurrent: boolean;
@@ -25,7 +27,7 @@ export function ThreadRow({ thread, isCurrent, onOpen, onDelete }: ThreadRowProp
   const { t, i18n } = useTranslation("aiMode");
   const { locale } = useServices();
   const isSignedIn = useUser() !== undefined;
-  const title = thread.title || t("photoTitle");
+  const title = formatTitle(thread.title, t);
   const timeFormat = getTimeFormat(thread.updatedAt, locale.uses24HourClock());
   const isTemporary = thread.messages[0]?.isTemporary;
   const details = [

@@ -6,14 +6,14 @@ import { ApiError } from "@/api/api-error";
 import { ErrorView } from "@/components/error-view";
 import { useServices } from "@/platform/services";
 import { useIsOnline } from "@/stores/connectivity";
-import type { Thread } from "@/stores/thread-model";
 import { syncMessages } from "@/stores/thread-sync";
 
-import { AnswerSkeleton } from "./answer-bubble";
+import { AnswerFrame, AnswerSkeleton } from "./answer-parts";
 import { MessageList } from "./message-list";
+import type { ThreadSummary } from "./thread-selectors";
 
 interface ThreadViewProps {
-  thread: Thread;
+  thread: ThreadSummary;
   onSend: (text: string) => void;
 }
 
@@ -21,7 +21,6 @@ interface ThreadViewProps {
 export function ThreadView({ thread, onSend }: ThreadViewProps): ReactElement {
   const { api } = useServices();
   const isOnline = useIsOnline();
-  const isLoaded = thread.messages.length > 0;
   const sync = useQuery({
     queryKey: ["threadMessages", thread.id],
     queryFn: () => syncMessages(api, thread.id).then(() => null),
@@ -29,16 +28,16 @@ export function ThreadView({ thread, onSend }: ThreadViewProps): ReactElement {
     gcTime: 0,
   });
 
-  if (isLoaded) return <MessageList thread={thread} onSend={onSend} />;
+  if (thread.isLoaded) return <MessageList threadId={thread.id} onSend={onSend} />;
   if (!sync.isFetching) {
     const error = isOnline ? sync.error : new ApiError("unreachable");
     return <ErrorView error={error} onRetry={sync.refetch} />;
   }
   return (
     <View className="flex-1 px-5 pt-3">
-      <View className="rounded-2xl bg-surface p-4">
+      <AnswerFrame>
         <AnswerSkeleton lineCount={5} />
-      </View>
+      </AnswerFrame>
     </View>
   );
 }

@@ -1,34 +1,38 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { Message } from "@/stores/thread-model";
-
 import { AnswerActions } from "./answer-actions";
 import { AnswerBubble } from "./answer-bubble";
 import { FailedAnswer } from "./failed-answer";
 import { ImageAnswer } from "./image-answer";
 import { PromptList } from "./prompt-list";
 import { QuestionBubble } from "./question-bubble";
+import { useMessage, useMessageIds } from "./thread-selectors";
 
-/** Splits messages into turns: a question with its answer and the continuations of that answer. */
-export function groupTurns(messages: Message[]): Message[][] {
-  const turns: Message[][] = [];
-  for (const message of messages) {
-    if (message.role === "user" || turns.length === 0) turns.push([]);
-    turns.at(-1)?.push(message);
-  }
-  return turns;
-}
-
-interface MessageViewProps {
+interface RowProps {
   threadId: string;
-  message: Message;
+  /** Whether it ends the thread. */
   isLast: boolean;
   onSend: (text: string) => void;
 }
 
-function MessageView({ threadId, message, isLast, onSend }: MessageViewProps): ReactElement {
-  if (message.role === "user") return <QuestionBubble message={message} />;
+function MessageRow({
+  threadId,
+  messageId,
+  isLast,
+  onSend,
+}: RowProps & { messageId: string }): ReactElement | null {
+  const message = useMessage(threadId, messageId);
+  if (!message) return null;
+  if (message.role === "user") {
+    return (
+      <>
+        <QuestionBubble message={message} />
+        {/* A question has no answer when the device that asked it lost its connection. */}
+        {isLast && <FailedAnswer threadId={threadId} failure="interrupted" />}
+      </>
+    );
+  }
   if (message.status === "failed") {
     return <FailedAnswer threadId={threadId} failure={message.failure} />;
   }
@@ -49,25 +53,24 @@ function MessageView({ threadId, message, isLast, onSend }: MessageViewProps): R
   );
 }
 
-interface TurnProps extends Omit<MessageViewProps, "message"> {
-  messages: Message[];
-}
-
-export function Turn({ threadId, messages, isLast, onSend }: TurnProps): ReactElement {
-  // A question has no answer when the device that asked it was cut off.
-  const isUnanswered = isLast && messages.at(-1)?.role === "user";
+export function Turn({
+  threadId,
+  turnId,
+  isLast,
+  onSend,
+}: RowProps & { turnId: string }): ReactElement {
+  const messageIds = useMessageIds(threadId, turnId);
   return (
     <View className="gap-3 px-5 pt-3">
-      {messages.map((message, index) => (
-        <MessageView
-          key={message.id}
+      {messageIds.map((messageId) => (
+        <MessageRow
+          key={messageId}
           threadId={threadId}
-          message={message}
-          isLast={isLast && index === messages.length - 1}
+          messageId={messageId}
+          isLast={isLast && messageId === messageIds.at(-1)}
           onSend={onSend}
         />
       ))}
-      {isUnanswered && <FailedAnswer threadId={threadId} failure="interrupted" />}
     </View>
   );
 }

@@ -1,40 +1,45 @@
-import { useRef, useState, type RefObject } from "react";
+import { useLayoutEffect, useRef, useState, type RefObject } from "react";
 import type { FlatList, FlatListProps, LayoutChangeEvent } from "react-native";
 
 /** How far above the end the user must be for the jump button to appear. */
 const JUMP_BUTTON_DISTANCE = 240;
 const END_TOLERANCE = 24;
 
-interface FollowScroll<Item> {
-  listRef: RefObject<FlatList<Item> | null>;
-  listProps: Pick<FlatListProps<Item>, "onScroll" | "onLayout" | "onContentSizeChange">;
-  /** Returns the layout handler of the last turn. A new `turnId` resumes following. */
-  measureLastTurn: (turnId: string) => (event: LayoutChangeEvent) => void;
+interface FollowScroll {
+  listRef: RefObject<FlatList<string> | null>;
+  listProps: Pick<FlatListProps<string>, "onScroll" | "onLayout" | "onContentSizeChange">;
+  onLastTurnLayout: (event: LayoutChangeEvent) => void;
   isJumpVisible: boolean;
   jumpToLatest: () => void;
 }
 
 /**
  * Follows a growing answer until its question reaches the top of the list, so that a long answer
- * is read from its start. It stops following when the user scrolls up.
+ * is read from its start. It stops following when the user scrolls up, until `lastTurnId` changes.
  */
-export function useFollowScroll<Item>(): FollowScroll<Item> {
-  const listRef = useRef<FlatList<Item>>(null);
+export function useFollowScroll(lastTurnId: string | undefined): FollowScroll {
+  const listRef = useRef<FlatList<string>>(null);
   const layout = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0, turnHeight: 0 });
-  const following = useRef({ isActive: true, turnId: "", isAnimated: false });
+  const isFollowing = useRef(true);
+  const [initialTurnId] = useState(lastTurnId);
   const [isJumpVisible, setIsJumpVisible] = useState(false);
 
+  useLayoutEffect(() => {
+    // Far from the end, the list would not mount the new turn and so never measure it.
+    if (!isFollowing.current) listRef.current?.scrollToEnd({ animated: false });
+    isFollowing.current = true;
+  }, [lastTurnId]);
+
   function updateLayout(changes: Partial<typeof layout.current>): void {
-    const { offset, viewportHeight, contentHeight, turnHeight } = Object.assign(
-      layout.current,
-      changes,
-    );
+    layout.current = { ...layout.current, ...changes };
+    const { offset, viewportHeight, contentHeight, turnHeight } = layout.current;
     const endOffset = contentHeight - viewportHeight;
     const targetOffset = Math.min(endOffset, contentHeight - turnHeight);
-    const { isActive, isAnimated } = following.current;
-    setIsJumpVisible(!isActive && endOffset - offset > JUMP_BUTTON_DISTANCE);
-    if (isActive && changes.offset === undefined && turnHeight > 0 && targetOffset > offset) {
-      listRef.current?.scrollToOffset({ offset: targetOffset, animated: isAnimated });
+    const isResize = changes.offset === undefined;
+    setIsJumpVisible(!isFollowing.current && endOffset - offset > JUMP_BUTTON_DISTANCE);
+    if (isFollowing.current && isResize && turnHeight > 0 && targetOffset > offset) {
+      const animated = lastTurnId !== initialTurnId;
+      listRef.current?.scrollToOffset({ offset: targetOffset, animated });
     }
   }
 
@@ -47,21 +52,11 @@ export function useFollowScroll<Item>(): FollowScroll<Item> {
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         const isAtEnd =
           contentSize.height - layoutMeasurement.height - contentOffset.y < END_TOLERANCE;
-        if (isAtEnd || contentOffset.y < layout.current.offset) {
-          following.current.isActive = isAtEnd;
-        }
+        if (isAtEnd || contentOffset.y < layout.current.offset) isFollowing.current = isAtEnd;
         updateLayout({ offset: contentOffset.y, contentHeight: contentSize.height });
       },
     },
-    measureLastTurn:
-      (turnId) =>
-      ({ nativeEvent }) => {
-        const previousTurnId = following.current.turnId;
-        if (turnId !== previousTurnId) {
-          following.current = { isActive: true, turnId, isAnimated: previousTurnId !== "" };
-        }
-        updateLayout({ turnHeight: nativeEvent.layout.height });
-      },
+    onLastTurnLayout: ({ nativeEvent }) => updateLayout({ turnHeight: nativeEvent.layout.height }),
     jumpToLatest: () => listRef.current?.scrollToEnd(),
   };
 }

@@ -9,9 +9,9 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { useTextActions } from "@/hooks/use-text-actions";
+import { MAX_QUERY_LENGTH } from "@/lib/query";
 import { isWebUrl } from "@/lib/urls";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
-import { MAX_QUERY_LENGTH } from "@/lib/query";
 
 /** The content of a code. A link opens only when the user has read it and presses Open. */
 export function BarcodeCard({ barcode: { kind, text } }: { barcode: Barcode }): ReactElement {

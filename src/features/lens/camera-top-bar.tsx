@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
 import type { LensMode } from "@/navigation/routes";
+
+import { CameraPill } from "./camera-pill";
 
 interface CameraTopBarProps {
   mode: LensMode;
@@ -32,11 +33,7 @@ export function CameraTopBar({
         disabled={!hasTorch}
         onPress={onToggleTorch}
       />
-      <View className="shrink rounded-[18px] bg-background/[0.72] px-3.5 py-2">
-        <Text role="status" variant="label" maxFontSizeMultiplier={1.5} className="text-center">
-          {t(`hints.${mode}`)}
-        </Text>
-      </View>
+      <CameraPill text={t(`hints.${mode}`)} />
       <IconButton variant="scrim" icon="flip-camera-ios" label={t("flip")} onPress={onFlip} />
     </View>
   );

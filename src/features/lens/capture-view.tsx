@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -6,7 +6,6 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CameraPreview } from "@/components/camera-preview";
-import { TypeProblemChip } from "@/components/solution/type-problem-chip";
 import type { LensMode } from "@/navigation/routes";
 import type { CameraFacing, CameraHandle } from "@/platform/camera";
 import { useServices } from "@/platform/services";
@@ -15,7 +14,9 @@ import { showToast } from "@/stores/toast";
 import { CameraTopBar } from "./camera-top-bar";
 import { ShutterRow, WordsField } from "./capture-controls";
 import { ModeChips } from "./mode-chips";
-import { PREVIEW_OVERLAYS, RESULT_PANELS } from "./mode-extensions";
+import { isTextMode } from "./result-tabs";
+import { LiveTranslation } from "./translate/live-translation";
+import { TypeProblemChip } from "./type-problem-chip";
 import { ViewfinderFrame } from "./viewfinder-frame";
 
 /** The change of the camera's zoom, which runs from 0 to 1, when a pinch doubles its span. */
@@ -40,17 +41,15 @@ export function CaptureView({
   const { t } = useTranslation("lens");
   const { haptics } = useServices();
   const safeArea = useSafeAreaInsets();
-  const cameraRef = useRef<CameraHandle>(null);
+  const [camera, setCamera] = useState<CameraHandle | null>(null);
   const [facing, setFacing] = useState<CameraFacing>("back");
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [zoom, setZoom] = useState(0);
   const [words, setWords] = useState("");
-  const [isReady, setIsReady] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const [topInset, setTopInset] = useState(0);
   const [bottomInset, setBottomInset] = useState(0);
-  const PreviewOverlay = PREVIEW_OVERLAYS[mode];
-  const takesWords = !RESULT_PANELS[mode];
+  const takesWords = !isTextMode(mode);
   const addedWords = takesWords ? words : "";
 
   const pinch = Gesture.Pinch()
@@ -69,7 +68,7 @@ export function CaptureView({
     haptics.playImpact();
     Keyboard.dismiss();
     setIsCapturing(true);
-    const photo = await cameraRef.current?.takePhoto().catch(() => undefined);
+    const photo = await camera?.takePhoto().catch(() => undefined);
     setIsCapturing(false);
     if (!photo) return showToast({ message: t("errors.capture"), icon: "error-outline" });
     setIsTorchOn(false);
@@ -87,17 +86,21 @@ export function CaptureView({
       <GestureDetector gesture={Gesture.Race(pinch, dismissKeyboard)}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <CameraPreview
-            ref={cameraRef}
+            ref={setCamera}
             facing={facing}
             isTorchOn={isTorchOn}
             zoom={zoom}
-            onReady={() => setIsReady(true)}
             onError={onCameraError}
           />
         </View>
       </GestureDetector>
-      {PreviewOverlay && isReady && (
-        <PreviewOverlay cameraRef={cameraRef} insets={{ top: topInset, bottom: bottomInset }} />
+      {mode === "translate" && (
+        <LiveTranslation
+          key={facing}
+          camera={camera}
+          isMirrored={facing === "front"}
+          insets={{ top: topInset, bottom: bottomInset }}
+        />
       )}
       <KeyboardAvoidingView
         behavior="padding"
@@ -118,7 +121,7 @@ export function CaptureView({
           />
         </View>
         <View className="pointer-events-none flex-1 justify-center px-8 py-5">
-          {!PreviewOverlay && <ViewfinderFrame />}
+          {mode !== "translate" && <ViewfinderFrame />}
         </View>
         <View
           className="gap-3 pb-2"
@@ -128,7 +131,7 @@ export function CaptureView({
           {mode === "homework" && <TypeProblemChip variant="scrim" />}
           <ShutterRow
             mode={mode}
-            isReady={isReady}
+            isReady={camera !== null}
             isCapturing={isCapturing}
             onCapture={() => void capturePhoto()}
             onOpenGallery={() => onOpenGallery(addedWords)}

@@ -5,9 +5,8 @@ import { ScrollView } from "react-native";
 import type { LensResult } from "@/api/lens-api";
 import { Chip } from "@/components/ui/chip";
 import { Text } from "@/components/ui/text";
+import { formatConfidence } from "@/lib/format-confidence";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
-
-import { formatConfidence } from "./format";
 
 /** What the photo may show. A chip searches the web for its label. */
 export function LabelChips({ result }: { result: LensResult }): ReactElement | null {

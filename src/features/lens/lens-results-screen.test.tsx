@@ -117,6 +117,35 @@ test("a transformed photo is shared in place of the original", async () => {
   expect(services.sharing.shareFile).toHaveBeenCalledWith("file:///sketch.jpg", "image/jpeg");
 });
 
+test("a described change sends the photo and shares the edited image", async () => {
+  const generateImage = async () => ({ mediaType: "image/png", imageBase64: "edited" });
+  const { services } = await renderApp({ route: createRoute(), api: { generateImage } });
+  await pressButton("Transform photo");
+  fireEvent.changeText(screen.getByLabelText("Describe a change"), " add snow ");
+
+  await pressButton("Apply change");
+  await screen.findByRole("button", { name: "Share or save", disabled: false });
+  await pressButton("Share or save");
+
+  expect(jest.mocked(services.api.generateImage).mock.lastCall?.[0]).toMatchObject({
+    prompt: "add snow",
+    imageBase64: "base64:file:///photo.jpg",
+  });
+  expect(services.sharing.shareFile).toHaveBeenCalledWith(
+    "data:image/png;base64,edited",
+    "image/jpeg",
+  );
+});
+
+test("without image creation, only the effects are offered", async () => {
+  await renderApp({ route: createRoute(), settings: { unconfiguredFeatures: ["image_create"] } });
+
+  await pressButton("Transform photo");
+
+  expect(screen.getByRole("checkbox", { name: "Sketch" })).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Describe a change")).toBeNull();
+});
+
 test("the transform button is absent outside its regions", async () => {
   await renderApp({
     route: createRoute(),

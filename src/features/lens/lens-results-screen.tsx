@@ -12,8 +12,9 @@ import { useFeature } from "@/stores/flags";
 import { showToast } from "@/stores/toast";
 
 import { CropEditor } from "./crop-editor";
-import { RESULT_PANELS } from "./mode-extensions";
-import { ResultsBody } from "./results-body";
+import { MatchResults } from "./match-results";
+import { isTextMode } from "./result-tabs";
+import { TextResults } from "./text-results";
 import { TransformEditor } from "./transform-editor";
 import { useSharePhoto } from "./use-share-photo";
 
@@ -27,7 +28,7 @@ export function LensResultsScreen({ route }: ScreenProps<"LensResults">): ReactE
   const [crop, setCrop] = useState<{ region: Region; uri: string }>();
   const [openSheet, setOpenSheet] = useState<"crop" | "transform" | null>(null);
   const photoUri = crop?.uri ?? originalUri;
-  const hasPanel = mode in RESULT_PANELS;
+  const openCrop = (): void => setOpenSheet("crop");
   const closeSheet = (): void => setOpenSheet(null);
 
   function applyCrop(region: Region | undefined): void {
@@ -42,10 +43,8 @@ export function LensResultsScreen({ route }: ScreenProps<"LensResults">): ReactE
   return (
     <Screen edges={["top", "bottom"]}>
       <ScreenHeader title={mode === "search" ? t("common:tabs.lens") : t(`modes.${mode}`)}>
-        {hasPanel && (
-          <IconButton icon="crop" label={t("crop.title")} onPress={() => setOpenSheet("crop")} />
-        )}
-        {!hasPanel && hasTransforms && (
+        {isTextMode(mode) && <IconButton icon="crop" label={t("crop.title")} onPress={openCrop} />}
+        {!isTextMode(mode) && hasTransforms && (
           <IconButton
             icon="auto-fix-high"
             label={t("transform.title")}
@@ -54,13 +53,17 @@ export function LensResultsScreen({ route }: ScreenProps<"LensResults">): ReactE
         )}
         <IconButton icon="ios-share" label={t("sharePhoto")} onPress={() => sharePhoto(photoUri)} />
       </ScreenHeader>
-      <ResultsBody
-        photoUri={photoUri}
-        mode={mode}
-        addedWords={addedWords}
-        onChangeWords={setAddedWords}
-        onCrop={() => setOpenSheet("crop")}
-      />
+      {isTextMode(mode) ? (
+        <TextResults photoUri={photoUri} mode={mode} onCrop={openCrop} />
+      ) : (
+        <MatchResults
+          photoUri={photoUri}
+          mode={mode}
+          addedWords={addedWords}
+          onChangeWords={setAddedWords}
+          onCrop={openCrop}
+        />
+      )}
       <Sheet fullHeight visible={openSheet === "crop"} title={t("crop.title")} onClose={closeSheet}>
         <CropEditor photoUri={originalUri} initialRegion={crop?.region} onApply={applyCrop} />
       </Sheet>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { useEffect, type ReactElement } from "react";
+import { useImperativeHandle, type ReactElement } from "react";
 import { AppState, View, type AppStateStatus } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
@@ -10,11 +10,12 @@ import { pressButton, renderApp } from "@dev/testing/render-app";
 
 const route = { name: "Lens" } as const;
 
+const failCapture = () => Promise.reject(new Error("capture failed"));
+
 /** A camera that exposes its props and can take no photo. */
 const stubCamera: Camera = {
-  Viewfinder({ ref: _ref, ...props }: CameraProps): ReactElement {
-    const { onReady } = props;
-    useEffect(() => onReady?.(), [onReady]);
+  Viewfinder({ ref, ...props }: CameraProps): ReactElement {
+    useImperativeHandle(ref, () => ({ takePhoto: failCapture, takeFrame: failCapture }), []);
     return <View testID="viewfinder" {...props} />;
   },
 };

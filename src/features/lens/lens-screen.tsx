@@ -6,15 +6,10 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { useEffect, useLayoutEffect, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { CameraDenied } from "@/components/camera-denied";
 import { FeatureGate } from "@/components/feature-gate";
-import { TypeProblemChip } from "@/components/solution/type-problem-chip";
-import type { ButtonProps } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
-import { StateView } from "@/components/ui/state-view";
 import { useColorSchemeName } from "@/hooks/use-colors";
 import { usePermission } from "@/hooks/use-permission";
 import { usePickPhoto } from "@/hooks/use-pick-photo";
@@ -22,8 +17,10 @@ import type { LensMode, RootStackParamList, ScreenProps, TabParamList } from "@/
 import { useTabBarOptions } from "@/navigation/use-tab-bar-options";
 import type { FeatureKey } from "@/stores/flags";
 
+import { CameraUnavailable } from "./camera-unavailable";
 import { CaptureView } from "./capture-view";
 import { ModeChips, useAvailableModes } from "./mode-chips";
+import { TypeProblemChip } from "./type-problem-chip";
 
 type LensNavigation = CompositeNavigationProp<
   BottomTabNavigationProp<TabParamList, "Lens">,
@@ -31,7 +28,6 @@ type LensNavigation = CompositeNavigationProp<
 >;
 
 function LensCamera({ mode }: { mode: LensMode }): ReactElement {
-  const { t } = useTranslation(["lens", "common"]);
   const navigation = useNavigation<LensNavigation>();
   const isFocused = useIsFocused();
   const pickPhoto = usePickPhoto();
@@ -61,28 +57,13 @@ function LensCamera({ mode }: { mode: LensMode }): ReactElement {
   }
 
   if (isUnusable) {
-    const galleryAction: ButtonProps = {
-      label: t("choosePhoto"),
-      icon: "photo-library",
-      onPress: () => void openGallery(""),
-    };
     return (
       <Screen>
-        {status === "denied" ? (
-          <CameraDenied secondaryAction={galleryAction} />
-        ) : (
-          <StateView
-            icon="no-photography"
-            title={t("unavailable.title")}
-            message={t("unavailable.message")}
-            action={{
-              label: t("common:actions.retry"),
-              icon: "refresh",
-              onPress: () => setHasCameraFailed(false),
-            }}
-            secondaryAction={galleryAction}
-          />
-        )}
+        <CameraUnavailable
+          cause={status === "denied" ? "denied" : "failed"}
+          onRetry={() => setHasCameraFailed(false)}
+          onOpenGallery={() => void openGallery("")}
+        />
         <View className="pb-2">
           {mode === "homework" && <TypeProblemChip variant="outline" />}
           <ModeChips value={mode} onChange={changeMode} chipClassName="bg-muted/10" />
@@ -113,8 +94,8 @@ export function LensScreen({ route }: ScreenProps<"Lens">): ReactElement {
 
   // A link to a hidden mode explains why once. The tab must work on the next visit.
   useEffect(() => {
-    if (!isAvailable)
-      return navigation.addListener("blur", () => navigation.setParams({ mode: "search" }));
+    if (isAvailable) return;
+    return navigation.addListener("blur", () => navigation.setParams({ mode: "search" }));
   }, [navigation, isAvailable]);
 
   return (

@@ -10,7 +10,7 @@ import { RemoteImage } from "@/components/ui/remote-image";
 import { Text } from "@/components/ui/text";
 import { useOpenLink } from "@/hooks/use-open-link";
 
-import { formatPrice } from "./format";
+import { formatPrice } from "./format-price";
 
 const AVAILABILITY_COLORS = {
   in_stock: "success",

@@ -1,37 +1,27 @@
 import type { UseQueryResult } from "@tanstack/react-query";
-import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { LensResult, MatchType } from "@/api/lens-api";
+import type { LensResult } from "@/api/lens-api";
 import type { ResultItem } from "@/api/types";
 import { ErrorView } from "@/components/error-view";
 import { OverviewCard } from "@/components/overview-card";
 import { ResultRow } from "@/components/result-row";
 import { ResultsSkeleton } from "@/components/results-skeleton";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
-import { StateView } from "@/components/ui/state-view";
 
+import { EmptyResults } from "./empty-results";
 import { MatchCard } from "./match-card";
-import type { ResultTab } from "./result-tabs";
+import type { ListTab } from "./result-tabs";
 import { SourcePageRow } from "./source-page-row";
 import { SubjectCard } from "./subject-card";
 
-const EMPTY_ICONS = {
-  visual: "image-search",
-  shopping: "shopping-bag",
-  source: "travel-explore",
-  web: "search-off",
-} as const;
-
-export interface RowOptions {
-  tab: Exclude<ResultTab, "panel">;
+interface RowOptions {
+  tab: ListTab;
   search: UseQueryResult<LensResult>;
   photoUri: string;
-  addedWords: string;
   onCrop: () => void;
-  onClearWords: () => void;
-  t: TFunction<"lens">;
+  onClearWords?: () => void;
 }
 
 function GridSkeleton(): ReactElement {
@@ -49,29 +39,6 @@ function GridSkeleton(): ReactElement {
         </View>
       ))}
     </SkeletonGroup>
-  );
-}
-
-function createEmptyRow(
-  tab: MatchType | "web",
-  { addedWords, onClearWords, onCrop, t }: RowOptions,
-): ReactElement {
-  const isNarrowed = addedWords !== "" && tab !== "source";
-  return (
-    <StateView
-      key="empty"
-      inline
-      icon={EMPTY_ICONS[tab]}
-      title={t(`empty.${tab}`)}
-      message={
-        isNarrowed ? t("empty.withWords") : t(tab === "source" ? "empty.sourceHint" : "empty.hint")
-      }
-      secondaryAction={
-        isNarrowed
-          ? { label: t("empty.clearWords"), onPress: onClearWords }
-          : { label: t("crop.title"), icon: "crop", onPress: onCrop }
-      }
-    />
   );
 }
 
@@ -95,8 +62,12 @@ function createWebRows({ overview, links = [] }: LensResult): ReactElement[] {
 }
 
 /** Returns the keyed rows of the list for one tab, in every state of the search. */
-export function createResultRows(options: RowOptions): ReactElement[] {
-  const { tab, search, photoUri } = options;
+export function createResultRows({
+  tab,
+  search,
+  photoUri,
+  ...actions
+}: RowOptions): ReactElement[] {
   const result = search.data;
   if (!result && search.isError) {
     return [<ErrorView key="error" inline error={search.error} onRetry={search.refetch} />];
@@ -127,5 +98,5 @@ export function createResultRows(options: RowOptions): ReactElement[] {
       )),
   };
   const rows = createRows[tab]();
-  return rows.length > 0 ? rows : [createEmptyRow(tab, options)];
+  return rows.length > 0 ? rows : [<EmptyResults key="empty" tab={tab} {...actions} />];
 }

@@ -8,9 +8,8 @@ import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { ListRow, ListSection } from "@/components/ui/list";
 import { Text } from "@/components/ui/text";
+import { formatConfidence } from "@/lib/format-confidence";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
-
-import { formatConfidence } from "./format";
 
 interface SubjectCardProps {
   photoUri: string;

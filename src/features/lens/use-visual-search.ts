@@ -20,7 +20,7 @@ function filterResult(result: LensResult): LensResult {
 /** Searches with a photo while `isEnabled`, and records each search in History. */
 export function useVisualSearch(
   { photoUri, mode, addedWords }: Required<LensResultsParams>,
-  isEnabled: boolean,
+  isEnabled = true,
 ): UseQueryResult<LensResult> {
   const { t } = useTranslation("lens");
   const analyzePhoto = useAnalyzePhoto();

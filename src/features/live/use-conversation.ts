@@ -7,9 +7,6 @@ import { useServices } from "@/platform/services";
 
 import { createConversation, type Conversation } from "./conversation";
 
-/** Enough to recognize objects and read labels, at a quarter of a full photo's upload. */
-const FRAME_MAX_EDGE = 1024;
-
 /** Ties a conversation to its screen: it pauses out of sight and ends on unmount. */
 export function useConversation(
   onLevel: (level: number) => void,
@@ -19,8 +16,7 @@ export function useConversation(
   const navigation = useNavigation();
   const [live] = useState(() => {
     let camera: CameraHandle | null = null;
-    const captureFrame = async (): Promise<string | undefined> =>
-      (await camera?.takePhoto({ maxEdge: FRAME_MAX_EDGE, isSilent: true }))?.uri;
+    const captureFrame = async (): Promise<string | undefined> => (await camera?.takeFrame())?.uri;
     return {
       conversation: createConversation(services, { onLevel, captureFrame }),
       setCamera: (handle: CameraHandle | null) => void (camera = handle),

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { SlideIn } from "@/components/ui/slide-in";
 import { Text } from "@/components/ui/text";
+import { formatConfidence } from "@/lib/format-confidence";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 
 import { SongCover } from "./song-cover";
@@ -18,13 +19,9 @@ interface MatchProps {
   onPress: () => void;
 }
 
-/** Confidence is an estimate, so it is never shown as certain. */
-function getPercent({ confidence }: SongMatch): { percent: number } {
-  return { percent: Math.min(99, Math.round(confidence * 100)) };
-}
-
 function BestMatchCard({ match, onPress }: MatchProps): ReactElement {
-  const { t } = useTranslation("song");
+  const { t, i18n } = useTranslation("song");
+  const percent = formatConfidence(match.confidence, i18n.language);
   const coverSize = useIsCompact() ? "h-24 w-24" : "h-40 w-40";
   return (
     <Card className="gap-4 rounded-2xl p-5">
@@ -35,7 +32,7 @@ function BestMatchCard({ match, onPress }: MatchProps): ReactElement {
         className="items-center gap-1 active:opacity-70"
       >
         <SongCover song={match} className={`mb-2 rounded-2xl ${coverSize}`} />
-        <Badge label={t("percentMatch", getPercent(match))} className="mb-1 self-center" />
+        <Badge label={t("percentMatch", { percent })} className="mb-1 self-center" />
         <Text role="heading" aria-live="polite" variant="headline" className="text-center">
           {match.title}
         </Text>
@@ -51,8 +48,9 @@ function BestMatchCard({ match, onPress }: MatchProps): ReactElement {
 }
 
 function MatchRow({ match, onPress }: MatchProps): ReactElement {
-  const { t } = useTranslation("song");
-  const description = [match.title, match.artist, t("percentMatch", getPercent(match))];
+  const { t, i18n } = useTranslation("song");
+  const percent = formatConfidence(match.confidence, i18n.language);
+  const description = [match.title, match.artist, t("percentMatch", { percent })];
   return (
     <Pressable
       role="button"
@@ -71,7 +69,7 @@ function MatchRow({ match, onPress }: MatchProps): ReactElement {
           </Text>
         )}
       </View>
-      <Badge label={t("percent", getPercent(match))} className="self-center" />
+      <Badge label={percent} className="self-center" />
     </Pressable>
   );
 }

@@ -6,21 +6,34 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
 import type { TabParamList } from "@/navigation/routes";
+import type { CameraHandle } from "@/platform/camera";
 import { useIsOnline } from "@/stores/connectivity";
 
-import type { PreviewOverlayProps } from "../mode-extensions";
+import { CameraPill } from "../camera-pill";
 import { LanguageBar } from "./language-bar";
 import { LanguageSheet } from "./language-sheet";
 import { useLanguageStore, type LanguageSide } from "./language-store";
-import { coverFrame, type Size } from "./overlay-layout";
+import { coverFrame, mirrorBlocks, type Size } from "./overlay-layout";
 import { describeStatus } from "./status-text";
 import { TextOverlay } from "./text-overlay";
 import { useLiveTranslation } from "./use-live-translation";
 
+interface LiveTranslationProps {
+  /** Null while the camera is starting or unmounted. */
+  camera: CameraHandle | null;
+  /** The preview shows the mirror image of the camera's frames. */
+  isMirrored: boolean;
+  /** The heights that the camera's controls cover. */
+  insets: { top: number; bottom: number };
+}
+
 /** Draws translations over the camera preview. A pause freezes the frame that they belong to. */
-export function LiveTranslation({ cameraRef, insets }: PreviewOverlayProps): ReactElement {
+export function LiveTranslation({
+  camera,
+  isMirrored,
+  insets,
+}: LiveTranslationProps): ReactElement {
   const { t, i18n } = useTranslation("translate");
   const isOnline = useIsOnline();
   const languages = useLanguageStore();
@@ -32,7 +45,7 @@ export function LiveTranslation({ cameraRef, insets }: PreviewOverlayProps): Rea
   );
   const [pickerSide, setPickerSide] = useState<LanguageSide | null>(null);
   const isPaused = pausedLanguages === languages;
-  const { frame, hasFailed } = useLiveTranslation(cameraRef, isOnline && !isPaused && !pickerSide);
+  const { frame, hasFailed } = useLiveTranslation(camera, isOnline && !isPaused && !pickerSide);
   const translation = isOnline || isPaused ? frame?.translation : undefined;
 
   function getNotice(): string | undefined {
@@ -55,7 +68,7 @@ export function LiveTranslation({ cameraRef, insets }: PreviewOverlayProps): Rea
       )}
       {translation?.photoAspectRatio !== undefined && (
         <TextOverlay
-          blocks={translation.blocks}
+          blocks={isMirrored && !isPaused ? mirrorBlocks(translation.blocks) : translation.blocks}
           photo={coverFrame(size, translation.photoAspectRatio)}
         />
       )}
@@ -79,11 +92,7 @@ export function LiveTranslation({ cameraRef, insets }: PreviewOverlayProps): Rea
           />
         )}
         {notice !== undefined && translation?.status !== "source_unknown" && (
-          <View className="shrink rounded-[18px] bg-background/[0.72] px-3.5 py-2">
-            <Text role="status" variant="label" maxFontSizeMultiplier={1.5}>
-              {notice}
-            </Text>
-          </View>
+          <CameraPill text={notice} />
         )}
         <IconButton
           variant={isPaused ? "filled" : "scrim"}

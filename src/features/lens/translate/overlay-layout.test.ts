@@ -1,6 +1,13 @@
 import type { TextBlock, TextPlacement } from "@/api/translation-api";
 
-import { copyPlacements, coverFrame, fitText, focusOnText, pickTextColor } from "./overlay-layout";
+import {
+  copyPlacements,
+  coverFrame,
+  fitText,
+  focusOnText,
+  mirrorBlocks,
+  pickTextColor,
+} from "./overlay-layout";
 
 const PLACEMENT: TextPlacement = {
   centerX: 0.8,
@@ -32,6 +39,12 @@ test("zooming in on text in a corner shows nothing beyond the photo", () => {
   expect(photo.width).toBeGreaterThan(200);
   expect(photo.top).toBe(0);
   expect(photo.left + photo.width).toBeCloseTo(100);
+});
+
+test("a mirrored block lies on the opposite side, at the same height", () => {
+  const [block] = mirrorBlocks([createBlock("Sortie", PLACEMENT)]);
+
+  expect(block?.placement).toMatchObject({ centerX: expect.closeTo(0.2), centerY: 0.1 });
 });
 
 test("a long translation wraps instead of shrinking on one line", () => {

@@ -37,10 +37,10 @@ function measureSpan(intervals: [center: number, length: number][]): [number, nu
 }
 
 function computeOffset(frameLength: number, photoLength: number, center: number): number {
-  const slack = frameLength - photoLength;
-  return slack > 0
-    ? slack / 2
-    : Math.max(slack, Math.min(0, frameLength / 2 - center * photoLength));
+  const freeLength = frameLength - photoLength;
+  return freeLength > 0
+    ? freeLength / 2
+    : Math.max(freeLength, Math.min(0, frameLength / 2 - center * photoLength));
 }
 
 /** Zooms in on the text of a photo. Without text, the whole photo fits in `frame`. */
@@ -122,6 +122,18 @@ export function pickTextColor({ textColor, backgroundColor }: TextPlacement): st
   };
   if (measureContrast(textColor) >= MIN_CONTRAST) return textColor;
   return measureContrast("#000000") > measureContrast("#FFFFFF") ? "#000000" : "#FFFFFF";
+}
+
+/** Moves each block to its position in the mirror image of the photo. */
+export function mirrorBlocks(blocks: TextBlock[]): TextBlock[] {
+  return blocks.map(({ placement, ...block }) => ({
+    ...block,
+    placement: placement && {
+      ...placement,
+      centerX: 1 - placement.centerX,
+      degrees: -placement.degrees,
+    },
+  }));
 }
 
 /** Gives the blocks of corrected text, which have no placement, those of the photo's blocks. */

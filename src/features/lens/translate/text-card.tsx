@@ -1,5 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -7,10 +6,9 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { useReadAloud } from "@/hooks/use-read-aloud";
 import { useTextActions } from "@/hooks/use-text-actions";
 import { getLanguageName } from "@/lib/locale-names";
-import { useServices } from "@/platform/services";
-import { showToast } from "@/stores/toast";
 
 interface TextCardProps {
   /** One row per line, with tabs between its cells. */
@@ -21,26 +19,14 @@ interface TextCardProps {
 
 function ListenButton({ text, language }: { text: string; language: string }): ReactElement {
   const { t } = useTranslation("translate");
-  const { speech } = useServices();
-  const isFocused = useIsFocused();
-  const [isSpeaking, setIsSpeaking] = useState(false);
-
-  useEffect(() => {
-    if (!isSpeaking || !isFocused) return;
-    speech
-      .speakText(text, language)
-      .catch(() => showToast({ message: t("speechFailed"), icon: "volume-off" }))
-      .finally(() => setIsSpeaking(false));
-    return () => speech.stopSpeaking();
-  }, [isSpeaking, isFocused, language, speech, t, text]);
-
+  const { isReading, toggleReading } = useReadAloud();
   return (
     <Button
       variant="outline"
       className="flex-1"
-      icon={isSpeaking ? "stop" : "volume-up"}
-      label={t(isSpeaking ? "stopListening" : "listen")}
-      onPress={() => setIsSpeaking(!isSpeaking)}
+      icon={isReading ? "stop" : "volume-up"}
+      label={t(isReading ? "stopListening" : "listen")}
+      onPress={() => toggleReading(text, language)}
     />
   );
 }

@@ -21,6 +21,7 @@ function Patch({ text, placement, photo }: PatchProps): ReactElement {
   const { fontSize, lineCount } = fitText(text, { width, height }, placement.lineCount);
   return (
     <View
+      testID="text-patch"
       style={{
         position: "absolute",
         justifyContent: "center",

@@ -10,7 +10,6 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 
-import type { ResultPanelProps } from "../mode-extensions";
 import { CorrectionSheet } from "./correction-sheet";
 import { LanguageBar } from "./language-bar";
 import { LanguageSheet } from "./language-sheet";
@@ -23,7 +22,7 @@ import { useTranslatedPhoto } from "./use-translated-photo";
 const VIEWS = ["translation", "original"] as const;
 
 /** The Translation tab of Lens Results. */
-export function TranslationPanel({ photoUri }: ResultPanelProps): ReactElement {
+export function TranslationPanel({ photoUri }: { photoUri: string }): ReactElement {
   const { t, i18n } = useTranslation("translate");
   const navigation = useNavigation();
   const { query, originalText, aspectRatio, blocks, correctText } = useTranslatedPhoto(photoUri);

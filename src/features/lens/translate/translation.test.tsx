@@ -35,6 +35,17 @@ test("a paused preview keeps its overlay", async () => {
   expect(await findInOverlay("Dish of the day")).toBeOnTheScreen();
 });
 
+test("the overlay follows the front camera's mirrored preview", async () => {
+  await renderApp({ route: CAMERA });
+  const [patch] = await screen.findAllByTestId("text-patch", HIDDEN);
+  expect(patch).toHaveStyle({ transform: [{ rotate: "-2deg" }] });
+
+  await pressButton("Switch camera");
+
+  const [mirroredPatch] = await screen.findAllByTestId("text-patch", HIDDEN);
+  expect(mirroredPatch).toHaveStyle({ transform: [{ rotate: "2deg" }] });
+});
+
 test("the preview says when it is offline", async () => {
   await renderApp({ route: CAMERA, settings: { isOffline: true } });
 

@@ -1,4 +1,4 @@
-import { formatPrice } from "./format";
+import { formatPrice } from "./format-price";
 
 test.each([
   ["a whole amount", { price: "64.00", currency: "USD" }, "en", "$64"],

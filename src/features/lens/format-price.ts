@@ -14,8 +14,3 @@ export function formatPrice(
     maximumFractionDigits: fractionDigits,
   });
 }
-
-/** A classifier is never certain, so the result is at most 99%. */
-export function formatConfidence(confidence: number, locale: string): string {
-  return Math.min(confidence, 0.99).toLocaleString(locale, { style: "percent" });
-}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip } from "../ui/chip";
+import { Chip } from "@/components/ui/chip";
 
 /** Opens Homework without a photo. */
 export function TypeProblemChip({ variant }: { variant: "scrim" | "outline" }): ReactElement {

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Tabs } from "@/components/ui/tabs";
+
+import type { ListTab } from "./result-tabs";
+
+export type ResultTab = ListTab | "translation" | "solution";
+
+interface ResultTabBarProps<Tab extends ResultTab> {
+  tabs: Tab[];
+  value: Tab;
+  onChange: (tab: Tab) => void;
+}
+
+export function ResultTabBar<Tab extends ResultTab>({
+  tabs,
+  value,
+  onChange,
+}: ResultTabBarProps<Tab>): ReactElement {
+  const { t } = useTranslation("lens");
+  const getLabel = (tab: ResultTab): string => t(`tabs.${tab}`);
+  return (
+    <View className="bg-background px-5">
+      <Tabs
+        options={tabs.map((tab) => ({ value: tab, label: getLabel(tab) }))}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
