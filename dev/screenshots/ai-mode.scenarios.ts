@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
+import { FAKE_USER } from "../fakes/account-api";
 import { createFakeThread, createThreadStores } from "../fakes/threads";
 import type { InitialRoute } from "../launch-options";
+import { pressButton, waitForButton, waitForText } from "./page-actions";
 import { defineScenario } from "./scenario";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -9,14 +11,6 @@ const EMPTY_ROUTE: InitialRoute = { name: "AiMode" };
 
 function createPromptRoute(prompt: string): InitialRoute {
   return { name: "AiMode", params: { prompt } };
-}
-
-function waitForButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).last().waitFor();
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).last().click();
 }
 
 async function sendMessage(page: Page, text: string): Promise<void> {
@@ -64,19 +58,19 @@ defineScenario("comparison", {
 
 defineScenario("no-answer", {
   route: createPromptRoute("Who won the 1966 World Cup?"),
-  prepare: (page) => page.getByText("Nearest pages").waitFor(),
+  prepare: (page) => waitForText(page, "Nearest pages"),
 });
 
 defineScenario("pending", {
   route: createPromptRoute("fix zipper"),
   settings: { latencyMs: 29_000 },
-  prepare: (page) => page.getByText("Searching").waitFor(),
+  prepare: (page) => waitForText(page, "Searching"),
 });
 
 defineScenario("streaming", {
   route: createPromptRoute("fix zipper"),
   settings: { streamFault: "stall" },
-  prepare: (page) => page.getByText("Move the slider").waitFor(),
+  prepare: (page) => waitForText(page, "Move the slider"),
 });
 
 defineScenario("failed", {
@@ -88,7 +82,7 @@ defineScenario("failed", {
 defineScenario("offline", {
   route: EMPTY_ROUTE,
   settings: { isOffline: true },
-  prepare: (page) => page.getByText("AI Mode is back").waitFor(),
+  prepare: (page) => waitForText(page, "AI Mode is back"),
 });
 
 defineScenario("photo-draft", {
@@ -114,7 +108,7 @@ defineScenario("image-progress", {
   async prepare(page) {
     await pressButton(page, "Create image");
     await sendMessage(page, "A lighthouse at dusk");
-    await page.getByText("About 16 s left").waitFor();
+    await waitForText(page, "About 16 s left");
   },
 });
 
@@ -127,12 +121,79 @@ defineScenario("image", {
   },
 });
 
+defineScenario("citation", {
+  route: createPromptRoute("How long should I boil an egg?"),
+  async prepare(page) {
+    await waitForButton(page, "Regenerate");
+    await pressButton(page, "Source 1");
+  },
+});
+
+defineScenario("long-draft", {
+  route: EMPTY_ROUTE,
+  prepare: (page) => page.getByRole("textbox").fill("Plan a weekend hiking trip. ".repeat(75)),
+});
+
+defineScenario("long-thread", {
+  route: { name: "AiMode", params: { threadId: "long" } },
+  stores: createThreadStores([
+    createFakeThread(
+      "long",
+      Array.from({ length: 100 }, (_, index) => [
+        `How long for egg ${index + 1}?`,
+        { text: "Boil it for **6 minutes** for a runny yolk, and 10 for a firm one.", links: [] },
+      ]),
+    ),
+  ]),
+  async prepare(page) {
+    await waitForButton(page, "Regenerate");
+    await page.getByRole("button", { name: "Show earlier messages" }).hover();
+    await waitForButton(page, "Jump to latest");
+  },
+});
+
+defineScenario("region", {
+  route: EMPTY_ROUTE,
+  settings: { regionBlockedFeatures: ["ai_mode"] },
+  prepare: (page) => waitForText(page, "Not available in your region"),
+});
+
+/** A thread that only the account stores, so that opening it needs the server. */
+const REMOTE_THREAD = {
+  route: { name: "AiMode", params: { threadId: "remote" } },
+  stores: createThreadStores([
+    { id: "remote", userId: FAKE_USER.id, title: "fix zipper", updatedAt: 0, messages: [] },
+  ]),
+} as const;
+
+defineScenario("thread-loading", {
+  ...REMOTE_THREAD,
+  settings: { isSignedIn: true, latencyMs: 29_000 },
+  prepare: (page) => page.getByRole("progressbar").last().waitFor(),
+});
+
+defineScenario("thread-error", {
+  ...REMOTE_THREAD,
+  settings: { isSignedIn: true, forcedErrorStatus: 500 },
+  prepare: (page) => waitForButton(page, "Retry"),
+});
+
+defineScenario("threads-deletion", {
+  route: EMPTY_ROUTE,
+  stores: SAVED_THREADS,
+  async prepare(page) {
+    await pressButton(page, "Threads");
+    await pressButton(page, "Delete Plan a weekend");
+    await waitForText(page, "Delete this thread?");
+  },
+});
+
 defineScenario("threads", {
   route: { name: "AiMode", params: { threadId: "thread-0" } },
   stores: SAVED_THREADS,
   async prepare(page) {
     await pressButton(page, "Threads");
-    await page.getByText("Down vs synthetic").waitFor();
+    await waitForText(page, "Down vs synthetic");
   },
 });
 
@@ -140,16 +201,16 @@ defineScenario("threads-empty", {
   route: EMPTY_ROUTE,
   async prepare(page) {
     await pressButton(page, "Threads");
-    await page.getByText("No threads yet").waitFor();
+    await waitForText(page, "No threads yet");
   },
 });
 
-defineScenario("temporary-arabic", {
+defineScenario("temporary", {
   route: createPromptRoute("How do I fix a zipper that splits?"),
   stores: {
     settings: {
       region: "US",
-      language: "ar",
+      language: "en",
       saveHistory: false,
       appearance: "system",
       hasChosenRegion: true,

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import solutions from "../fakes/solutions.json";
 import type { InitialRoute } from "../launch-options";
+import { pressButton, waitForButton, waitForText } from "./page-actions";
 import { defineScenario } from "./scenario";
 
 const PHOTO_ROUTE: InitialRoute = {
@@ -16,8 +17,8 @@ function defineTypedScenario(name: string, problem: string): void {
     route: { name: "Homework" },
     async prepare(page) {
       await page.getByRole("textbox").fill(problem);
-      await page.getByRole("button", { name: "Solve" }).click();
-      await page.getByRole("button", { name: "Edit problem" }).waitFor();
+      await pressButton(page, "Solve");
+      await waitForButton(page, "Edit problem");
     },
   });
 }
@@ -30,12 +31,12 @@ async function answerQuestion(page: Page): Promise<void> {
 defineScenario("camera", {
   route: { name: "Lens", params: { mode: "homework" } },
   settings: { cameraScene: "shoe" },
-  prepare: (page) => page.getByRole("button", { name: "Type a problem" }).waitFor(),
+  prepare: (page) => waitForButton(page, "Type a problem"),
 });
 
 defineScenario("solution", {
   route: PHOTO_ROUTE,
-  prepare: (page) => page.getByText("Checked").waitFor(),
+  prepare: (page) => waitForText(page, "Checked"),
 });
 
 defineScenario("loading", {
@@ -47,12 +48,21 @@ defineScenario("loading", {
 defineScenario("no-text", {
   route: PHOTO_ROUTE,
   settings: { lensResult: "empty" },
-  prepare: (page) => page.getByText("No problem found").waitFor(),
+  prepare: (page) => waitForText(page, "No problem found"),
+});
+
+defineScenario("error", {
+  route: { name: "Homework" },
+  settings: { forcedErrorStatus: 500 },
+  async prepare(page) {
+    await pressButton(page, "1/2 + 2/3");
+    await waitForButton(page, "Retry");
+  },
 });
 
 defineScenario("editing", {
   route: PHOTO_ROUTE,
-  prepare: (page) => page.getByRole("button", { name: "Edit problem" }).click(),
+  prepare: (page) => pressButton(page, "Edit problem"),
 });
 
 defineScenario("typing", {
@@ -68,17 +78,29 @@ defineTypedScenario("out-of-reach", "Why do clouds show the weather to come?");
 
 defineScenario("results-card", {
   route: { name: "Results", params: { query: "70 °F → °C" } },
-  prepare: (page) => page.getByRole("button", { name: "Show steps" }).waitFor(),
+  prepare: (page) => waitForButton(page, "Show steps"),
 });
 
 defineScenario("results-card-steps", {
   route: { name: "Results", params: { query: "1/2 + 2/3" } },
-  prepare: (page) => page.getByRole("button", { name: "Show steps" }).click(),
+  prepare: (page) => pressButton(page, "Show steps"),
 });
 
 defineScenario("quiz", {
   route: QUIZ_ROUTE,
   prepare: (page) => page.getByRole("radio").first().waitFor(),
+});
+
+defineScenario("quiz-loading", {
+  route: QUIZ_ROUTE,
+  settings: { latencyMs: 29_000 },
+  prepare: (page) => page.getByRole("progressbar").last().waitFor(),
+});
+
+defineScenario("quiz-offline", {
+  route: QUIZ_ROUTE,
+  settings: { isOffline: true },
+  prepare: (page) => waitForButton(page, "Retry"),
 });
 
 defineScenario("quiz-answered", {
@@ -92,19 +114,4 @@ defineScenario("quiz-score", {
     const { length } = solutions["1/2 + 2/3"].quiz;
     for (let index = 0; index < length; index += 1) await answerQuestion(page);
   },
-});
-
-defineScenario("arabic", {
-  route: PHOTO_ROUTE,
-  stores: {
-    settings: {
-      region: "EG",
-      language: "ar",
-      saveHistory: true,
-      appearance: "system",
-      hasChosenRegion: true,
-      hasChosenLanguage: true,
-    },
-  },
-  prepare: (page) => page.getByText("تم التحقق").waitFor(),
 });

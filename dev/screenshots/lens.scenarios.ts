@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import type { FakeSettings } from "../fakes/controls";
 import type { LensMode } from "@/navigation/routes";
 
+import type { FakeSettings } from "../fakes/controls";
+import { pressButton, waitForButton, waitForText } from "./page-actions";
 import { defineScenario } from "./scenario";
 
 interface ResultsScenario {
@@ -21,7 +22,7 @@ function defineResultsScenario(
     settings: { cameraScene: "shoe", ...settings },
     async prepare(page) {
       if (words) await page.getByRole("textbox", { name: "Add words" }).fill(words);
-      await page.getByRole("button", { name: "Take photo" }).click();
+      await pressButton(page, "Take photo");
       await prepare(page);
     },
   });
@@ -36,54 +37,60 @@ defineScenario("camera", {
 defineScenario("denied", {
   route: { name: "Lens" },
   settings: { isCameraDenied: true },
-  prepare: (page) => page.getByRole("button", { name: "Open settings" }).waitFor(),
+  prepare: (page) => waitForButton(page, "Open settings"),
 });
 
-defineResultsScenario("visual", { prepare: (page) => page.getByText("Running shoe ·").waitFor() });
+defineScenario("camera-busy", {
+  route: { name: "Lens", params: { mode: "homework" } },
+  settings: { cameraScene: "shoe", isCameraBusy: true },
+  prepare: (page) => waitForButton(page, "Retry"),
+});
+
+defineResultsScenario("visual", { prepare: (page) => waitForText(page, "Running shoe ·") });
 
 defineResultsScenario("shopping", {
   words: "blue",
-  prepare: (page) => page.getByText("$64").waitFor(),
+  prepare: (page) => waitForText(page, "$64"),
 });
 
 defineResultsScenario("sources", {
   async prepare(page) {
     await page.getByRole("tab", { name: "Source pages" }).click();
-    await page.getByText("Oldest").waitFor();
+    await waitForText(page, "Oldest");
   },
 });
 
 defineResultsScenario("task", {
   words: "how to clean",
-  prepare: (page) => page.getByText("Overview").waitFor(),
+  prepare: (page) => waitForText(page, "Overview"),
 });
 
 defineResultsScenario("identify", {
   mode: "identify",
   settings: { cameraScene: "bird" },
-  prepare: (page) => page.getByText("Erithacus rubecula").waitFor(),
+  prepare: (page) => waitForText(page, "Erithacus rubecula"),
 });
 
 defineResultsScenario("identify-unsure", {
   mode: "identify",
   settings: { cameraScene: "plant" },
-  prepare: (page) => page.getByText("Not sure").waitFor(),
+  prepare: (page) => waitForText(page, "Not sure"),
 });
 
 defineResultsScenario("qr", {
   settings: { lensResult: "qr" },
-  prepare: (page) => page.getByText("QR code").waitFor(),
+  prepare: (page) => waitForText(page, "QR code"),
 });
 
 defineResultsScenario("barcode", {
   mode: "shop",
   settings: { lensResult: "barcode" },
-  prepare: (page) => page.getByText("Same barcode").waitFor(),
+  prepare: (page) => waitForText(page, "Same barcode"),
 });
 
 defineResultsScenario("empty", {
   settings: { lensResult: "empty" },
-  prepare: (page) => page.getByText("No similar images").waitFor(),
+  prepare: (page) => waitForText(page, "No similar images"),
 });
 
 defineResultsScenario("loading", {
@@ -93,13 +100,13 @@ defineResultsScenario("loading", {
 
 defineResultsScenario("offline", {
   settings: { isOffline: true },
-  prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor(),
+  prepare: (page) => waitForButton(page, "Retry"),
 });
 
 defineResultsScenario("crop", {
   settings: { cameraScene: "bird" },
   async prepare(page) {
-    await page.getByRole("button", { name: "Search part of the photo" }).click();
+    await pressButton(page, "Search part of the photo");
     await page.getByRole("button", { name: "Search this area" }).hover();
   },
 });
@@ -107,14 +114,24 @@ defineResultsScenario("crop", {
 defineResultsScenario("transform", {
   settings: { cameraScene: "bird" },
   async prepare(page) {
-    await page.getByRole("button", { name: "Transform photo" }).click();
+    await pressButton(page, "Transform photo");
     await page.getByRole("checkbox", { name: "Enhance" }).click();
     await page.getByRole("button", { name: "Share or save", disabled: false }).waitFor();
   },
 });
 
+defineResultsScenario("transform-error", {
+  settings: { cameraScene: "bird", streamFault: "cut" },
+  async prepare(page) {
+    await pressButton(page, "Transform photo");
+    await page.getByRole("textbox", { name: "Describe a change" }).fill("Add snow");
+    await pressButton(page, "Apply change");
+    await waitForButton(page, "Retry");
+  },
+});
+
 async function attachFile(page: Page, rowName: string, fileName: string): Promise<void> {
-  await page.getByRole("button", { name: "Add a photo or video" }).click();
+  await pressButton(page, "Add a photo or video");
   const chooserPromise = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: rowName }).click();
   await (await chooserPromise).setFiles(`${__dirname}/../sites/images/${fileName}`);

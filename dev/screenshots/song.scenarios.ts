@@ -1,61 +1,58 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton, waitForText } from "./page-actions";
 import { defineScenario } from "./scenario";
 
 const route = { name: "Song" } as const;
 
-/** Presses `button` and waits until the screen shows `text`. */
-function record(button: string, text: string): (page: Page) => Promise<void> {
+/** Returns a `prepare` function that presses `button` and waits until the screen shows `text`. */
+function recordUntil(button: string, text: string): (page: Page) => Promise<void> {
   return async (page) => {
-    await page.getByRole("button", { name: button }).click();
-    await page.getByText(text).waitFor();
+    await pressButton(page, button);
+    await waitForText(page, text);
   };
 }
 
-function waitForText(text: string): (page: Page) => Promise<void> {
-  return (page) => page.getByText(text).waitFor();
-}
-
-defineScenario("start", { route, prepare: waitForText("What’s this song?") });
+defineScenario("start", { route, prepare: (page) => waitForText(page, "What’s this song?") });
 
 defineScenario("offline", {
   route,
   settings: { isOffline: true },
-  prepare: waitForText("You’re offline"),
+  prepare: (page) => waitForText(page, "You’re offline"),
 });
 
-defineScenario("recording", { route, prepare: record("Listen nearby", "9 seconds left") });
+defineScenario("recording", { route, prepare: recordUntil("Listen nearby", "9 seconds left") });
 
 defineScenario("matching", {
   route,
   settings: { latencyMs: 29_000 },
-  prepare: record("Hum", "Finding your song"),
+  prepare: recordUntil("Hum", "Finding your song"),
 });
 
-defineScenario("matches", { route, prepare: record("Hum", "92% match") });
+defineScenario("matches", { route, prepare: recordUntil("Hum", "92% match") });
 
-defineScenario("nearby-match", { route, prepare: record("Listen nearby", "99% match") });
+defineScenario("nearby-match", { route, prepare: recordUntil("Listen nearby", "99% match") });
 
 defineScenario("no-match", {
   route,
   settings: { isSongUnknown: true },
-  prepare: record("Hum", "No match"),
+  prepare: recordUntil("Hum", "No match"),
 });
 
 defineScenario("microphone-busy", {
   route,
   settings: { isMicrophoneBusy: true },
-  prepare: record("Hum", "The microphone is busy"),
+  prepare: recordUntil("Hum", "The microphone is busy"),
 });
 
 defineScenario("error", {
   route,
   settings: { forcedErrorStatus: 500 },
-  prepare: record("Hum", "Something went wrong"),
+  prepare: recordUntil("Hum", "Something went wrong"),
 });
 
 defineScenario("microphone-denied", {
   route,
   settings: { isMicrophoneDenied: true },
-  prepare: waitForText("Allow microphone access"),
+  prepare: (page) => waitForText(page, "Allow microphone access"),
 });

@@ -1,14 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import type { FakeSettings } from "../fakes/controls";
-
+import { pressButton, waitForButton, waitForText } from "./page-actions";
 import { defineScenario } from "./scenario";
-
-const pressButton = (page: Page, name: string): Promise<void> =>
-  page.getByRole("button", { name }).last().click();
-
-const waitForText = (page: Page, text: string): Promise<void> =>
-  page.getByText(text).last().waitFor();
 
 function defineCameraScenario(
   name: string,
@@ -40,15 +34,22 @@ defineCameraScenario("live-unknown-language", { translationResult: "source_unkno
   waitForText(page, "Which language is this?"),
 );
 
+defineCameraScenario("live-front-camera", {}, async (page) => {
+  await pressButton(page, "Switch camera");
+  await waitForText(page, "Dish of the day");
+});
+
+defineCameraScenario("live-offline", { isOffline: true }, (page) =>
+  waitForText(page, "Translation needs a connection"),
+);
+
 defineResultScenario("result", {}, (page) => waitForText(page, "Listen"));
 
 defineResultScenario("loading", { latencyMs: 25_000 }, (page) =>
   page.getByLabel("Loading").last().waitFor(),
 );
 
-defineResultScenario("error", { forcedErrorStatus: 500 }, (page) =>
-  page.getByRole("button", { name: "Retry" }).waitFor(),
-);
+defineResultScenario("error", { forcedErrorStatus: 500 }, (page) => waitForButton(page, "Retry"));
 
 defineResultScenario("no-text", { cameraScene: "plant" }, (page) =>
   waitForText(page, "No text found"),

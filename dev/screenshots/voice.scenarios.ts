@@ -28,6 +28,11 @@ defineScenario("sheet-not-understood", {
   prepare: reachText("Didn’t catch that", "Search by voice"),
 });
 
+defineScenario("sheet-error", {
+  settings: { forcedErrorStatus: 500 },
+  prepare: reachText("Retry", "Search by voice"),
+});
+
 defineScenario("sheet-denied", {
   settings: { isMicrophoneDenied: true },
   prepare: reachText("Allow microphone access", "Search by voice"),
@@ -58,6 +63,12 @@ defineScenario("live-failed", {
   route,
   settings: { cameraScene, liveQuestions: ["fix zipper"], streamFault: "cut" },
   prepare: reachText("That answer didn’t finish"),
+});
+
+defineScenario("live-offline", {
+  route,
+  settings: { cameraScene, isOffline: true },
+  prepare: reachText("You’re offline"),
 });
 
 defineScenario("live-microphone-busy", {
