@@ -6,10 +6,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
-	"runtime"
 	"time"
-
-	"golang.org/x/sync/semaphore"
 
 	"querent/internal/chat"
 	"querent/internal/search"
@@ -40,9 +37,8 @@ type Options struct {
 
 // Service answers questions. It is safe for concurrent use.
 type Service struct {
-	search     *search.Service
-	options    Options
-	photoSlots *semaphore.Weighted
+	search  *search.Service
+	options Options
 }
 
 // NewService returns a Service that quotes its answers, or generates them when options.Chat is set.
@@ -50,7 +46,7 @@ func NewService(webSearch *search.Service, options Options) *Service {
 	if options.AfterFunc == nil {
 		options.AfterFunc = time.AfterFunc
 	}
-	return &Service{search: webSearch, options: options, photoSlots: semaphore.NewWeighted(int64(max(1, runtime.GOMAXPROCS(0)/2)))}
+	return &Service{search: webSearch, options: options}
 }
 
 // Kind says how an Answer was made.

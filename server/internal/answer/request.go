@@ -108,10 +108,6 @@ func (s *Service) describePhoto(ctx context.Context, photo []byte, language stri
 	if s.options.PhotoDescriber == nil {
 		return photoDescription{}, nil
 	}
-	if err := s.photoSlots.Acquire(ctx, 1); err != nil {
-		return photoDescription{}, err
-	}
-	defer s.photoSlots.Release(1)
 	labels, text, err := s.options.PhotoDescriber.DescribePhoto(ctx, photo, language)
 	return photoDescription{label: cmp.Or(labels...), text: strings.TrimSpace(text)}, err
 }

@@ -54,3 +54,42 @@ func TestCanceledRequestsLeaveTheQueue(t *testing.T) {
 		}
 	})
 }
+
+// startYieldingRequest starts a request that yields its slot and then waits until ctx is done.
+func startYieldingRequest(ctx context.Context, limiter *Limiter) error {
+	results := make(chan error, 1)
+	go func() {
+		err := limiter.Run(ctx, func(ctx context.Context) {
+			results <- YieldSlot(ctx)
+			<-ctx.Done()
+		})
+		if err != nil {
+			results <- err
+		}
+	}()
+	return <-results
+}
+
+func TestYieldedRequestsFreeTheirSlotUpToALimit(t *testing.T) {
+	limiter := NewLimiter(1)
+	for range maxYieldedRequests {
+		if err := startYieldingRequest(t.Context(), limiter); err != nil {
+			t.Fatal(err)
+		}
+	}
+
+	if err := startYieldingRequest(t.Context(), limiter); err == nil {
+		t.Error("expected the request past the limit to be refused")
+	}
+}
+
+func TestEndedRequestsDoNotCountAsYielded(t *testing.T) {
+	limiter := NewLimiter(1)
+	for range maxYieldedRequests + 1 {
+		var yieldError error
+		err := limiter.Run(t.Context(), func(ctx context.Context) { yieldError = YieldSlot(ctx) })
+		if err := errors.Join(err, yieldError); err != nil {
+			t.Fatal(err)
+		}
+	}
+}

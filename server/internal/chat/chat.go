@@ -12,6 +12,8 @@ import (
 	"strings"
 
 	"github.com/sashabaranov/go-openai"
+
+	"querent/internal/capacity"
 )
 
 var (
@@ -67,6 +69,9 @@ func (c *Client) Stream(ctx context.Context, request Request) iter.Seq2[string, 
 // CompleteJSON constrains the reply to schema, a JSON Schema document, and decodes it into target.
 // Servers differ in what they enforce, so the caller validates the values.
 func (c *Client) CompleteJSON(ctx context.Context, request Request, schema string, target any) error {
+	if err := capacity.YieldSlot(ctx); err != nil {
+		return err
+	}
 	apiRequest := request.toAPIRequest(c.config.Model)
 	apiRequest.ResponseFormat = &openai.ChatCompletionResponseFormat{
 		Type:       openai.ChatCompletionResponseFormatTypeJSONSchema,

@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"encoding/base64"
+	"fmt"
 	"net/http"
 	"runtime"
 	"testing"
@@ -11,6 +12,7 @@ import (
 	"querent/internal/app/apptest"
 	"querent/internal/httpapi"
 	"querent/internal/photo/phototest"
+	"querent/internal/speech/speechtest"
 )
 
 // startFullServer returns a server whose slots and queue are taken until the test ends.
@@ -49,4 +51,18 @@ func TestServerAtCapacity(t *testing.T) {
 	t.Run("answers a text search", func(t *testing.T) {
 		mustSendJSON(t, server.Client, http.MethodPost, "/search", textSearch, nil)
 	})
+}
+
+func TestRequestFreesItsSlotWhileItWaitsForAModelServer(t *testing.T) {
+	var server *apptest.Server
+	server = startWithTranscriptionServer(t, func(w http.ResponseWriter, r *http.Request) {
+		// Taking every slot blocks, and the transcription times out, while the request holds one.
+		for range max(1, runtime.GOMAXPROCS(0)/2) {
+			if _, err := server.App.Capacity.Acquire(r.Context()); err != nil {
+				return
+			}
+		}
+		fmt.Fprint(w, `{"text": "hello"}`)
+	})
+	requireTranscript(t, server, speechtest.MustSynthesize(t, "hello there"), "en", "hello")
 }

@@ -43,13 +43,9 @@ func limitConcurrency(operations operationTable, limiter *capacity.Limiter) Midd
 				next.ServeHTTP(w, r)
 				return
 			}
-			release, err := limiter.Acquire(r.Context())
-			if err != nil {
+			if err := limiter.Run(r.Context(), func(ctx context.Context) { next.ServeHTTP(w, r.WithContext(ctx)) }); err != nil {
 				writeProblem(w, r, err)
-				return
 			}
-			defer release()
-			next.ServeHTTP(w, r)
 		})
 	}
 }

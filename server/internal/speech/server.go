@@ -16,6 +16,7 @@ import (
 	"querent/internal/analysis"
 	"querent/internal/apperror"
 	"querent/internal/audio"
+	"querent/internal/capacity"
 	"querent/internal/chat"
 )
 
@@ -25,6 +26,9 @@ const maxResponseBytes = 1 << 20
 var annotationPattern = regexp.MustCompile(`\[[^\]]*\]|^\s*\([^)]*\)\s*$|♪`)
 
 func (s *Service) transcribeOnServer(ctx context.Context, samples []int16, language string) (string, error) {
+	if err := capacity.YieldSlot(ctx); err != nil {
+		return "", err
+	}
 	text, err := s.requestTranscription(ctx, audio.EncodeWAV(samples, SampleRate), analysis.GetBaseLanguage(language))
 	if ctx.Err() != nil {
 		return "", ctx.Err()
