@@ -144,6 +144,16 @@ func TestImportKeepsACrawledPage(t *testing.T) {
 	}
 }
 
+func TestProductURLIsNormalizedAsACrawledOneIs(t *testing.T) {
+	server := apptest.Start(t, apptest.Options{})
+
+	importContent(t, server, "url,title,image\nhttps://SHOP.example/shoe?utm_source=feed,Runner,shoe.jpg\n")
+
+	if title := getPageTitle(t, server); title != "Runner" {
+		t.Errorf("title at %s = %q, expected Runner", shoeURL, title)
+	}
+}
+
 func TestCrawlKeepsAnImportedProduct(t *testing.T) {
 	server := apptest.Start(t, apptest.Options{})
 	importContent(t, server, shoeFile)

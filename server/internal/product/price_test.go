@@ -17,6 +17,10 @@ func TestParsePriceReadsSpreadsheetFormats(t *testing.T) {
 		{"CHF 1'299.00", "", "1299.00 CHF"},
 		{"$64.00", "CAD", "64.00 CAD"},
 		{"12,800", "JPY", "12800.00 JPY"},
+		{"6.45E+01", "USD", "64.50 USD"},
+		{"1,299e3", "EUR", "1299.00 EUR"},
+		{"19.989999999999998", "USD", "19.99 USD"},
+		{"64.5000", "USD", "64.50 USD"},
 		{"", "USD", " "},
 	}
 	for _, testCase := range cases {
@@ -33,6 +37,7 @@ func TestParsePriceNamesTheCauseOfARejection(t *testing.T) {
 	cases := []struct{ price, currency, expectedMessage string }{
 		{"1.299", "EUR", "ambiguous"},
 		{"1,299", "", "ambiguous"},
+		{"64.5678", "USD", "two decimals"},
 		{"-5", "USD", "non-negative"},
 		{"free", "USD", "non-negative"},
 		{"5k", "USD", "non-negative"},
