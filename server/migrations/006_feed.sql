@@ -24,7 +24,6 @@ CREATE INDEX ON feeds (icon_id);
 CREATE TABLE feed_cards (
     id               bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
     url              text COLLATE "C" NOT NULL UNIQUE,
-    host             text NOT NULL,
     kind             text NOT NULL,
     title            text NOT NULL,
     summary          text NOT NULL,

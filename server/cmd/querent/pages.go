@@ -29,14 +29,14 @@ func newImportPagesCommand() *cobra.Command {
 func newRemovePagesCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "pages URL_PREFIX|ID",
-		Short: "Remove pages from the index and keep the crawler from adding them again",
+		Short: "Remove pages from the index and the feed, and keep the crawler from adding them again",
 		Args:  cobra.ExactArgs(1),
 		RunE: runWithApp(func(command *cobra.Command, arguments []string, application *app.App) error {
 			selector, err := ingest.ParseSelector(arguments[0])
 			if err != nil {
 				return err
 			}
-			removedCount, err := application.Crawler.RemovePages(command.Context(), selector)
+			removedCount, err := application.RemovePages(command.Context(), selector)
 			if err != nil {
 				return err
 			}

@@ -119,7 +119,7 @@ func (a *App) buildServices(ctx context.Context, overrides Overrides) error {
 		return err
 	}
 	a.buildAnswerServices()
-	a.Feeds = &feed.Service{Pool: a.Pool, Fetcher: a.Fetcher, Images: a.Images, Pages: a.Pages, Crawler: a.Crawler, Now: time.Now}
+	a.Feeds = &feed.Service{Pool: a.Pool, Fetcher: a.Fetcher, Images: a.Images, Pages: a.Pages, WebSearch: a.Search, Crawler: a.Crawler, Now: time.Now}
 	return a.buildAccountServices(overrides)
 }
 

@@ -95,7 +95,7 @@ func (c *Crawler) updateIndex(ctx context.Context, visits []*visit) error {
 		return err
 	}
 	// The operator can have removed a page while it was being downloaded.
-	excludedURLs, err := c.filterExcludedURLs(ctx, writtenURLs)
+	excludedURLs, err := c.FilterExcludedURLs(ctx, writtenURLs)
 	if err != nil {
 		return err
 	}

@@ -7,7 +7,6 @@ import (
 	"net/http"
 	"net/url"
 	"slices"
-	"strconv"
 	"strings"
 	"sync"
 	"time"
@@ -16,10 +15,7 @@ import (
 	"querent/internal/robots"
 )
 
-const (
-	maxCrawlDelay = time.Minute
-	maxRetryAfter = 24 * time.Hour
-)
+const maxCrawlDelay = time.Minute
 
 // errPaused means that a request was not sent because the host asked for a pause.
 var errPaused = errors.New("the host asked for a pause")
@@ -85,19 +81,8 @@ func (h *host) get(ctx context.Context, request fetch.Request) (*fetch.Response,
 	wait := h.getDelay()
 	if err == nil && (response.StatusCode == http.StatusTooManyRequests || response.StatusCode == http.StatusServiceUnavailable) {
 		h.isPaused = true
-		wait = max(computeRetryDelay(wait, 1), parseRetryAfter(response.Header.Get("Retry-After"), time.Now()))
+		wait = max(computeRetryDelay(wait, 1), response.ParseRetryAfter(time.Now()))
 	}
 	h.nextRequestAt = time.Now().Add(wait)
 	return response, err
-}
-
-// parseRetryAfter returns 0 for a missing or invalid value.
-func parseRetryAfter(value string, now time.Time) time.Duration {
-	if seconds, err := strconv.ParseUint(value, 10, 32); err == nil {
-		return min(time.Duration(seconds)*time.Second, maxRetryAfter)
-	}
-	if date, err := http.ParseTime(value); err == nil {
-		return min(max(0, date.Sub(now)), maxRetryAfter)
-	}
-	return 0
 }

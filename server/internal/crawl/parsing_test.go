@@ -9,21 +9,6 @@ import (
 	"querent/internal/robots"
 )
 
-func TestParseRetryAfter(t *testing.T) {
-	now := time.Date(2030, time.May, 4, 12, 0, 0, 0, time.UTC)
-	for value, expected := range map[string]time.Duration{
-		"120":                           2 * time.Minute,
-		"Sat, 04 May 2030 12:00:30 GMT": 30 * time.Second,
-		"Sat, 04 May 2030 11:00:00 GMT": 0,
-		"99999999":                      maxRetryAfter,
-		"soon":                          0,
-	} {
-		if actual := parseRetryAfter(value, now); actual != expected {
-			t.Errorf("parseRetryAfter(%q) = %v, expected %v", value, actual, expected)
-		}
-	}
-}
-
 func TestDelayIsTheLongerOfOptionAndCrawlDelay(t *testing.T) {
 	for crawlDelay, expected := range map[time.Duration]time.Duration{0: time.Second, 5 * time.Second: 5 * time.Second, time.Hour: maxCrawlDelay} {
 		host := &host{delay: time.Second, rules: robots.Rules{CrawlDelay: crawlDelay}}
@@ -74,6 +59,19 @@ func FuzzParseSitemap(f *testing.F) {
 			if entry.Location == "" {
 				t.Error("an entry has no location")
 			}
+		}
+	})
+}
+
+func FuzzReadSeeds(f *testing.F) {
+	f.Add("\uFEFFhttp://a.example/ # first\r\n# note\r\n")
+	f.Fuzz(func(t *testing.T, content string) {
+		seedURLs, err := ReadSeeds(strings.NewReader(content))
+		if err != nil || len(seedURLs) == 0 {
+			return
+		}
+		if _, err := parseSeeds(seedURLs, Options{MaxPages: 1}); err != nil {
+			t.Errorf("seeds %q: %v", seedURLs, err)
 		}
 	})
 }

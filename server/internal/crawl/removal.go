@@ -13,14 +13,14 @@ import (
 const isURLExcluded = `EXISTS (SELECT FROM crawl_exclusions e WHERE e.url = new.url OR (e.is_prefix AND starts_with(new.url, e.url)))`
 
 // RemovePages removes the selected pages from the indexes and the frontier, keeps links, sitemaps
-// and feeds from adding them again, and returns their count.
-func (c *Crawler) RemovePages(ctx context.Context, selector ingest.Selector) (int, error) {
+// and feeds from adding them again, and returns their URLs.
+func (c *Crawler) RemovePages(ctx context.Context, selector ingest.Selector) ([]string, error) {
 	excludedURLs := []string{selector.URLPrefix}
 	isPrefix := selector.URLPrefix != ""
 	var err error
 	if !isPrefix {
 		if excludedURLs, err = c.pages.ListURLs(ctx, selector); err != nil {
-			return 0, err
+			return nil, err
 		}
 	}
 	// The exclusion comes first, so that a batch in progress either sees it or has its pages listed below.
@@ -30,17 +30,18 @@ func (c *Crawler) RemovePages(ctx context.Context, selector ingest.Selector) (in
 			ON CONFLICT (url) DO UPDATE SET is_prefix = crawl_exclusions.is_prefix OR $2)
 		DELETE FROM crawl_urls WHERE url = ANY($1) OR ($2 AND url ^@ ANY($1))`, excludedURLs, isPrefix)
 	if err != nil {
-		return 0, fmt.Errorf("exclude %q from crawling: %w", excludedURLs, err)
+		return nil, fmt.Errorf("exclude %q from crawling: %w", excludedURLs, err)
 	}
 	if isPrefix {
 		if excludedURLs, err = c.pages.ListURLs(ctx, selector); err != nil {
-			return 0, err
+			return nil, err
 		}
 	}
-	return len(excludedURLs), c.pages.DeletePages(ctx, excludedURLs)
+	return excludedURLs, c.pages.DeletePages(ctx, excludedURLs)
 }
 
-func (c *Crawler) filterExcludedURLs(ctx context.Context, urls []string) ([]string, error) {
+// FilterExcludedURLs returns those of urls that the operator has removed.
+func (c *Crawler) FilterExcludedURLs(ctx context.Context, urls []string) ([]string, error) {
 	rows, _ := c.pool.Query(ctx, `SELECT url FROM unnest($1::text[]) AS new (url) WHERE `+isURLExcluded, urls)
 	excludedURLs, err := pgx.CollectRows(rows, pgx.RowTo[string])
 	if err != nil {

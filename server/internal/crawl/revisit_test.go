@@ -115,8 +115,8 @@ func crawlAndRemove(t *testing.T, web *fakeWeb, urlPrefix string) {
 	web.setPage(home, formatLinks("private/page"))
 	web.setPage(home + "private/page")
 	web.crawl(t, home)
-	if count, err := web.crawler.RemovePages(t.Context(), ingest.Selector{URLPrefix: urlPrefix}); err != nil || count != 1 {
-		t.Fatalf("RemovePages = %d, %v, expected 1", count, err)
+	if urls, err := web.crawler.RemovePages(t.Context(), ingest.Selector{URLPrefix: urlPrefix}); err != nil || len(urls) != 1 {
+		t.Fatalf("RemovePages = %q, %v, expected one URL", urls, err)
 	}
 }
 

@@ -42,7 +42,7 @@ func downloadRobotsFile(ctx context.Context, get getFunc, origin string) ([]byte
 // saveRobotsFile applies content to host and adds the sitemaps that it names to the frontier.
 func (c *Crawler) saveRobotsFile(ctx context.Context, host *host, content []byte) error {
 	host.rules = robots.Parse(string(content), fetch.ProductToken)
-	host.nextRequestAt = later(host.nextRequestAt, time.Now().Add(host.getDelay()))
+	host.nextRequestAt = selectLaterTime(host.nextRequestAt, time.Now().Add(host.getDelay()))
 	if len(host.prefixes) > 0 {
 		if err := insertDiscoveries(ctx, c.pool, listSitemaps(host)); err != nil {
 			return err
@@ -56,7 +56,7 @@ func (c *Crawler) saveRobotsFile(ctx context.Context, host *host, content []byte
 	return nil
 }
 
-func later(a, b time.Time) time.Time {
+func selectLaterTime(a, b time.Time) time.Time {
 	if a.After(b) {
 		return a
 	}

@@ -7,8 +7,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-
-	"querent/internal/index"
 )
 
 // cardRetention is the age at which a card is deleted, once its feed no longer lists it.
@@ -27,10 +25,7 @@ func (s *Service) writeCards(ctx context.Context, write func(tx pgx.Tx) error) e
 // storeCards creates or updates the card of each story. A card is identified by its URL, and
 // follows its GUID to a new URL, so that it keeps its id, date and dismissals through an edit.
 func (s *Service) storeCards(ctx context.Context, feed feedRecord, feedTitle string, stories []*story) error {
-	urls := make([]string, len(stories))
-	for position, story := range stories {
-		urls[position] = story.URL
-	}
+	urls := listURLs(stories)
 	batch := &pgx.Batch{}
 	batch.Queue("UPDATE feeds SET title = $2, icon_id = nullif($3, '') WHERE id = $1", feed.ID, feedTitle, feed.IconID)
 	// Oldest first, so that ids order the stories of equal date as the feed does.
@@ -41,15 +36,15 @@ func (s *Service) storeCards(ctx context.Context, feed feedRecord, feedTitle str
 				AND url <> ALL($4) AND NOT EXISTS (SELECT FROM feed_cards WHERE url = $3)`, feed.ID, story.GUID, story.URL, urls)
 		batch.Queue(`
 			WITH card AS (
-				INSERT INTO feed_cards AS card (url, host, kind, title, summary, source_image_url, image_id, published_at)
-				VALUES ($4, $5, $6, $7, $8, $9, nullif($10, ''), $11)
+				INSERT INTO feed_cards AS card (url, kind, title, summary, source_image_url, image_id, published_at)
+				VALUES ($4, $5, $6, $7, $8, nullif($9, ''), $10)
 				ON CONFLICT (url) DO UPDATE SET
-					host = $5, kind = $6, title = $7, summary = $8, source_image_url = $9, image_id = coalesce(excluded.image_id, card.image_id)
+					kind = $5, title = $6, summary = $7, source_image_url = $8, image_id = coalesce(excluded.image_id, card.image_id)
 				RETURNING id, published_at
 			)
 			INSERT INTO feed_items (card_id, feed_id, guid, interest_id, published_at) SELECT id, $1, $2, $3, published_at FROM card
 			ON CONFLICT (card_id, feed_id) DO UPDATE SET guid = $2`,
-			feed.ID, story.GUID, feed.InterestID, story.URL, index.GetHost(story.URL), story.Kind, story.Title, story.Summary, story.ImageURL, story.imageID, story.PublishedAt)
+			feed.ID, story.GUID, feed.InterestID, story.URL, story.Kind, story.Title, story.Summary, story.ImageURL, story.imageID, story.PublishedAt)
 	}
 	return s.writeCards(ctx, func(tx pgx.Tx) error {
 		if err := tx.SendBatch(ctx, batch).Close(); err != nil {
@@ -57,6 +52,13 @@ func (s *Service) storeCards(ctx context.Context, feed feedRecord, feedTitle str
 		}
 		const isExpired = "feed_id = $1 AND published_at < $2 AND card_id NOT IN (SELECT id FROM feed_cards WHERE url = ANY($3))"
 		return deleteItems(ctx, tx, isExpired, feed.ID, s.Now().Add(-cardRetention), urls)
+	})
+}
+
+// RemoveCards deletes the cards that link to one of urls.
+func (s *Service) RemoveCards(ctx context.Context, urls []string) error {
+	return s.writeCards(ctx, func(tx pgx.Tx) error {
+		return deleteItems(ctx, tx, "card_id IN (SELECT id FROM feed_cards WHERE url = ANY($1))", urls)
 	})
 }
 

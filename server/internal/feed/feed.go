@@ -10,19 +10,22 @@ import (
 	"querent/internal/fetch"
 	"querent/internal/imagestore"
 	"querent/internal/ingest"
+	"querent/internal/search"
 )
 
-// Crawler fetches pages in the background.
+// Crawler fetches pages in the background, and records which URLs the operator has removed.
 type Crawler interface {
 	Enqueue(ctx context.Context, urls []string) error
+	FilterExcludedURLs(ctx context.Context, urls []string) ([]string, error)
 }
 
 // Service manages feeds, cards and interests.
 type Service struct {
-	Pool    *pgxpool.Pool
-	Fetcher *fetch.Fetcher
-	Images  *imagestore.Store
-	Pages   *ingest.Service
+	Pool      *pgxpool.Pool
+	Fetcher   *fetch.Fetcher
+	Images    *imagestore.Store
+	Pages     *ingest.Service
+	WebSearch *search.Service
 	// Crawler replaces the indexed summary of a new card with the whole page.
 	Crawler Crawler
 	Now     func() time.Time

@@ -18,6 +18,7 @@ import (
 	"querent/internal/imagestore"
 	"querent/internal/index"
 	"querent/internal/ingest"
+	"querent/internal/search"
 )
 
 func TestMain(m *testing.M) { databasetest.Main(m) }
@@ -46,6 +47,7 @@ func newFixture(t *testing.T) *fixture {
 	f.requireNoError(err)
 	f.Service = &Service{Pool: pool, Fetcher: fetchtest.NewFetcher(t, f), Images: imagestore.New(pool), Crawler: f, Now: func() time.Time { return f.now }}
 	f.Pages = ingest.NewService(pool, f.Index, f.Images, stubImageIndexer{})
+	f.WebSearch = search.NewService(f.Index, f.Now)
 	return f
 }
 
@@ -61,6 +63,8 @@ func (f *fixture) Enqueue(_ context.Context, urls []string) error {
 	f.queuedURLs = append(f.queuedURLs, urls...)
 	return nil
 }
+
+func (*fixture) FilterExcludedURLs(context.Context, []string) ([]string, error) { return nil, nil }
 
 func (f *fixture) requireNoError(err error) {
 	f.t.Helper()

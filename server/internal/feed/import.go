@@ -41,6 +41,11 @@ type story struct {
 // importDocument turns the newest items of document into cards and indexed pages.
 func (s *Service) importDocument(ctx context.Context, feed feedRecord, document *syndication.Document) (cardCount int, err error) {
 	stories := selectStories(document)
+	excludedURLs, err := s.Crawler.FilterExcludedURLs(ctx, listURLs(stories))
+	if err != nil {
+		return 0, err
+	}
+	stories = slices.DeleteFunc(stories, func(story *story) bool { return slices.Contains(excludedURLs, story.URL) })
 	if err := s.compareWithStored(ctx, stories); err != nil {
 		return 0, err
 	}
@@ -64,6 +69,14 @@ func selectStories(document *syndication.Document) []*story {
 		}
 	}
 	return stories
+}
+
+func listURLs(stories []*story) []string {
+	urls := make([]string, len(stories))
+	for position, story := range stories {
+		urls[position] = story.URL
+	}
+	return urls
 }
 
 func (s *Service) compareWithStored(ctx context.Context, stories []*story) error {

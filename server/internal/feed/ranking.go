@@ -28,7 +28,6 @@ type Card struct {
 
 // listCardsQuery reads one page of each interest from the ranking index and merges them, so its cost
 // does not depend on the number of cards. A story in several feeds is listed for the best-weighted one.
-// The spam score and the blocked hosts are those of the search index, which a later crawl can change.
 const listCardsQuery = `
 	WITH weighted AS (
 		SELECT id AS interest_id, name, coalesce((@delays::interval[])[array_position(@interest_ids::integer[], id)], '0') AS delay
@@ -45,9 +44,7 @@ const listCardsQuery = `
 	)
 	SELECT card.id, ranked.interest_id, ranked.name, card.kind, card.title, card.summary, card.url, feeds.title,
 		coalesce(card.image_id, page.image_id, ''), coalesce(page.icon_id, feeds.icon_id, ''), card.published_at, ranked_at,
-		coalesce(page.spam_score, 0) < @spam_limit
-			AND NOT EXISTS (SELECT FROM blocked_hosts WHERE right('.' || card.host, length(host) + 1) = '.' || host)
-			AND NOT EXISTS (SELECT FROM dismissed_cards WHERE user_id = @user_id AND card_id = card.id)
+		NOT EXISTS (SELECT FROM dismissed_cards WHERE user_id = @user_id AND card_id = card.id)
 			AND NOT EXISTS (
 				SELECT FROM feed_items AS other JOIN weighted USING (interest_id)
 				WHERE other.card_id = card.id AND (weighted.delay, other.feed_id) < (ranked.delay, ranked.feed_id)
@@ -119,11 +116,29 @@ func (s *Service) readCandidates(ctx context.Context, userID uuid.UUID, position
 	}
 	rows, _ := s.Pool.Query(ctx, listCardsQuery, pgx.NamedArgs{
 		"user_id": userID, "interest_ids": interestIDs, "delays": delays, "ranked_at": position.RankedAt,
-		"card_id": position.CardID, "candidate_count": candidateCount, "spam_limit": search.SpamLimit,
+		"card_id": position.CardID, "candidate_count": candidateCount,
 	})
 	candidates, err := pgx.CollectRows(rows, pgx.RowToStructByPos[candidate])
 	if err != nil {
 		return nil, fmt.Errorf("list cards: %w", err)
 	}
-	return candidates, nil
+	return candidates, s.screenCandidates(ctx, candidates)
+}
+
+// screenCandidates filters at each request, because a crawl or the operator can change the outcome.
+func (s *Service) screenCandidates(ctx context.Context, candidates []candidate) error {
+	excerpts := make([]search.Excerpt, len(candidates))
+	for position, card := range candidates {
+		excerpts[position] = search.Excerpt{URL: card.URL, Title: card.Title, Text: card.Summary}
+	}
+	screened, err := s.WebSearch.ScreenExcerpts(ctx, excerpts)
+	if err != nil {
+		return err
+	}
+	for position := range candidates {
+		card := &candidates[position]
+		excerpt, isAllowed := screened[card.URL]
+		card.Title, card.Summary, card.IsVisible = excerpt.Title, excerpt.Text, card.IsVisible && isAllowed
+	}
+	return nil
 }

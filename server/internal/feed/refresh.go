@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
-	"strconv"
 	"strings"
 	"time"
 
@@ -114,8 +113,7 @@ func (s *Service) downloadFeed(ctx context.Context, feed feedRecord) (download, 
 		return download{etag: feed.ETag, lastModified: feed.LastModified}, nil
 	}
 	if !response.IsSuccess() {
-		retryAfterSeconds, _ := strconv.Atoi(response.Header.Get("Retry-After"))
-		return download{}, &statusError{statusCode: response.StatusCode, retryAfter: time.Duration(retryAfterSeconds) * time.Second}
+		return download{}, &statusError{statusCode: response.StatusCode, retryAfter: response.ParseRetryAfter(s.Now())}
 	}
 	document, err := syndication.Parse(response.Body, response.Header.Get("Content-Type"), response.URL, s.Now())
 	return download{document: document, etag: response.Header.Get("ETag"), lastModified: response.Header.Get("Last-Modified")}, err

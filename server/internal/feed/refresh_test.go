@@ -120,7 +120,7 @@ func TestNewItemIsIndexedUnlessItsPageWasCrawled(t *testing.T) {
 
 	f.follow("Hiking", f.newItem("crawled", 0), f.newItem("ridge", 0))
 
-	response, err := search.NewService(f.Index, time.Now).Search(t.Context(), search.Request{Query: "ridge", Language: "en"})
+	response, err := f.WebSearch.Search(t.Context(), search.Request{Query: "ridge", Language: "en"})
 	f.requireNoError(err)
 	if len(response.Results) != 1 || !slices.Equal(f.queuedURLs, []string{"http://stories.example/ridge"}) {
 		t.Errorf("results = %+v, queued URLs = %v", response.Results, f.queuedURLs)

@@ -12,6 +12,7 @@ import (
 	"net/http"
 	"net/netip"
 	"net/url"
+	"strconv"
 	"time"
 )
 
@@ -142,6 +143,20 @@ func (f *Fetcher) Download(ctx context.Context, rawURL string) ([]byte, error) {
 // IsSuccess reports whether the status is 2xx.
 func (r *Response) IsSuccess() bool {
 	return r.StatusCode >= http.StatusOK && r.StatusCode < http.StatusMultipleChoices
+}
+
+// ParseRetryAfter returns the delay that the header Retry-After asks for, up to a day. It returns 0
+// for a missing or invalid value.
+func (r *Response) ParseRetryAfter(now time.Time) time.Duration {
+	const maxDelay = 24 * time.Hour
+	value := r.Header.Get("Retry-After")
+	if seconds, err := strconv.ParseUint(value, 10, 32); err == nil {
+		return min(time.Duration(seconds)*time.Second, maxDelay)
+	}
+	if date, err := http.ParseTime(value); err == nil {
+		return min(max(0, date.Sub(now)), maxDelay)
+	}
+	return 0
 }
 
 // ReadLimited reads reader to its end, or returns ErrTooLarge after maxBytes.

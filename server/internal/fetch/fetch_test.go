@@ -89,3 +89,19 @@ func TestDownloadRejectsAnErrorStatus(t *testing.T) {
 		t.Error("expected an error")
 	}
 }
+
+func TestParseRetryAfter(t *testing.T) {
+	now := time.Date(2030, time.May, 4, 12, 0, 0, 0, time.UTC)
+	for value, expected := range map[string]time.Duration{
+		"120":                           2 * time.Minute,
+		"Sat, 04 May 2030 12:00:30 GMT": 30 * time.Second,
+		"Sat, 04 May 2030 11:00:00 GMT": 0,
+		"99999999":                      24 * time.Hour,
+		"soon":                          0,
+	} {
+		response := fetch.Response{Header: http.Header{"Retry-After": {value}}}
+		if actual := response.ParseRetryAfter(now); actual != expected {
+			t.Errorf("delay for %q = %v, expected %v", value, actual, expected)
+		}
+	}
+}

@@ -10,6 +10,7 @@ import (
 	"querent/internal/feed"
 	"querent/internal/fetch/fetchtest"
 	"querent/internal/httpapi"
+	"querent/internal/ingest"
 )
 
 // startFeedServer returns a server with one card, and a client who follows its interest.
@@ -18,12 +19,16 @@ func startFeedServer(t *testing.T) (*apptest.Server, *apptest.Client) {
 		fmt.Fprint(w, "<rss><channel><item><title>Ridge walks</title><link>/ridge</link></item></channel></rss>")
 	})
 	server := apptest.Start(t, apptest.Options{Overrides: app.Overrides{WrapDial: fetchtest.ServeAllHosts(t, site)}})
-	if _, err := server.App.Feeds.AddSource(t.Context(), feed.Source{URL: "http://trail.example/feed", InterestName: "Hiking"}); err != nil {
-		t.Fatal(err)
-	}
+	importHikingFeed(t, server)
 	client, _ := server.SignIn(t, "alex@example.com")
 	mustSendJSON(t, client, http.MethodPut, "/interests/"+getFirstInterest(t, client).ID, httpapi.InterestUpdate{Followed: true}, nil)
 	return server, client
+}
+
+func importHikingFeed(t *testing.T, server *apptest.Server) {
+	if _, err := server.App.Feeds.AddSource(t.Context(), feed.Source{URL: "http://trail.example/feed", InterestName: "Hiking"}); err != nil {
+		t.Fatal(err)
+	}
 }
 
 func getFirstInterest(t *testing.T, client *apptest.Client) httpapi.Interest {
@@ -84,4 +89,19 @@ func TestFeedFlagUsesTheQueryRegionBeforeTheProfile(t *testing.T) {
 func TestFeedRefusesAMalformedCursor(t *testing.T) {
 	server := apptest.Start(t, apptest.Options{})
 	apptest.RequireProblem(t, server.SendJSON(t.Context(), http.MethodGet, "/feed?cursor=abc", nil, nil), http.StatusBadRequest)
+}
+
+func TestFeedDoesNotRestoreARemovedPageOrItsCard(t *testing.T) {
+	const pageURL = "http://trail.example/ridge"
+	server, client := startFeedServer(t)
+	if _, err := server.App.RemovePages(t.Context(), ingest.Selector{URLPrefix: pageURL}); err != nil {
+		t.Fatal(err)
+	}
+
+	importHikingFeed(t, server)
+
+	pages, err := server.App.Search.FindPages(t.Context(), []string{pageURL})
+	if cards := listFeedCards(t, client); err != nil || len(pages) > 0 || len(cards) > 0 {
+		t.Errorf("pages = %v, cards = %v, error = %v, expected none", pages, cards, err)
+	}
 }

@@ -76,6 +76,39 @@ func (s *Snapshot) FindListings(ctx context.Context, phoneKeys []string) ([]List
 	return listings, nil
 }
 
+// URLStatus is the moderation state of a URL, which need not be indexed.
+type URLStatus struct {
+	IsHidden, IsUnverifiedBusiness bool
+}
+
+// GetURLStatuses returns the status of each of urls. A URL is hidden when its host is blocked, or
+// when its page has a spam score of spamLimit or more.
+func (i *Index) GetURLStatuses(ctx context.Context, urls []string, spamLimit float64) (map[string]URLStatus, error) {
+	hosts := make([]string, len(urls))
+	for position, url := range urls {
+		hosts[position] = GetHost(url)
+	}
+	// The subqueries keep the plan an index lookup per URL whatever the table statistics say.
+	rows, _ := i.pool.Query(ctx, `
+		SELECT url,
+			coalesce((SELECT spam_score FROM pages WHERE url = given.url), 0) >= $3
+				OR EXISTS (SELECT FROM blocked_hosts WHERE right('.' || given.host, length(host) + 1) = '.' || host),
+			(SELECT business FROM pages WHERE url = given.url) IS NOT NULL
+				AND NOT EXISTS (SELECT FROM verified_businesses WHERE url = given.url)
+		FROM unnest($1::text[], $2::text[]) AS given (url, host)`, urls, hosts, spamLimit)
+	statusByURL := map[string]URLStatus{}
+	var url string
+	var status URLStatus
+	_, err := pgx.ForEachRow(rows, []any{&url, &status.IsHidden, &status.IsUnverifiedBusiness}, func() error {
+		statusByURL[url] = status
+		return nil
+	})
+	if err != nil {
+		return nil, fmt.Errorf("read the statuses of %d URLs: %w", len(urls), err)
+	}
+	return statusByURL, nil
+}
+
 // FindVisiblePageIDs maps each of urls to its page id, unless the page is absent, on a blocked
 // host, or has a spam score of spamLimit or more.
 func (s *Snapshot) FindVisiblePageIDs(ctx context.Context, urls []string, spamLimit float64) (map[string]int64, error) {

@@ -20,6 +20,33 @@ func listPhoneKeys(page index.Page) []string {
 	return keys
 }
 
+// verifications says whether listings are verified, by their URL and by their phone key.
+type verifications struct {
+	byURL, byKey map[string]bool
+}
+
+// readVerifications reads the listings that have one of keys.
+func readVerifications(ctx context.Context, snapshot *index.Snapshot, keys []string) (verifications, error) {
+	if len(keys) == 0 {
+		return verifications{}, nil
+	}
+	listings, err := snapshot.FindListings(ctx, keys)
+	verified := verifications{byURL: map[string]bool{}, byKey: map[string]bool{}}
+	for _, listing := range listings {
+		verified.byURL[listing.URL] = listing.IsVerified
+		verified.byKey[listing.PhoneKey] = verified.byKey[listing.PhoneKey] || listing.IsVerified
+	}
+	return verified, err
+}
+
+// newKeyFilter returns a function that reports whether one page's number with key is withheld.
+func (v verifications) newKeyFilter(isPageUnverifiedBusiness bool) func(key string) bool {
+	return func(key string) bool {
+		isVerified, isListed := v.byKey[key]
+		return isPageUnverifiedBusiness || (isListed && !isVerified)
+	}
+}
+
 // withholdUnverifiedNumbers marks the verified listings among hits. It removes the number of each
 // unverified listing from every page that quotes it, and every number from that listing's own page.
 func withholdUnverifiedNumbers(ctx context.Context, snapshot *index.Snapshot, query passage.Query, hits []*Hit) error {
@@ -27,25 +54,13 @@ func withholdUnverifiedNumbers(ctx context.Context, snapshot *index.Snapshot, qu
 	for _, hit := range hits {
 		keys = append(keys, hit.page.phoneKeys...)
 	}
-	var listings []index.Listing
-	if len(keys) > 0 {
-		var err error
-		if listings, err = snapshot.FindListings(ctx, keys); err != nil {
-			return err
-		}
+	verified, err := readVerifications(ctx, snapshot, keys)
+	if err != nil {
+		return err
 	}
-	isVerifiedURL, isVerifiedKey := map[string]bool{}, map[string]bool{}
-	for _, listing := range listings {
-		isVerifiedURL[listing.URL] = listing.IsVerified
-		isVerifiedKey[listing.PhoneKey] = isVerifiedKey[listing.PhoneKey] || listing.IsVerified
-	}
-
 	for _, hit := range hits {
-		hit.isVerified = isVerifiedURL[hit.page.URL]
-		isWithheld := func(key string) bool {
-			isVerified, isListed := isVerifiedKey[key]
-			return (isListed && !isVerified) || (hit.page.Business != nil && !hit.isVerified)
-		}
+		hit.isVerified = verified.byURL[hit.page.URL]
+		isWithheld := verified.newKeyFilter(hit.page.Business != nil && !hit.isVerified)
 		if slices.ContainsFunc(hit.page.phoneKeys, isWithheld) {
 			redacted := passage.NewDocument(redactNumbers(hit.page.Title, isWithheld), redactNumbers(hit.page.Text, isWithheld), hit.page.Language)
 			relevance := hit.Match.Relevance
