@@ -35,3 +35,12 @@ func loadFixtures(ctx context.Context, application *app.App, catalog *fixtures.C
 	}
 	return nil
 }
+
+// rejectionLogger only warns, so that the server still starts after a fixture host was blocked.
+type rejectionLogger struct{}
+
+func (rejectionLogger) ReportImported(int) {}
+
+func (rejectionLogger) ReportRejected(location string, cause error) {
+	slog.Warn("fixture not loaded", "location", location, "error", cause)
+}

@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"log/slog"
 
 	"querent/dev/fixtures"
 	"querent/internal/app"
@@ -16,13 +15,4 @@ func loadPages(ctx context.Context, application *app.App, catalog *fixtures.Cata
 		seedURLs = append(seedURLs, site.URL)
 	}
 	return application.Crawler.Crawl(ctx, seedURLs, crawl.Options{MaxPages: crawl.DefaultMaxPages}, rejectionLogger{})
-}
-
-// rejectionLogger only warns, so that the server still starts after a fixture host was blocked.
-type rejectionLogger struct{}
-
-func (rejectionLogger) ReportImported(int) {}
-
-func (rejectionLogger) ReportRejected(location string, cause error) {
-	slog.Warn("fixture not loaded", "location", location, "error", cause)
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	_ "embed"
 	"fmt"
-	"log/slog"
 	"os"
 	"path/filepath"
 	"regexp"
@@ -39,7 +38,7 @@ func loadSongs(ctx context.Context, application *app.App, _ *fixtures.Catalog) e
 	if err := writeTunes(directory); err != nil {
 		return err
 	}
-	_, err := application.Songs.Import(ctx, directory, songProgress{})
+	_, err := application.Songs.Import(ctx, directory, rejectionLogger{})
 	return err
 }
 
@@ -92,12 +91,4 @@ func parseNotes(notation, beatsPerMinute string) ([]midi.Note, error) {
 		notes, start = append(notes, midi.Note{Key: uint8(key), Start: start, End: end}), end
 	}
 	return notes, nil
-}
-
-type songProgress struct{}
-
-func (songProgress) ReportImported(int) {}
-
-func (songProgress) ReportRejected(location string, cause error) {
-	slog.Warn("song file was not imported", "path", location, "error", cause)
 }

@@ -36,6 +36,19 @@ func findFreePort(t *testing.T) string {
 	return strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
 }
 
+// copySampleSites returns a directory with the sites that the tests search. Analyzing the images of
+// all sites takes a minute under the race detector, and the end-to-end tests load them anyway.
+func copySampleSites(t *testing.T) string {
+	t.Helper()
+	source, directory := filepath.Join("..", sitesDirectory), t.TempDir()
+	for _, name := range []string{"images", "mendit.example", "stitchery.example", "zipperdeals.example"} {
+		if err := os.CopyFS(filepath.Join(directory, name), os.DirFS(filepath.Join(source, name))); err != nil {
+			t.Fatal(err)
+		}
+	}
+	return directory
+}
+
 // startServer returns when the API port opens. The test fails unless the server later stops without an error.
 func startServer(t *testing.T) runningServer {
 	t.Helper()
@@ -53,7 +66,7 @@ func startServer(t *testing.T) runningServer {
 				// An empty directory skips the speech model, which the API tests cover.
 				"POCKETSPHINX_MODEL_DIR": stateDirectory,
 			},
-			sitesDirectory: filepath.Join("..", sitesDirectory),
+			sitesDirectory: copySampleSites(t),
 			stateDirectory: stateDirectory,
 		})
 		if err != nil {

@@ -37,6 +37,21 @@ func TestSplitQuestions(t *testing.T) {
 	}
 }
 
+func FuzzSplittingGivesNoBlankPart(f *testing.F) {
+	for _, seed := range []string{"the tea vs. a coffee?", "What is yeast and how does it work? Why is snow white?"} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, text string) {
+		text, err := search.NormalizeQuery("text", text)
+		if err != nil {
+			return
+		}
+		if parts := slices.Concat(splitQuestions(text), splitComparison(text)); slices.ContainsFunc(parts, func(part string) bool { return strings.TrimSpace(part) == "" }) {
+			t.Errorf("parts = %q", parts)
+		}
+	})
+}
+
 type discardingSink struct{}
 
 func (discardingSink) SendLinks([]search.Result) error { return nil }

@@ -50,7 +50,7 @@ func (a *App) Serve(ctx context.Context) error {
 		metricsServer := newHTTPServer(a.Config.MetricsAddress, a.Metrics.Handler())
 		group.Go(func() error { return serveUntilDone(ctx, metricsServer, metricsServer.ListenAndServe) })
 	}
-	slog.InfoContext(ctx, "serving", "address", a.Config.ListenAddress)
+	slog.InfoContext(ctx, "serving", "address", a.Config.ListenAddress, "public_url", a.Config.PublicURL)
 	return group.Wait()
 }
 

@@ -75,7 +75,7 @@ func (c Config) ValidateForServing() error {
 	if len(c.JWTSecret) < minJWTSecretLength {
 		problems = append(problems, fmt.Errorf("JWT_SECRET must have at least %d characters", minJWTSecretLength))
 	}
-	if publicURL, err := url.Parse(c.PublicURL); err != nil || publicURL.Scheme != "https" || publicURL.Host == "" {
+	if publicURL, err := url.Parse(c.PublicURL); c.PublicURL != "" && (err != nil || publicURL.Scheme != "https" || publicURL.Host == "") {
 		problems = append(problems, fmt.Errorf("PUBLIC_URL must be an https URL, got %q", c.PublicURL))
 	}
 	if c.RateLimitPerMinute < 1 {

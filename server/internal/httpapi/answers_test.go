@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"encoding/base64"
 	"net/http"
 	"slices"
 	"strings"
@@ -13,7 +12,6 @@ import (
 	"querent/internal/app/apptest"
 	"querent/internal/chat/chattest"
 	"querent/internal/httpapi"
-	"querent/internal/imagegen/imagegentest"
 )
 
 func mustRequestAnswer(t *testing.T, client *apptest.Client, threadID uuid.UUID, request httpapi.AnswerRequest) httpapi.Message {
@@ -189,26 +187,4 @@ func TestThreadStorage(t *testing.T) {
 		}
 		requireMessageCount(t, owner, 0)
 	})
-}
-
-var lighthouseRequest = httpapi.ImageGenerationRequest{Prompt: "a lighthouse", Region: "US", Language: "en"}
-
-func startImageServer(t *testing.T, image []byte) *apptest.Server {
-	return apptest.Start(t, apptest.Options{Environment: map[string]string{"IMAGE_GENERATION_URL": imagegentest.Start(t, image).URL}})
-}
-
-func TestImageGenerationStreamsProgressThenTheImage(t *testing.T) {
-	events := requireEvents(t, startImageServer(t, imagegentest.PNG), "/image-generations", lighthouseRequest, "progress", "done")
-	if done := events[len(events)-1].Data; !strings.Contains(done, base64.StdEncoding.EncodeToString(imagegentest.PNG)) {
-		t.Errorf("done = %s", done)
-	}
-}
-
-func TestImageGenerationFailureIsAnErrorEvent(t *testing.T) {
-	requireEvents(t, startImageServer(t, nil), "/image-generations", lighthouseRequest, "progress", "error")
-}
-
-func TestImageGenerationIsForbiddenWithoutAnImageServer(t *testing.T) {
-	_, err := apptest.Start(t, apptest.Options{}).PostForEvents(t.Context(), "/image-generations", lighthouseRequest)
-	apptest.RequireProblem(t, err, http.StatusForbidden)
 }

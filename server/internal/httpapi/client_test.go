@@ -22,3 +22,14 @@ func TestResolveClientKey(t *testing.T) {
 		})
 	}
 }
+
+func FuzzUntrustedPeerCannotChooseItsKey(f *testing.F) {
+	f.Add("203.0.113.9, [2001:db8::1]:80")
+	f.Fuzz(func(t *testing.T, forwardedFor string) {
+		// The trusted proxy appends the address of its peer.
+		key := resolveClientKey("192.0.2.1:1000", []string{forwardedFor + ", 198.51.100.7"}, []netip.Prefix{netip.MustParsePrefix("192.0.2.0/24")})
+		if key != "198.51.100.7" {
+			t.Errorf("key = %q, expected the peer's address", key)
+		}
+	})
+}

@@ -7,6 +7,7 @@ package httpapi
 import (
 	"net/http"
 	"net/netip"
+	"sync"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -61,9 +62,12 @@ type Options struct {
 	Capacity           *capacity.Limiter
 }
 
+// getOperations parses the contract once for all the servers of a test binary.
+var getOperations = sync.OnceValues(loadOperations)
+
 // NewHandler returns the handler of the whole API.
 func NewHandler(server *Server, options Options) (http.Handler, error) {
-	operations, err := loadOperations()
+	operations, err := getOperations()
 	if err != nil {
 		return nil, err
 	}

@@ -1,6 +1,10 @@
 package song
 
-import "testing"
+import (
+	"strings"
+	"testing"
+	"unicode/utf8"
+)
 
 func TestFileNameGivesTitleAndArtist(t *testing.T) {
 	tests := []struct{ path, expectedTitle, expectedArtist string }{
@@ -30,4 +34,14 @@ func TestKeyKeepsMarksThatDistinguishWords(t *testing.T) {
 	if normalizeName("はは") == normalizeName("ぱぱ") {
 		t.Error("keys are equal")
 	}
+}
+
+func FuzzFileNameGivesStorableNames(f *testing.F) {
+	f.Add("01. Brahms - Wiegenlied.mp3")
+	f.Fuzz(func(t *testing.T, path string) {
+		title, artist := parseFileName(path)
+		if names := cleanName(title) + cleanName(artist); !utf8.ValidString(names) || strings.ContainsRune(names, 0) {
+			t.Errorf("names = %q, expected UTF-8 without NUL", names)
+		}
+	})
 }

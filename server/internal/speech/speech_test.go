@@ -68,3 +68,13 @@ func TestGeneratedPronunciationUsesModelPhones(t *testing.T) {
 		t.Errorf("phones %v, error %v", phonesByWord, err)
 	}
 }
+
+func FuzzSplitWords(f *testing.F) {
+	f.Add("In 1905, 1,200 m & 40% of Saturn’s rings")
+	f.Fuzz(func(t *testing.T, text string) {
+		words := SplitWords(text)
+		if !slices.Equal(strings.Fields(strings.Join(words, " ")), words) {
+			t.Errorf("words = %q, expected none that is empty or has a space", words)
+		}
+	})
+}

@@ -42,3 +42,18 @@ func TestParseRejects(t *testing.T) {
 		})
 	}
 }
+
+func FuzzNormalizedURLIsAFixedPoint(f *testing.F) {
+	for _, seed := range []string{"HTTP://Example.org:80/a/../%7eb?utm_source=x&q=é#top", "https://bücher.example/a b", "http://[::1]:8080"} {
+		f.Add(seed)
+	}
+	f.Fuzz(func(t *testing.T, rawURL string) {
+		normalized, err := weburl.Parse(rawURL)
+		if err != nil {
+			return
+		}
+		if reparsed, err := weburl.Parse(normalized.String()); err != nil || reparsed.String() != normalized.String() {
+			t.Errorf("%q parses again as %q, %v", normalized, reparsed, err)
+		}
+	})
+}
