@@ -2,6 +2,7 @@ package imagestore_test
 
 import (
 	"bytes"
+	"context"
 	"image"
 	"testing"
 
@@ -55,6 +56,7 @@ func TestRemoveUnreferencedKeepsReferencedAndRecentImages(t *testing.T) {
 		UPDATE stored_images SET stored_at = now() - interval '2 days'`); err != nil {
 		t.Fatal(err)
 	}
+	t.Cleanup(func() { _, _ = pool.Exec(context.Background(), "DROP TABLE albums") })
 	recent := putImage(t, store, 3, 3, imagestore.Icon)
 
 	if err := store.RemoveUnreferenced(t.Context()); err != nil {

@@ -1,5 +1,6 @@
-// Package databasetest gives each test package a temporary PostgreSQL database, and each test a
-// migrated schema in it. TEST_DATABASE_URL names a database whose user can create databases.
+// Package databasetest gives each test package a temporary PostgreSQL database, and each test an
+// empty, migrated schema in it. TEST_DATABASE_URL names a database whose user can create
+// databases.
 package databasetest
 
 import (
@@ -14,9 +15,6 @@ import (
 	"testing"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
-
-	"querent/internal/database"
 )
 
 var packageDatabaseURL string
@@ -49,36 +47,6 @@ func CreateDatabase(ctx context.Context) (databaseURL string, dropDatabase func(
 			log.Printf("drop database %s: %v", name, err)
 		}
 	}, nil
-}
-
-// NewPool returns a pool on a new, migrated schema. pool.Config().ConnString() is its URL.
-func NewPool(t testing.TB) *pgxpool.Pool {
-	t.Helper()
-	if packageDatabaseURL == "" {
-		t.Fatal("TestMain must call databasetest.Main")
-	}
-	schema := "test_" + strings.ToLower(rand.Text())
-	if err := executeStatement(t.Context(), packageDatabaseURL, "CREATE SCHEMA "+schema); err != nil {
-		t.Fatal(err)
-	}
-	schemaURL, err := url.Parse(packageDatabaseURL)
-	if err != nil {
-		t.Fatal(err)
-	}
-	parameters := schemaURL.Query()
-	parameters.Set("search_path", schema)
-	parameters.Set("synchronous_commit", "off")
-	schemaURL.RawQuery = parameters.Encode()
-
-	pool, err := database.Connect(t.Context(), schemaURL.String())
-	if err != nil {
-		t.Fatal(err)
-	}
-	t.Cleanup(pool.Close)
-	if err := database.Migrate(t.Context(), pool); err != nil {
-		t.Fatal(err)
-	}
-	return pool
 }
 
 func executeStatement(ctx context.Context, databaseURL, statement string) error {
