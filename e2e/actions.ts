@@ -34,5 +34,7 @@ export async function signIn(page: Page, email = `${randomUUID()}@example.com`):
 
   await expect(page.getByText(email, { exact: true })).toBeVisible();
   await pressButton(page, "Done");
+  // A browser dialog keeps the keyboard focus until it has faded out.
+  await expect(page.getByRole("dialog")).toHaveCount(0);
   return email;
 }
