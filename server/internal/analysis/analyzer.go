@@ -4,9 +4,7 @@ package analysis
 
 import (
 	"cmp"
-	"hash/maphash"
 	"strings"
-	"sync/atomic"
 	"unicode"
 	"unicode/utf8"
 
@@ -16,7 +14,6 @@ import (
 
 const (
 	defaultLanguage   = "en"
-	wordCacheSize     = 1 << 18
 	averageTokenBytes = 6
 )
 
@@ -70,8 +67,8 @@ func (a Analyzer) Tokenize(text string) []Token {
 			tokens = appendBigrams(tokens, text, word)
 			continue
 		}
-		analyzed := a.analyzeCached(text[word.start:word.end])
-		tokens = append(tokens, Token{Term: analyzed.term, Start: int32(word.start), End: int32(word.end), Kind: analyzed.kind})
+		term, kind := a.analyzeCached(text[word.start:word.end])
+		tokens = append(tokens, Token{Term: term, Start: int32(word.start), End: int32(word.end), Kind: kind})
 	}
 	return tokens
 }
@@ -94,30 +91,6 @@ func appendBigrams(tokens []Token, text string, run span) []Token {
 		previousStart = start
 	}
 	return tokens
-}
-
-type analyzedWord struct {
-	word, analyzerName string
-	term               Term
-	kind               Kind
-}
-
-// wordCache is a direct-mapped cache. Stemming costs about 30 times as much as a lookup, and
-// every search analyzes its top pages.
-var (
-	wordCache     [wordCacheSize]atomic.Pointer[analyzedWord]
-	wordCacheSeed = maphash.MakeSeed()
-)
-
-func (a Analyzer) analyzeCached(word string) *analyzedWord {
-	slot := &wordCache[maphash.String(wordCacheSeed, word)%wordCacheSize]
-	if cached := slot.Load(); cached != nil && cached.word == word && cached.analyzerName == a.Name {
-		return cached
-	}
-	analyzed := &analyzedWord{word: strings.Clone(word), analyzerName: a.Name}
-	analyzed.term, analyzed.kind = a.analyzeWord(word)
-	slot.Store(analyzed)
-	return analyzed
 }
 
 func (a Analyzer) analyzeWord(word string) (Term, Kind) {

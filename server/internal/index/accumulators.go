@@ -1,7 +1,6 @@
 package index
 
 import (
-	"cmp"
 	"math/bits"
 	"slices"
 )
@@ -59,30 +58,4 @@ func (w *scoreWindow) drain(yield func(offset int, score float32) bool) {
 			}
 		}
 	}
-}
-
-// topCandidates keeps the limit best candidates. It prunes when it holds twice as many.
-type topCandidates struct {
-	limit      int
-	candidates []Candidate
-	// threshold is a score that limit candidates have reached.
-	threshold float32
-}
-
-func (t *topCandidates) add(candidate Candidate) {
-	t.candidates = append(t.candidates, candidate)
-	if len(t.candidates) >= 2*t.limit {
-		t.candidates = t.listSorted()
-		t.threshold = float32(t.candidates[t.limit-1].Score)
-	}
-}
-
-func (t *topCandidates) listSorted() []Candidate {
-	slices.SortFunc(t.candidates, func(a, b Candidate) int {
-		if a.Score != b.Score {
-			return cmp.Compare(b.Score, a.Score)
-		}
-		return cmp.Compare(a.PageID, b.PageID)
-	})
-	return t.candidates[:min(len(t.candidates), t.limit)]
 }

@@ -19,8 +19,10 @@ type Document struct {
 	TitleTokens, Tokens []analysis.Token
 	Analyzer            analysis.Analyzer
 
-	splitOnce sync.Once
-	sentences []Sentence
+	titlePositions, positions positionIndex
+	// Only the best pages of a query need these, so they are computed on first use.
+	listSentences      func() []Sentence
+	getPrefixPositions func() positionIndex
 }
 
 // NewDocument analyzes a page whose text has the format of index.Page.Text.
@@ -29,13 +31,21 @@ func NewDocument(title, text, language string) *Document {
 		text = footnoteMarker.ReplaceAllString(text, "")
 	}
 	analyzer := analysis.GetAnalyzer(language)
-	return &Document{Title: title, Text: text, TitleTokens: analyzer.Tokenize(title), Tokens: analyzer.Tokenize(text), Analyzer: analyzer}
+	document := &Document{Title: title, Text: text, TitleTokens: analyzer.Tokenize(title), Tokens: analyzer.Tokenize(text), Analyzer: analyzer}
+	document.titlePositions, document.positions = indexTerms(document.TitleTokens), indexTerms(document.Tokens)
+	document.listSentences = sync.OnceValue(func() []Sentence { return splitSentences(text, document.Tokens) })
+	document.getPrefixPositions = sync.OnceValue(func() positionIndex { return indexPrefixes(text, document.Tokens) })
+	return document
+}
+
+// CountTerm returns how often term occurs in the title and in the text.
+func (d *Document) CountTerm(term analysis.Term) (titleCount, textCount int) {
+	return len(d.titlePositions.findPositions(term)), len(d.positions.findPositions(term))
 }
 
 // ListSentences returns the sentences and headings in order.
 func (d *Document) ListSentences() []Sentence {
-	d.splitOnce.Do(func() { d.sentences = splitSentences(d.Text, d.Tokens) })
-	return d.sentences
+	return d.listSentences()
 }
 
 // GetSentenceText returns the sentence at sentenceIndex on one line.

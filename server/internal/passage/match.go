@@ -2,7 +2,6 @@ package passage
 
 import (
 	"math/bits"
-	"slices"
 	"sort"
 
 	"querent/internal/analysis"
@@ -65,33 +64,10 @@ type Match struct {
 func NewMatch(query Query, document *Document) *Match {
 	return &Match{
 		Document:         document,
-		Occurrences:      findOccurrences(query, document.Tokens),
-		TitleOccurrences: findOccurrences(query, document.TitleTokens),
+		Occurrences:      document.positions.findOccurrences(query),
+		TitleOccurrences: document.titlePositions.findOccurrences(query),
 		Relevance:        1,
 	}
-}
-
-func findOccurrences(query Query, tokens []analysis.Token) []Occurrence {
-	// The low byte of a term rules out most tokens without a search.
-	var isPossible [256]bool
-	for _, word := range query.Words {
-		for _, term := range word.Terms {
-			isPossible[uint8(term)] = true
-		}
-	}
-	var occurrences []Occurrence
-	for tokenIndex, token := range tokens {
-		if !isPossible[uint8(token.Term)] {
-			continue
-		}
-		for wordIndex := range query.Words {
-			if slices.Contains(query.Words[wordIndex].Terms, token.Term) {
-				occurrences = append(occurrences, Occurrence{Token: int32(tokenIndex), Word: int32(wordIndex)})
-				break
-			}
-		}
-	}
-	return occurrences
 }
 
 func collectWords(occurrences []Occurrence) wordSet {

@@ -1,6 +1,7 @@
 package passage
 
 import (
+	"slices"
 	"strings"
 
 	"querent/internal/analysis"
@@ -13,43 +14,38 @@ const (
 	minSharedFraction = 0.6
 )
 
-// listRelatedOccurrences returns the match's occurrences together with the tokens that are related to a query word.
-func (m *Match) listRelatedOccurrences(query Query) []Occurrence {
-	var wordsByInitial [256][]int32
-	for index, word := range query.Words {
-		if len(word.Text) >= minSharedBytes {
-			initial := toLowerASCII(word.Text[0])
-			wordsByInitial[initial] = append(wordsByInitial[initial], int32(index))
+// newPrefixTerm returns the term that related words share.
+func newPrefixTerm(word string) analysis.Term {
+	lowerCase := strings.ToLower(word)
+	return analysis.NewTerm(lowerCase[:min(len(lowerCase), minSharedBytes)])
+}
+
+func indexPrefixes(text string, tokens []analysis.Token) positionIndex {
+	var positions []position
+	for tokenIndex, token := range tokens {
+		if token.Kind == analysis.Word && token.End-token.Start >= minSharedBytes {
+			positions = append(positions, position{newPrefixTerm(text[token.Start:token.End]), int32(tokenIndex)})
 		}
 	}
-	occurrences, exact := make([]Occurrence, 0, len(m.Occurrences)), m.Occurrences
-	for tokenIndex, token := range m.Document.Tokens {
-		if len(exact) > 0 && int(exact[0].Token) == tokenIndex {
-			occurrences, exact = append(occurrences, exact[0]), exact[1:]
-			continue
-		}
-		if token.Kind != analysis.Word || token.End-token.Start < minSharedBytes {
-			continue
-		}
-		for _, wordIndex := range wordsByInitial[toLowerASCII(m.Document.Text[token.Start])] {
-			if areRelated(query.Words[wordIndex].Text, m.Document.Text[token.Start:token.End]) {
-				occurrences = append(occurrences, Occurrence{Token: int32(tokenIndex), Word: wordIndex})
-				break
+	return newPositionIndex(positions)
+}
+
+// listRelatedOccurrences returns the match's occurrences together with the tokens that are related to a query word.
+func (m *Match) listRelatedOccurrences(query Query) []Occurrence {
+	occurrences := slices.Clone(m.Occurrences)
+	for wordIndex, word := range query.Words {
+		for _, found := range m.Document.getPrefixPositions().findPositions(newPrefixTerm(word.Text)) {
+			token := m.Document.Tokens[found.token]
+			if !slices.Contains(word.Terms, token.Term) && areRelated(word.Text, m.Document.Text[token.Start:token.End]) {
+				occurrences = append(occurrences, Occurrence{Token: found.token, Word: int32(wordIndex)})
 			}
 		}
 	}
-	return occurrences
+	return sortOccurrences(occurrences)
 }
 
 func areRelated(a, b string) bool {
 	sharedBytes := max(minSharedBytes, int(minSharedFraction*float64(max(len(a), len(b)))))
 	isNumber := a[0] <= '9'
 	return !isNumber && sharedBytes <= min(len(a), len(b)) && strings.EqualFold(a[:sharedBytes], b[:sharedBytes])
-}
-
-func toLowerASCII(character byte) byte {
-	if character >= 'A' && character <= 'Z' {
-		return character - 'A' + 'a'
-	}
-	return character
 }

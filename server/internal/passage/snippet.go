@@ -63,7 +63,7 @@ func HighlightText(query Query, document *Document, text string) Snippet {
 		byteOffset = max(byteOffset, int(target))
 		return unitOffset
 	}
-	for _, occurrence := range findOccurrences(query, tokens) {
+	for _, occurrence := range indexTerms(tokens).findOccurrences(query) {
 		start, end := advanceTo(tokens[occurrence.Token].Start), advanceTo(tokens[occurrence.Token].End)
 		if last := len(snippet.Matches) - 1; last >= 0 && snippet.Matches[last].End == start {
 			snippet.Matches[last].End = end

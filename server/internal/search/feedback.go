@@ -23,8 +23,18 @@ const (
 // termsPerFeedbackPage limits each page to its most frequent terms.
 const termsPerFeedbackPage = 30
 
-// listFrequentTerms returns the most frequent of sortedTerms, each weighted by its share of them.
-func listFrequentTerms(sortedTerms []analysis.Term) []index.WeightedTerm {
+// listFrequentTerms returns the most frequent content terms of document, each weighted by its share.
+func listFrequentTerms(document *passage.Document) []index.WeightedTerm {
+	sortedTerms := make([]analysis.Term, 0, index.TitleWeight*len(document.TitleTokens)+len(document.Tokens))
+	for _, tokens := range append(slices.Repeat([][]analysis.Token{document.TitleTokens}, index.TitleWeight), document.Tokens) {
+		for _, token := range tokens {
+			if token.Kind != analysis.StopWord {
+				sortedTerms = append(sortedTerms, token.Term)
+			}
+		}
+	}
+	slices.Sort(sortedTerms)
+
 	var terms []index.WeightedTerm
 	for position, term := range sortedTerms {
 		if position == 0 || term != sortedTerms[position-1] {
@@ -69,7 +79,8 @@ func addFeedbackScores(snapshot *index.Snapshot, query passage.Query, hits []*Hi
 	for _, term := range terms {
 		weight := feedbackWeight * float64(len(query.Words)) * term.Weight / totalWeight * snapshot.ComputeIDF(max(1, snapshot.CountPages(term.Term)))
 		for _, hit := range hits {
-			hit.score += hit.candidate.LanguageFactor * weight * index.SaturateFrequency(float64(hit.page.countTerm(term.Term)), hit.candidate.LengthNorm)
+			titleCount, textCount := hit.page.document.CountTerm(term.Term)
+			hit.score += hit.candidate.LanguageFactor * weight * index.SaturateFrequency(float64(index.TitleWeight*titleCount+textCount), hit.candidate.LengthNorm)
 		}
 	}
 }

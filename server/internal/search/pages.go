@@ -2,10 +2,8 @@ package search
 
 import (
 	"context"
-	"slices"
 	"sync"
 
-	"querent/internal/analysis"
 	"querent/internal/cache"
 	"querent/internal/index"
 	"querent/internal/passage"
@@ -13,17 +11,15 @@ import (
 
 const (
 	pageCacheBytes = 96 << 20
-	// cachedBytesPerTextByte estimates the size of a page's text, tokens, terms and sentences.
-	cachedBytesPerTextByte = 8
+	// cachedBytesPerTextByte estimates the size of a page's text, tokens, positions and sentences.
+	cachedBytesPerTextByte = 10
 	cachedBytesPerPage     = 600
 )
 
 // loadedPage is an analyzed page. It is immutable, so requests share it.
 type loadedPage struct {
 	index.Page
-	document *passage.Document
-	// sortedTerms holds the term of each content word, those of the title index.TitleWeight times.
-	sortedTerms      []analysis.Term
+	document         *passage.Document
 	getFrequentTerms func() []index.WeightedTerm
 	// phoneKeys identifies the numbers that the page lists or quotes.
 	phoneKeys []string
@@ -40,27 +36,8 @@ func newPageCache() *cache.Cache[int64, *loadedPage] {
 
 func newLoadedPage(page index.Page) *loadedPage {
 	document := passage.NewDocument(page.Title, page.Text, page.Language)
-	loaded := &loadedPage{Page: page, document: document, phoneKeys: listPhoneKeys(page)}
-	loaded.sortedTerms = make([]analysis.Term, 0, len(document.Tokens)+index.TitleWeight*len(document.TitleTokens))
-	for _, tokens := range append(slices.Repeat([][]analysis.Token{document.TitleTokens}, index.TitleWeight), document.Tokens) {
-		for _, token := range tokens {
-			if token.Kind != analysis.StopWord {
-				loaded.sortedTerms = append(loaded.sortedTerms, token.Term)
-			}
-		}
-	}
-	slices.Sort(loaded.sortedTerms)
-	loaded.getFrequentTerms = sync.OnceValue(func() []index.WeightedTerm { return listFrequentTerms(loaded.sortedTerms) })
-	return loaded
-}
-
-func (p *loadedPage) countTerm(term analysis.Term) int {
-	first, _ := slices.BinarySearch(p.sortedTerms, term)
-	end := first
-	for end < len(p.sortedTerms) && p.sortedTerms[end] == term {
-		end++
-	}
-	return end - first
+	getFrequentTerms := sync.OnceValue(func() []index.WeightedTerm { return listFrequentTerms(document) })
+	return &loadedPage{Page: page, document: document, getFrequentTerms: getFrequentTerms, phoneKeys: listPhoneKeys(page)}
 }
 
 // loadHits returns a Hit for each candidate, in order.
