@@ -11,6 +11,7 @@ require (
 	github.com/andybalholm/brotli v1.4.0
 	github.com/andybalholm/cascadia v1.3.5
 	github.com/bits-and-blooms/bitset v1.30.3
+	github.com/bits-and-blooms/bloom/v3 v3.7.3
 	github.com/blevesearch/bleve/v2 v2.6.4
 	github.com/blevesearch/snowballstem v0.9.0
 	github.com/caarlos0/env/v11 v11.4.2

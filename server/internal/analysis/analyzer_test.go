@@ -78,3 +78,13 @@ func FuzzTokenize(f *testing.F) {
 		}
 	})
 }
+
+func TestCachedWordKeepsTheTermOfEachLanguage(t *testing.T) {
+	for _, language := range []string{"en", "de", "en", "de"} {
+		analyzer := GetAnalyzer(language)
+		expectedTerm, expectedKind := analyzer.analyzeWord("die")
+		if term, kind := analyzer.analyzeCached("die"); term != expectedTerm || kind != expectedKind {
+			t.Errorf("analyzeCached in %s = %d, %d, expected %d, %d", language, term, kind, expectedTerm, expectedKind)
+		}
+	}
+}

@@ -1,30 +1,26 @@
 package index
 
-import (
-	"math/bits"
-	"slices"
-)
+import "math/bits"
 
-// cursor is a position in a term's postings that only moves forward.
+// cursor reads a term's postings in order.
 type cursor struct {
-	postingList
-	weight   float32
-	position int
+	remaining postingList
+	weight    float32
 }
 
-// advanceTo returns the term's frequency in the page with the given ordinal, or 0.
-func (c *cursor) advanceTo(ordinal uint32) float32 {
+// advanceTo returns the term's posting for the page with the given ordinal, if it has one.
+func (c *cursor) advanceTo(ordinal uint32) (posting, bool) {
 	step := 1
-	for c.position+step < len(c.ordinals) && c.ordinals[c.position+step] < ordinal {
-		c.position += step
+	for step < len(c.remaining) && c.remaining[step].ordinal < ordinal {
+		c.remaining = c.remaining[step:]
 		step *= 2
 	}
-	offset, isFound := slices.BinarySearch(c.ordinals[c.position:min(c.position+step+1, len(c.ordinals))], ordinal)
-	c.position += offset
+	position, isFound := c.remaining[:min(step+1, len(c.remaining))].findPosition(ordinal)
+	c.remaining = c.remaining[position:]
 	if !isFound {
-		return 0
+		return posting{}, false
 	}
-	return float32(c.frequencies[c.position])
+	return c.remaining[0], true
 }
 
 // scoreWindow sums the scores of windowSize consecutive ordinals.
@@ -35,14 +31,14 @@ type scoreWindow struct {
 }
 
 // accumulate adds the cursor's postings in the window that begins at windowStart.
-func (w *scoreWindow) accumulate(term *cursor, windowStart uint32, lengths []uint16, normalizer lengthNormalizer) {
-	ordinals, position := term.ordinals, term.position
-	for ; position < len(ordinals) && ordinals[position]-windowStart < windowSize; position++ {
-		offset, frequency := ordinals[position]-windowStart, float32(term.frequencies[position])
-		w.scores[offset] += term.weight * frequency / (frequency + normalizer.normalize(lengths[ordinals[position]]))
+func (w *scoreWindow) accumulate(term *cursor, windowStart uint32, normalizer lengthNormalizer) {
+	remaining := term.remaining
+	for ; len(remaining) > 0 && remaining[0].ordinal-windowStart < windowSize; remaining = remaining[1:] {
+		offset := remaining[0].ordinal - windowStart
+		w.scores[offset] += term.weight * normalizer.saturate(remaining[0])
 		w.scored[offset/64] |= 1 << (offset % 64)
 	}
-	term.position = position
+	term.remaining = remaining
 }
 
 // drain yields each offset with its score, in ascending order, and clears the window.

@@ -53,45 +53,30 @@ func decodeRecords(data []byte) []pageRecord {
 	return records
 }
 
-// postingList holds the ascending ordinals of the pages that contain a term, and its frequency in each.
-type postingList struct {
-	ordinals    []uint32
-	frequencies []uint8
-}
-
-func (l *postingList) add(ordinal uint32, frequency uint8) {
-	l.ordinals = append(l.ordinals, ordinal)
-	l.frequencies = append(l.frequencies, frequency)
-}
-
-func (l postingList) estimateBytes() int {
-	const entryOverheadBytes, postingBytes = 160, 5
-	return entryOverheadBytes + postingBytes*len(l.ordinals)
-}
-
 // encodePostings writes the count as a varint, one byte per frequency, then the gaps between
 // ordinals as varints.
 func encodePostings(list postingList) []byte {
-	data := binary.AppendUvarint(make([]byte, 0, 3*len(list.ordinals)+1), uint64(len(list.ordinals)))
-	data = append(data, list.frequencies...)
+	data := binary.AppendUvarint(make([]byte, 0, 3*len(list)+1), uint64(len(list)))
+	for _, posting := range list {
+		data = append(data, posting.frequency)
+	}
 	previous := uint32(0)
-	for _, ordinal := range list.ordinals {
-		data = binary.AppendUvarint(data, uint64(ordinal-previous))
-		previous = ordinal
+	for _, posting := range list {
+		data = binary.AppendUvarint(data, uint64(posting.ordinal-previous))
+		previous = posting.ordinal
 	}
 	return data
 }
 
 func decodePostings(data []byte) postingList {
 	count, size := binary.Uvarint(data)
-	list := postingList{ordinals: make([]uint32, count), frequencies: slices.Clone(data[size : size+int(count)])}
-	data = data[size+int(count):]
-	ordinal := uint32(0)
-	for index := range list.ordinals {
-		gap, size := binary.Uvarint(data)
-		data = data[size:]
+	frequencies, gaps := data[size:size+int(count)], data[size+int(count):]
+	list, ordinal := make(postingList, count), uint32(0)
+	for index, frequency := range frequencies {
+		gap, size := binary.Uvarint(gaps)
+		gaps = gaps[size:]
 		ordinal += uint32(gap)
-		list.ordinals[index] = ordinal
+		list[index] = posting{ordinal: ordinal, frequency: frequency}
 	}
 	return list
 }

@@ -2,6 +2,7 @@ package index
 
 import (
 	"math/bits"
+	"slices"
 
 	"querent/internal/analysis"
 )
@@ -23,15 +24,17 @@ func (f Fingerprint) IsNearDuplicate(other Fingerprint) bool {
 
 func computeFingerprint(tokenLists ...[]analysis.Token) Fingerprint {
 	var setCounts [64]int32
-	pairs := map[uint64]struct{}{}
+	var pairs []uint64
 	for _, tokens := range tokenLists {
 		previous := uint64(0)
 		for _, token := range tokens {
-			pairs[previous*pairHashMultiplier^uint64(token.Term)] = struct{}{}
+			pairs = append(pairs, previous*pairHashMultiplier^uint64(token.Term))
 			previous = uint64(token.Term)
 		}
 	}
-	for pair := range pairs {
+	slices.Sort(pairs)
+	pairs = slices.Compact(pairs)
+	for _, pair := range pairs {
 		for ; pair != 0; pair &= pair - 1 {
 			setCounts[bits.TrailingZeros64(pair)]++
 		}

@@ -211,3 +211,14 @@ func TestSearchesDuringWritesAndMergesSeeEachPageOnce(t *testing.T) {
 		t.Errorf("write error = %v, read error = %v", writeError, readError)
 	}
 }
+
+func TestSegmentWithTheDefaultTermFilterIsSearched(t *testing.T) {
+	pool, page := databasetest.NewPool(t), newPage("zipper", "zipper")
+	mustPutPages(t, New(pool), page)
+
+	if _, err := pool.Exec(t.Context(), `UPDATE segments SET term_filter = DEFAULT`); err != nil {
+		t.Fatal(err)
+	}
+
+	expectResults(t, New(pool), "zipper", page)
+}

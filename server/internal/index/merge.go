@@ -190,16 +190,16 @@ func appendRenumberedPostings(ctx context.Context, tx pgx.Tx, lists map[analysis
 	var term int64
 	var data []byte
 	_, err := pgx.ForEachRow(rows, []any{&term, &data}, func() error {
-		source, merged := decodePostings(data), lists[analysis.Term(term)]
-		for index, ordinal := range source.ordinals {
-			if newOrdinals[ordinal] == droppedOrdinal {
+		merged := lists[analysis.Term(term)]
+		for _, source := range decodePostings(data) {
+			if newOrdinals[source.ordinal] == droppedOrdinal {
 				continue
 			}
 			if merged == nil {
 				merged = &postingList{}
 				lists[analysis.Term(term)] = merged
 			}
-			merged.add(newOrdinals[ordinal], source.frequencies[index])
+			merged.add(newOrdinals[source.ordinal], source.frequency)
 		}
 		return nil
 	})

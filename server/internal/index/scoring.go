@@ -37,6 +37,11 @@ func (n lengthNormalizer) normalize(length uint16) float32 {
 	return n.base + n.perToken*float32(min(length, n.maxLength))
 }
 
+// saturate is SaturateFrequency of a posting.
+func (n lengthNormalizer) saturate(posting posting) float32 {
+	return float32(posting.frequency) / (float32(posting.frequency) + n.normalize(posting.length))
+}
+
 const (
 	// otherLanguageFactor scales the score of a page that is known to be in another language.
 	otherLanguageFactor = 0.8
@@ -120,13 +125,13 @@ type scorer struct {
 func (s *scorer) scoreSegment(segmentIndex int) {
 	var cursors []cursor
 	for _, weighted := range s.query.Terms {
-		if list := s.snapshot.postings[weighted.Term][segmentIndex]; len(list.ordinals) > 0 {
-			cursors = append(cursors, cursor{postingList: list, weight: float32(weighted.Weight)})
+		if list := s.snapshot.postings[weighted.Term][segmentIndex]; len(list) > 0 {
+			cursors = append(cursors, cursor{remaining: list, weight: float32(weighted.Weight)})
 		}
 	}
-	lengths := s.snapshot.segments[segmentIndex].lengths
+	pageCount := len(s.snapshot.segments[segmentIndex].records)
 	essentialCount, optionalBound := len(cursors), float32(0)
-	for windowStart := 0; windowStart < len(lengths); windowStart += windowSize {
+	for windowStart := 0; windowStart < pageCount; windowStart += windowSize {
 		for essentialCount > 0 && optionalBound+cursors[essentialCount-1].weight <= s.top.threshold {
 			essentialCount--
 			optionalBound += cursors[essentialCount].weight
@@ -135,27 +140,27 @@ func (s *scorer) scoreSegment(segmentIndex int) {
 			return
 		}
 		for index := range cursors[:essentialCount] {
-			s.window.accumulate(&cursors[index], uint32(windowStart), lengths, s.normalizer)
+			s.window.accumulate(&cursors[index], uint32(windowStart), s.normalizer)
 		}
 		for offset, score := range s.window.drain {
 			ordinal := uint32(windowStart + offset)
-			lengthNorm := s.normalizer.normalize(lengths[ordinal])
 			remainingBound := optionalBound
 			for index := essentialCount; index < len(cursors) && score+remainingBound > s.top.threshold; index++ {
-				frequency := cursors[index].advanceTo(ordinal)
-				score += cursors[index].weight * frequency / (frequency + lengthNorm)
+				if posting, isFound := cursors[index].advanceTo(ordinal); isFound {
+					score += cursors[index].weight * s.normalizer.saturate(posting)
+				}
 				remainingBound -= cursors[index].weight
 			}
 			if score > s.top.threshold {
-				s.offer(segmentIndex, ordinal, score, lengthNorm)
+				s.offer(segmentIndex, ordinal, score)
 			}
 		}
 	}
 }
 
-func (s *scorer) offer(segmentIndex int, ordinal uint32, score, lengthNorm float32) {
+func (s *scorer) offer(segmentIndex int, ordinal uint32, score float32) {
 	isInPage := func(term analysis.Term) bool {
-		_, isFound := slices.BinarySearch(s.snapshot.postings[term][segmentIndex].ordinals, ordinal)
+		_, isFound := s.snapshot.postings[term][segmentIndex].findPosition(ordinal)
 		return isFound
 	}
 	if !s.snapshot.isVisible(segmentIndex, int(ordinal), s.spamLimitPercent) || slices.ContainsFunc(s.query.Excluded, isInPage) {
@@ -177,6 +182,6 @@ func (s *scorer) offer(segmentIndex int, ordinal uint32, score, lengthNorm float
 		LanguageFactor: languageFactor,
 		HostHash:       record.hostHash,
 		Fingerprint:    record.fingerprint,
-		LengthNorm:     float64(lengthNorm),
+		LengthNorm:     float64(s.normalizer.normalize(record.length)),
 	})
 }

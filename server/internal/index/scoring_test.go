@@ -18,8 +18,7 @@ func newRandomSnapshot(random *rand.Rand, termCount int) *Snapshot {
 	const pageCount = 3 * windowSize
 	built := &segment{}
 	for ordinal := range pageCount {
-		built.lengths = append(built.lengths, uint16(10+random.IntN(100)))
-		built.records = append(built.records, pageRecord{pageID: int64(ordinal)})
+		built.records = append(built.records, pageRecord{pageID: int64(ordinal), length: uint16(10 + random.IntN(100))})
 	}
 	snapshot := &Snapshot{
 		state:    &state{segments: []*segment{built}, hidden: []*bitset.BitSet{bitset.New(0)}, averageLength: 60},
@@ -30,6 +29,7 @@ func newRandomSnapshot(random *rand.Rand, termCount int) *Snapshot {
 		for ordinal := random.IntN(4); ordinal < pageCount; ordinal += 1 + random.IntN(2<<(2*term)) {
 			list.add(uint32(ordinal), uint8(1+random.IntN(9)))
 		}
+		list.setLengths(built.records)
 		snapshot.postings[analysis.Term(term)] = []postingList{list}
 	}
 	return snapshot
@@ -39,14 +39,14 @@ func TestPrunedSearchEqualsExhaustiveScoring(t *testing.T) {
 	for seed := range uint64(20) {
 		random := rand.New(rand.NewPCG(seed, 0))
 		snapshot, query := newRandomSnapshot(random, 5), Query{SpamLimit: 1, Limit: 1 + random.IntN(30)}
-		lengths := snapshot.segments[0].lengths
-		expectedScores := make([]float64, len(lengths))
+		records := snapshot.segments[0].records
+		expectedScores := make([]float64, len(records))
 		for term, lists := range snapshot.postings {
 			weight := 0.2 + float64(term)
 			query.Terms = append(query.Terms, WeightedTerm{term, weight})
-			for position, ordinal := range lists[0].ordinals {
-				lengthNorm := termSaturation * (1 - lengthNormalization + lengthNormalization*float64(lengths[ordinal])/snapshot.averageLength)
-				expectedScores[ordinal] += weight * SaturateFrequency(float64(lists[0].frequencies[position]), lengthNorm)
+			for _, posting := range lists[0] {
+				lengthNorm := termSaturation * (1 - lengthNormalization + lengthNormalization*float64(records[posting.ordinal].length)/snapshot.averageLength)
+				expectedScores[posting.ordinal] += weight * SaturateFrequency(float64(posting.frequency), lengthNorm)
 			}
 		}
 		slices.SortFunc(expectedScores, func(a, b float64) int { return cmp.Compare(b, a) })
@@ -68,7 +68,7 @@ func TestPostingsSurviveEncoding(t *testing.T) {
 		for _, ordinal := range slices.Sorted(slices.Values(rapid.SliceOfDistinct(rapid.Uint32(), rapid.ID).Draw(t, "ordinals"))) {
 			list.add(ordinal, rapid.Uint8().Draw(t, "frequency"))
 		}
-		if decoded := decodePostings(encodePostings(list)); !slices.Equal(decoded.ordinals, list.ordinals) || !slices.Equal(decoded.frequencies, list.frequencies) {
+		if decoded := decodePostings(encodePostings(list)); !slices.Equal(decoded, list) {
 			t.Fatalf("decoded = %v, expected %v", decoded, list)
 		}
 	})

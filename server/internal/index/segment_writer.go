@@ -18,6 +18,7 @@ const maxFrequentTerms = 20_000
 type segmentWriter struct {
 	tx         pgx.Tx
 	segmentID  int32
+	terms      []analysis.Term
 	termCounts []termCount
 }
 
@@ -37,8 +38,9 @@ func (w *segmentWriter) addPostings(ctx context.Context, lists map[analysis.Term
 	terms := make([]int64, 0, len(lists))
 	for term, list := range lists {
 		terms = append(terms, int64(term))
-		if len(list.ordinals) > 1 {
-			w.termCounts = append(w.termCounts, termCount{term, uint32(len(list.ordinals))})
+		w.terms = append(w.terms, term)
+		if len(*list) > 1 {
+			w.termCounts = append(w.termCounts, termCount{term, uint32(len(*list))})
 		}
 	}
 	slices.Sort(terms)
@@ -54,6 +56,10 @@ func (w *segmentWriter) finish(ctx context.Context) error {
 		return cmp.Or(cmp.Compare(b.pageCount, a.pageCount), cmp.Compare(a.term, b.term))
 	})
 	frequentTerms := w.termCounts[:min(len(w.termCounts), maxFrequentTerms)]
-	_, err := w.tx.Exec(ctx, `UPDATE segments SET frequent_terms = $2 WHERE id = $1`, w.segmentID, encodeTermCounts(frequentTerms))
+	filter, err := newTermFilter(w.terms).MarshalBinary()
+	if err != nil {
+		return err
+	}
+	_, err = w.tx.Exec(ctx, `UPDATE segments SET frequent_terms = $2, term_filter = $3 WHERE id = $1`, w.segmentID, encodeTermCounts(frequentTerms), filter)
 	return err
 }

@@ -61,6 +61,9 @@ func (s *Snapshot) LoadTerms(ctx context.Context, terms []analysis.Term) error {
 		}
 		s.postings[term] = make([]postingList, len(s.segments))
 		for segmentIndex, segment := range s.segments {
+			if !segment.termFilter.mayContain(term) {
+				continue
+			}
 			list, isCached := s.index.postingsCache.Get(postingsKey{segment.id, term})
 			s.postings[term][segmentIndex] = list
 			if !isCached {
@@ -80,12 +83,14 @@ func (s *Snapshot) LoadTerms(ctx context.Context, terms []analysis.Term) error {
 	var term int64
 	var data pgtype.DriverBytes
 	_, err := pgx.ForEachRow(rows, []any{&segmentID, &term, &data}, func() error {
-		key, list := postingsKey{segmentID, analysis.Term(term)}, postingList{}
+		segmentIndex := slices.IndexFunc(s.segments, func(candidate *segment) bool { return candidate.id == segmentID })
+		var list postingList
 		if data != nil {
 			list = decodePostings(data)
+			list.setLengths(s.segments[segmentIndex].records)
 		}
-		s.index.postingsCache.Set(key, list)
-		s.postings[key.term][slices.IndexFunc(s.segments, func(candidate *segment) bool { return candidate.id == segmentID })] = list
+		s.index.postingsCache.Set(postingsKey{segmentID, analysis.Term(term)}, list)
+		s.postings[analysis.Term(term)][segmentIndex] = list
 		return nil
 	})
 	if err != nil {
@@ -100,7 +105,7 @@ func (s *Snapshot) CountPages(term analysis.Term) int {
 	count := 0
 	if lists, isLoaded := s.postings[term]; isLoaded {
 		for _, list := range lists {
-			count += len(list.ordinals)
+			count += len(list)
 		}
 		return count
 	}

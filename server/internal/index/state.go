@@ -15,13 +15,12 @@ import (
 
 // segment is the in-memory part of a stored segment. States share it.
 type segment struct {
-	id      int32
-	records []pageRecord
-	// lengths repeats the records' lengths densely, for the scoring loop.
-	lengths       []uint16
+	id            int32
+	records       []pageRecord
 	totalLength   int
 	analyzers     []string
 	frequentTerms map[analysis.Term]uint32
+	termFilter    termFilter
 	dictionary    atomic.Pointer[spelling.Dictionary]
 }
 
@@ -73,16 +72,17 @@ func (s *Snapshot) loadState(ctx context.Context, version int64, previous *state
 
 func loadSegment(ctx context.Context, tx pgx.Tx, segmentID int32) (*segment, error) {
 	loaded := &segment{id: segmentID}
-	var records, frequentTerms []byte
-	err := tx.QueryRow(ctx, `SELECT analyzers, records, frequent_terms FROM segments WHERE id = $1`, segmentID).
-		Scan(&loaded.analyzers, &records, &frequentTerms)
+	var records, frequentTerms, filter []byte
+	err := tx.QueryRow(ctx, `SELECT analyzers, records, frequent_terms, term_filter FROM segments WHERE id = $1`, segmentID).
+		Scan(&loaded.analyzers, &records, &frequentTerms, &filter)
 	if err != nil {
 		return nil, err
 	}
+	if err := loaded.termFilter.UnmarshalBinary(filter); err != nil {
+		return nil, err
+	}
 	loaded.records, loaded.frequentTerms = decodeRecords(records), decodeTermCounts(frequentTerms)
-	loaded.lengths = make([]uint16, len(loaded.records))
-	for ordinal, record := range loaded.records {
-		loaded.lengths[ordinal] = record.length
+	for _, record := range loaded.records {
 		loaded.totalLength += int(record.length)
 	}
 	return loaded, nil
@@ -112,8 +112,8 @@ func (s *Snapshot) hideBlockedHosts(ctx context.Context) error {
 	}
 	for _, term := range siteTerms {
 		for segmentIndex, list := range s.postings[term] {
-			for _, ordinal := range list.ordinals {
-				s.hidden[segmentIndex].Set(uint(ordinal))
+			for _, posting := range list {
+				s.hidden[segmentIndex].Set(uint(posting.ordinal))
 			}
 		}
 	}

@@ -1,9 +1,9 @@
 package passage
 
 import (
-	"cmp"
 	"math"
 	"slices"
+	"sort"
 	"strings"
 
 	"querent/internal/analysis"
@@ -66,11 +66,17 @@ func RankEvidence(query Query, matches []*Match) []Evidence {
 	}
 	ranker.weights = computeLocalWeights(ranker.globalWeights, groups)
 
-	var ranked []Evidence
+	ranked := make([]Evidence, 0, maxEvidenceCount+1)
 	for index, match := range matches {
-		ranked = ranker.appendEvidence(ranked, match, groups[index])
+		ranked = ranker.addEvidence(ranked, match, groups[index])
 	}
-	slices.SortStableFunc(ranked, func(a, b Evidence) int { return cmp.Compare(b.Score, a.Score) })
+	return ranked
+}
+
+// insertEvidence keeps ranked sorted and within maxEvidenceCount. Of equal scores, the earlier is first.
+func insertEvidence(ranked []Evidence, evidence Evidence) []Evidence {
+	position := sort.Search(len(ranked), func(index int) bool { return ranked[index].Score < evidence.Score })
+	ranked = slices.Insert(ranked, position, evidence)
 	return ranked[:min(len(ranked), maxEvidenceCount)]
 }
 
@@ -127,7 +133,7 @@ func (c sentenceContext) computeCoverage(weights []float64) float64 {
 	return coverage
 }
 
-func (r evidenceRanker) appendEvidence(ranked []Evidence, match *Match, groups [][]Occurrence) []Evidence {
+func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]Occurrence) []Evidence {
 	sentences := match.Document.ListSentences()
 	if len(sentences) == 0 {
 		return ranked
@@ -168,7 +174,7 @@ func (r evidenceRanker) appendEvidence(ranked []Evidence, match *Match, groups [
 		if r.answerType != anyAnswer && containsAnswerType(r.answerType, match.Document, index, groups[index]) {
 			evidence.Score += answerTypeBonus
 		}
-		ranked = append(ranked, evidence)
+		ranked = insertEvidence(ranked, evidence)
 	}
 	return ranked
 }

@@ -13,7 +13,7 @@ const MaxQueryWords = 64
 // Word is a content word of a query.
 type Word struct {
 	Text string
-	// Terms holds the word's term in each language of the index.
+	// Terms holds the word's term in the user's language, then in each language whose pages have it.
 	Terms []analysis.Term
 	// Weight is the word's IDF, and PageCount the number of pages that contain it.
 	Weight    float64

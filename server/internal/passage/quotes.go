@@ -35,13 +35,16 @@ func newQuote(match *Match, sentenceIndex int) Quote {
 
 // CountWords returns the number of words in text.
 func CountWords(text string) int {
-	unspacedCount := 0
+	spacedCount, unspacedCount := 0, 0
+	for range strings.FieldsSeq(text) {
+		spacedCount++
+	}
 	for _, r := range text {
 		if analysis.IsUnspaced(r) {
 			unspacedCount++
 		}
 	}
-	return max(len(strings.Fields(text)), unspacedCount/unspacedCharactersPerWord)
+	return max(spacedCount, unspacedCount/unspacedCharactersPerWord)
 }
 
 // SelectQuotes returns an answer of at most maxWords words from ranked, the result of RankEvidence:
@@ -131,7 +134,7 @@ func listAdditions(evidence Evidence, quotes []Quote) (additions []Quote, positi
 
 // IsAnaphoric reports whether sentence opens with a pronoun or connective that refers to earlier text.
 func IsAnaphoric(sentence string) bool {
-	opener, rest, _ := strings.Cut(strings.ToLower(sentence), " ")
+	opener, rest, _ := strings.Cut(sentence, " ")
 	opener, _, _ = strings.Cut(strings.TrimRight(analysis.Fold(opener), ","), "'")
 	return anaphoricOpeners[opener] && !isDummySubject(opener, rest)
 }
@@ -139,8 +142,11 @@ func IsAnaphoric(sentence string) bool {
 // isDummySubject is true for the "it" of "it is estimated that", which refers to nothing.
 func isDummySubject(opener, rest string) bool {
 	const maxWordsBeforeClause = 4
-	words := strings.Fields(rest)
-	return opener == "it" && slices.Contains(words[:min(len(words), maxWordsBeforeClause)], "that")
+	if opener != "it" {
+		return false
+	}
+	words := strings.Fields(strings.ToLower(rest))
+	return slices.Contains(words[:min(len(words), maxWordsBeforeClause)], "that")
 }
 
 func repeatsQuote(evidence Evidence, quote Quote) bool {

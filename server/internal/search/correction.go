@@ -70,7 +70,7 @@ func correctSpelling(ctx context.Context, snapshot *index.Snapshot, retrieval *R
 // "cafe" is not one of "café", but "stoped" is one of "stopped".
 func isLikelyTypo(word passage.Word, correction queryToken, dictionaries []*spelling.Dictionary) bool {
 	typed, intended := analysis.Fold(word.Text), analysis.Fold(correction.text)
-	isSameStem := slices.Equal(word.Terms, correction.terms)
+	isSameStem := word.Terms[0] == correction.terms[0]
 	if isSameStem && (strings.HasPrefix(typed, intended) || strings.HasPrefix(intended, typed)) {
 		return false
 	}

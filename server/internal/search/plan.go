@@ -154,9 +154,11 @@ func weighWords(ctx context.Context, snapshot *index.Snapshot, tokens []queryTok
 	}
 	var words []passage.Word
 	for _, token := range tokens {
-		word := passage.Word{Text: token.text, Terms: token.terms}
-		for _, term := range token.terms {
-			word.PageCount += snapshot.CountPages(term)
+		word := passage.Word{Text: token.text}
+		for position, term := range token.terms {
+			if pageCount := snapshot.CountPages(term); pageCount > 0 || position == 0 {
+				word.Terms, word.PageCount = append(word.Terms, term), word.PageCount+pageCount
+			}
 		}
 		word.Weight = snapshot.ComputeIDF(word.PageCount)
 		// A pair of characters that no page has is most likely two halves of different words.
