@@ -28,8 +28,7 @@ type Barcode struct {
 // Read returns at most one EAN-13 or UPC-A, one EAN-8 and one QR code. UPC-E is not read: its weak
 // checksum accepts stripes in about one of twenty ordinary photos.
 func Read(picture *image.NRGBA) (barcodes []Barcode) {
-	// The library has a fast path for image.RGBA64Image, and picture is opaque.
-	bitmap, err := gozxing.NewBinaryBitmapFromImage((*image.RGBA)(picture))
+	bitmap, err := gozxing.NewBinaryBitmapFromImage(convertToGray(picture))
 	if err != nil {
 		return nil
 	}
@@ -44,4 +43,16 @@ func Read(picture *image.NRGBA) (barcodes []Barcode) {
 		barcodes = append(barcodes, Barcode{QR, strings.ReplaceAll(result.GetText(), "\r\n", "\n")})
 	}
 	return barcodes
+}
+
+// convertToGray uses the library's own weights. The library would allocate a color for each pixel.
+func convertToGray(picture *image.NRGBA) *image.Gray {
+	gray := image.NewGray(picture.Rect)
+	for y := picture.Rect.Min.Y; y < picture.Rect.Max.Y; y++ {
+		for x := picture.Rect.Min.X; x < picture.Rect.Max.X; x++ {
+			pixel := picture.NRGBAAt(x, y)
+			gray.Pix[gray.PixOffset(x, y)] = uint8((int(pixel.R) + 2*int(pixel.G) + int(pixel.B)) / 4)
+		}
+	}
+	return gray
 }

@@ -15,7 +15,9 @@ const (
 	maxLevelGain = 2.5
 	// sketchBlurFraction is the width of a pencil line, relative to the long edge.
 	sketchBlurFraction = 0.004
-	sketchGamma        = 3.5
+	// sketchBlurEdge is the long edge at which the blur is computed. It has no finer detail.
+	sketchBlurEdge = 512
+	sketchGamma    = 3.5
 )
 
 // Enhance stretches the levels of source, lifts dark midtones, and adds saturation and sharpness.
@@ -36,7 +38,9 @@ func ConvertToBlackAndWhite(source *image.NRGBA) *image.NRGBA {
 // Sketch returns source as a pencil drawing: a pixel is dark where it is darker than its surroundings.
 func Sketch(source *image.NRGBA) *image.NRGBA {
 	grey := imaging.Grayscale(source)
-	surroundings := imaging.Blur(grey, max(1, sketchBlurFraction*float64(max(grey.Rect.Dx(), grey.Rect.Dy()))))
+	reduced := Fit(grey, sketchBlurEdge)
+	blurred := imaging.Blur(reduced, max(1, sketchBlurFraction*float64(max(reduced.Rect.Dx(), reduced.Rect.Dy()))))
+	surroundings := Resize(blurred, grey.Rect.Dx(), grey.Rect.Dy())
 	// The offset keeps noise in the shadows from becoming lines.
 	const shadowOffset = 24
 	for index := 0; index < len(grey.Pix); index += 4 {

@@ -86,24 +86,6 @@ func DecodeBase64(encoded string) ([]byte, error) {
 	return data, nil
 }
 
-// Fit returns a copy of source whose long edge is at most maxEdge. It never scales up.
-func Fit(source image.Image, maxEdge int) *image.NRGBA {
-	size := source.Bounds().Size()
-	switch {
-	case max(size.X, size.Y) <= maxEdge:
-		return imaging.Clone(source)
-	case size.X >= size.Y:
-		return Resize(source, maxEdge, max(1, size.Y*maxEdge/size.X))
-	default:
-		return Resize(source, max(1, size.X*maxEdge/size.Y), maxEdge)
-	}
-}
-
-// Resize scales source to exactly width by height, with antialiasing.
-func Resize(source image.Image, width, height int) *image.NRGBA {
-	return imaging.Resize(source, width, height, imaging.Linear)
-}
-
 // EncodeJPEG returns source as a JPEG file without metadata.
 func EncodeJPEG(source *image.NRGBA) ([]byte, error) {
 	// The encoder has a fast path for RGBA only. For an opaque image both layouts are equal.
