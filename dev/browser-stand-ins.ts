@@ -23,8 +23,8 @@ const browserNetwork: Network = {
   },
 };
 
-function downloadFile(uri: string): void {
-  Object.assign(document.createElement("a"), { href: uri, download: "querent" }).click();
+function downloadFile(uri: string, fileName = "querent"): void {
+  Object.assign(document.createElement("a"), { href: uri, download: fileName }).click();
 }
 
 /** Replacements for the capabilities that the browser preview lacks. */
@@ -54,6 +54,9 @@ export function createBrowserStandIns(): Partial<Services> {
       },
       async shareFile(uri) {
         downloadFile(uri);
+      },
+      async shareTextFile(text, fileName, mimeType) {
+        downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName);
       },
     },
   };

@@ -42,6 +42,10 @@ export function createFakeServices(controls: FakeControls, stores?: StoreStates)
     widgets: { update: createAsyncStub() },
     recorder: createRecorder(createFakeMicrophone(controls)),
     speech: { speakText: createAsyncStub(), stopSpeaking: jest.fn() },
-    sharing: { shareText: createAsyncStub(), shareFile: createAsyncStub() },
+    sharing: {
+      shareText: createAsyncStub(),
+      shareFile: createAsyncStub(),
+      shareTextFile: createAsyncStub(),
+    },
   };
 }

@@ -1,9 +1,12 @@
+import { File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
 export interface Sharing {
   shareText(text: string): Promise<void>;
   shareFile(uri: string, mimeType: string): Promise<void>;
+  /** Shares `text` as a file, which unlike a shared text has no size limit on Android. */
+  shareTextFile(text: string, fileName: string, mimeType: string): Promise<void>;
 }
 
 export const deviceSharing: Sharing = {
@@ -12,4 +15,11 @@ export const deviceSharing: Sharing = {
     await Share.share({ message: text });
   },
   shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+  // The receiving app may read the file after the sheet has closed, so it stays in the cache.
+  async shareTextFile(text, fileName, mimeType) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
 };

@@ -15,11 +15,13 @@ import { useSettingsStore } from "@/stores/settings";
 import { showToast } from "@/stores/toast";
 import { exportDeviceData } from "@/stores/user-data";
 
+const EXPORT_FILE_NAME = "querent-data.json";
+
 /** The account's data from the server, if any, and the data that exists only on this device. */
 async function formatExport(api: SearchApi): Promise<string> {
   const account = getUserId() ? await api.exportUserData() : undefined;
   const device = { settings: useSettingsStore.getState(), ...exportDeviceData() };
-  return JSON.stringify({ account, device });
+  return JSON.stringify({ account, device }, null, 2);
 }
 
 export function AccountSection(): ReactElement {
@@ -29,7 +31,8 @@ export function AccountSection(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   const dataExport = useMutation({
-    mutationFn: async () => sharing.shareText(await formatExport(api)),
+    mutationFn: async () =>
+      sharing.shareTextFile(await formatExport(api), EXPORT_FILE_NAME, "application/json"),
     onError: showErrorToast,
   });
   const accountDeletion = useMutation({

@@ -129,8 +129,14 @@ test("the export contains the account's and the device's history", async () => {
 
   await pressButton("Export my data");
 
-  const { account, device } = JSON.parse(services.sharing.shareText.mock.calls[0][0]);
+  const { account, device } = JSON.parse(services.sharing.shareTextFile.mock.calls[0][0]);
   expect([account.data.history, device.history]).toEqual([[accountEntry], [deviceEntry]]);
+});
+
+test("the Interests row shows how many interests are followed", async () => {
+  await openMenu({ isSignedIn: true, followedInterests: ["Hiking", "Music"] });
+
+  expect(await screen.findByRole("button", { name: "Interests, 2" })).toBeOnTheScreen();
 });
 
 test("choosing a language translates the interface", async () => {
