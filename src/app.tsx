@@ -5,6 +5,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
@@ -17,6 +18,7 @@ import { ToastHost } from "@/components/ui/toast-host";
 import { SessionExpiredDialog } from "@/features/account/session-expired-dialog";
 import { useAppliedSettings } from "@/hooks/use-applied-settings";
 import { useConnectivityMonitor } from "@/hooks/use-connectivity-monitor";
+import { FontScaleContext } from "@/hooks/use-font-scale";
 import { RootNavigator } from "@/navigation/root-navigator";
 import { ServicesContext, type Services } from "@/platform/services";
 import { observeApi } from "@/stores/api-observer";
@@ -45,17 +47,20 @@ function AppContent({
   children,
 }: Omit<AppProps, "services">): ReactElement {
   const scheme = useAppliedSettings();
+  const { fontScale } = useWindowDimensions();
 
   return (
-    <ThemeScope scheme={scheme}>
-      <AppDialogContext value={<SessionExpiredDialog />}>
-        <RootNavigator initialState={initialNavigationState} />
-        <ToastHost />
-        <DialogHost />
-      </AppDialogContext>
-      <BackgroundSync />
-      {children}
-    </ThemeScope>
+    <FontScaleContext value={fontScale}>
+      <ThemeScope scheme={scheme}>
+        <AppDialogContext value={<SessionExpiredDialog />}>
+          <RootNavigator initialState={initialNavigationState} />
+          <ToastHost />
+          <DialogHost />
+        </AppDialogContext>
+        <BackgroundSync />
+        {children}
+      </ThemeScope>
+    </FontScaleContext>
   );
 }
 

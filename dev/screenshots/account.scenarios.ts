@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import type { SearchEntry } from "@/api/history-api";
 
+import { LONG_NAME } from "./long-content";
 import { defineScenario } from "./scenario";
 
 const MINUTE_MS = 60_000;
@@ -22,30 +23,39 @@ const accountHistory = (
   createdAt: new Date(Date.now() - ageMinutes * MINUTE_MS).toISOString(),
   deviceOnly: false,
 }));
+const deviceEntries = accountHistory.map((entry) => ({
+  ...entry,
+  createdAt: Date.parse(entry.createdAt),
+}));
 const settings = { isSignedIn: true, accountHistory };
 
-const arabicSettings = {
-  region: "EG",
-  language: "ar",
-  saveHistory: true,
-  appearance: "system",
-  hasChosenRegion: true,
-  hasChosenLanguage: true,
-};
-
-async function openProfile(page: Page, name = "Profile and privacy"): Promise<void> {
-  await page.getByRole("button", { name }).click();
+async function openProfile(page: Page): Promise<void> {
+  await page.getByRole("button", { name: "Profile and privacy" }).click();
   await page.getByRole("switch").waitFor();
 }
 
-defineScenario("profile", { settings, prepare: (page) => openProfile(page) });
+defineScenario("profile", { settings, prepare: openProfile });
 
-defineScenario("profile-anonymous", { prepare: (page) => openProfile(page) });
+defineScenario("profile-anonymous", { prepare: openProfile });
 
-defineScenario("profile-arabic", {
+defineScenario("profile-long", {
+  stores: {
+    session: {
+      session: {
+        token: "token",
+        user: { id: "1", displayName: LONG_NAME, email: `${"repairs.".repeat(8)}desk@example.com` },
+      },
+    },
+  },
+  prepare: openProfile,
+});
+
+defineScenario("profile-end", {
   settings,
-  stores: { settings: arabicSettings },
-  prepare: (page) => openProfile(page, "الملف الشخصي والخصوصية"),
+  async prepare(page) {
+    await openProfile(page);
+    await page.getByRole("button", { name: "Sign out" }).scrollIntoViewIfNeeded();
+  },
 });
 
 defineScenario("delete-account", {
@@ -71,10 +81,53 @@ defineScenario("history-empty", {
   prepare: (page) => page.getByText("No searches yet").waitFor(),
 });
 
+defineScenario("history-loading", {
+  settings: { ...settings, latencyMs: 29_000 },
+  route: { name: "History" },
+  prepare: (page) => page.getByRole("progressbar").waitFor(),
+});
+
+defineScenario("history-error", {
+  settings: { ...settings, forcedErrorStatus: 500 },
+  route: { name: "History" },
+  prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor(),
+});
+
+defineScenario("history-sync-failed", {
+  settings: { ...settings, forcedErrorStatus: 500 },
+  stores: { history: { entries: deviceEntries } },
+  route: { name: "History" },
+  prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor(),
+});
+
+defineScenario("history-offline", {
+  settings: { ...settings, isOffline: true },
+  stores: { history: { entries: deviceEntries } },
+  route: { name: "History" },
+  prepare: (page) => page.getByText("fix zipper").waitFor(),
+});
+
+defineScenario("history-paused-no-matches", {
+  settings: { ...settings, accountSavesHistory: false },
+  route: { name: "History" },
+  prepare: (page) => page.getByRole("textbox").fill("volcano"),
+});
+
+defineScenario("delete-all", {
+  settings,
+  route: { name: "History" },
+  prepare: (page) => page.getByRole("button", { name: "Delete all" }).click(),
+});
+
 defineScenario("recent-searches", {
   settings,
   route: { name: "Search" },
   prepare: (page) => page.getByText("Recent searches").waitFor(),
+});
+
+defineScenario("region", {
+  route: { name: "RegionPicker" },
+  prepare: (page) => page.getByRole("textbox").fill("uni"),
 });
 
 defineScenario("language", {
@@ -93,24 +146,22 @@ defineScenario("unavailable", {
   prepare: (page) => page.getByText("Not available in your region").waitFor(),
 });
 
-defineScenario("queued", {
-  settings: { isOffline: true },
-  route: { name: "Results", params: { query: "weather" } },
-  prepare: (page) => page.getByRole("button", { name: "Cancel search" }).waitFor(),
+defineScenario("unconfigured", {
+  settings: { unconfiguredFeatures: ["song"] },
+  route: { name: "Song" },
+  prepare: (page) => page.getByText("Not set up on this server").waitFor(),
 });
 
-defineScenario("queued-home", {
-  settings: { isOffline: true },
-  route: { name: "Results", params: { query: "weather" } },
-  async prepare(page) {
-    await page.getByRole("button", { name: "Cancel search" }).waitFor();
-    await page.getByRole("button", { name: "Back" }).click();
-    await page.getByText("Waiting for a connection").waitFor();
-  },
+defineScenario("first-launch-loading", {
+  settings: { latencyMs: 29_000 },
+  stores: { flags: { flags: null, isSignInConfigured: true } },
+  route: { name: "Song" },
+  prepare: (page) => page.getByRole("progressbar").waitFor(),
 });
 
-defineScenario("results-arabic", {
-  stores: { settings: arabicSettings },
-  route: { name: "Results", params: { query: "fix zipper" } },
-  prepare: (page) => page.getByRole("heading", { name: "نظرة عامة" }).waitFor(),
+defineScenario("first-launch-offline", {
+  settings: { isOffline: true },
+  stores: { flags: { flags: null, isSignInConfigured: true } },
+  route: { name: "Song" },
+  prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor(),
 });

@@ -1,8 +1,24 @@
 import type { Page } from "@playwright/test";
 
+import { LONG_NAME, LONG_TEXT } from "./long-content";
 import { defineScenario } from "./scenario";
 
 const SIGNED_IN = { isSignedIn: true };
+
+const longCards = (["video", "news"] as const).map((kind) => ({
+  id: kind,
+  kind,
+  interestId: LONG_NAME,
+  interestName: LONG_NAME,
+  title: LONG_TEXT,
+  summary: LONG_TEXT,
+  url: "http://long.example/",
+  source: LONG_NAME,
+  imageUrl: "/missing.jpg",
+  publishedAt: "2020-09-23T12:00:00Z",
+  dismissed: false,
+}));
+const CACHED_FEED = { feed: { cache: { cards: longCards }, dismissedCardIds: [] } };
 
 async function openFirstMenu(page: Page): Promise<void> {
   await page.getByRole("button", { name: /^More options for Why ridge walks/ }).click();
@@ -34,18 +50,22 @@ defineScenario("anonymous", {
   prepare: (page) => scrollToCard(page, /^Monstera care/),
 });
 
-defineScenario("arabic", {
-  stores: {
-    settings: {
-      region: "EG",
-      language: "ar",
-      saveHistory: true,
-      appearance: "system",
-      hasChosenRegion: true,
-      hasChosenLanguage: true,
-    },
-  },
-  prepare: (page) => scrollToCard(page, /^Why ridge walks/),
+defineScenario("end", {
+  settings: { ...SIGNED_IN, followedInterests: ["Hiking"] },
+  prepare: (page) =>
+    page.getByRole("button", { name: "Find more topics" }).scrollIntoViewIfNeeded(),
+});
+
+defineScenario("long-offline", {
+  settings: { isOffline: true },
+  stores: CACHED_FEED,
+  prepare: (page) => scrollToCard(page, /^A complete.*Video/),
+});
+
+defineScenario("cached-error", {
+  settings: { forcedErrorStatus: 500 },
+  stores: CACHED_FEED,
+  prepare: (page) => page.getByRole("button", { name: "Retry" }).scrollIntoViewIfNeeded(),
 });
 
 defineScenario("menu", { settings: SIGNED_IN, prepare: openFirstMenu });
@@ -105,4 +125,28 @@ defineScenario("settings", {
 defineScenario("settings-anonymous", {
   route: { name: "FeedSettings" },
   prepare: (page) => page.getByRole("button", { name: "Sign in" }).waitFor(),
+});
+
+defineScenario("settings-loading", {
+  route: { name: "FeedSettings" },
+  settings: { ...SIGNED_IN, latencyMs: 29_000 },
+  prepare: (page) => page.getByRole("progressbar").waitFor(),
+});
+
+defineScenario("settings-empty", {
+  route: { name: "FeedSettings" },
+  settings: { ...SIGNED_IN, hasFeedSources: false },
+  prepare: (page) => page.getByRole("heading", { name: "No stories yet" }).waitFor(),
+});
+
+defineScenario("settings-error", {
+  route: { name: "FeedSettings" },
+  settings: { ...SIGNED_IN, forcedErrorStatus: 500 },
+  prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor(),
+});
+
+defineScenario("settings-offline", {
+  route: { name: "FeedSettings" },
+  settings: { ...SIGNED_IN, isOffline: true },
+  prepare: (page) => page.getByRole("button", { name: "Retry" }).waitFor(),
 });

@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 // Libraries that draw the interface use their own mocks. Device capabilities come from the fakes.
 jest.mock("react-native-worklets", () => {
@@ -18,5 +19,8 @@ jest.mock(
 );
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+
+// The preset reports a font scale of 2, which would select the layouts for large text.
+Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } });
 
 configure({ asyncUtilTimeout: 3000 });

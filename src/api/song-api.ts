@@ -2,7 +2,7 @@ import type { AxiosInstance } from "axios";
 
 import type { AudioClip } from "@/platform/recorder";
 
-import { postAudio } from "./audio-upload";
+import { postForm } from "./form-upload";
 import type { Schemas } from "./types";
 
 export type SongMatch = Schemas["SongMatch"];
@@ -17,7 +17,7 @@ export interface SongApi {
 export function createSongApi(http: AxiosInstance): SongApi {
   return {
     async identifySong(request, signal) {
-      const { matches } = await postAudio<Schemas["SongResponse"]>(http, "/song", request, signal);
+      const { matches } = await postForm<Schemas["SongResponse"]>(http, "/song", request, signal);
       return matches;
     },
   };

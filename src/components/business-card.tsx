@@ -5,6 +5,7 @@ import { Pressable, View } from "react-native";
 import type { ResultItem } from "@/api/types";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { useTextActions } from "@/hooks/use-text-actions";
+import { isolateLeftToRight } from "@/lib/text";
 import { useServices } from "@/platform/services";
 
 import { SourceLine } from "./source-line";
@@ -35,7 +36,7 @@ export function BusinessContact({ item }: { item: ResultItem }): ReactElement | 
       {phone !== undefined && (
         <Chip
           icon="call"
-          label={phone}
+          label={isolateLeftToRight(phone)}
           accessibilityLabel={t("results.call", { phone })}
           onPress={() => callNumber(phone)}
         />
@@ -61,7 +62,9 @@ export function BusinessCard({ item }: { item: ResultItem }): ReactElement {
           iconUrl={item.iconUrl}
           details={[business?.category]}
         />
-        <Text variant="cardTitle">{item.title}</Text>
+        <Text variant="cardTitle" numberOfLines={3}>
+          {item.title}
+        </Text>
         {business?.address !== undefined && (
           <View className="flex-row gap-1">
             <Icon name="place" size={17} />

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, View } from "react-native";
 
 import { ApiError } from "@/api/api-error";
 import { useColors } from "@/hooks/use-colors";
@@ -11,9 +11,10 @@ import { useFeatureStatus, type FeatureKey } from "@/stores/flags";
 
 import { ErrorView } from "./error-view";
 import { Screen } from "./ui/screen";
+import { BackButton } from "./ui/screen-header";
 import { StateView } from "./ui/state-view";
 
-export function FeatureUnavailable({ cause }: { cause: "region" | "server" }): ReactElement {
+function FeatureUnavailable({ cause }: { cause: "region" | "server" }): ReactElement {
   const { t } = useTranslation();
   const { openHome } = useAppNavigation();
   return (
@@ -30,15 +31,21 @@ export function FeatureUnavailable({ cause }: { cause: "region" | "server" }): R
 
 /** Shown on a first launch, until the server has said which features it offers. */
 function FlagsPending(): ReactElement {
+  const { t } = useTranslation();
   const { error, refetch } = useFlagsQuery();
   const failure = useIsOnline() ? error : new ApiError("unreachable");
   const colors = useColors();
   return (
-    <Screen className="justify-center">
+    <Screen>
+      <View className="min-h-14 flex-row items-center px-2">
+        <BackButton />
+      </View>
       {failure ? (
         <ErrorView error={failure} onRetry={refetch} />
       ) : (
-        <ActivityIndicator size="large" color={colors.primary} />
+        <View className="flex-1 justify-center">
+          <ActivityIndicator aria-label={t("loading")} size="large" color={colors.primary} />
+        </View>
       )}
     </Screen>
   );

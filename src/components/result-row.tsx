@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import type { ResultItem } from "@/api/types";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useOpenLink } from "@/hooks/use-open-link";
 import { useTextActions } from "@/hooks/use-text-actions";
 import { getDisplayHost } from "@/lib/urls";
@@ -11,6 +12,7 @@ import { BusinessCard } from "./business-card";
 import { HighlightedText } from "./highlighted-text";
 import { SourceLine } from "./source-line";
 import { IconButton } from "./ui/icon-button";
+import { Monogram } from "./ui/monogram";
 import { RemoteImage } from "./ui/remote-image";
 import { Text } from "./ui/text";
 
@@ -19,6 +21,7 @@ export function ResultRow({ item }: { item: ResultItem }): ReactElement {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const { shareText } = useTextActions();
+  const isTextLarge = useIsTextLarge();
 
   if (item.business || item.phone) return <BusinessCard item={item} />;
   return (
@@ -40,8 +43,12 @@ export function ResultRow({ item }: { item: ResultItem }): ReactElement {
               <HighlightedText text={item.snippet} ranges={item.snippetMatches} />
             </Text>
           </View>
-          {item.imageUrl !== undefined && (
-            <RemoteImage path={item.imageUrl} className="mt-1 h-20 w-20 rounded-xl" />
+          {item.imageUrl !== undefined && !isTextLarge && (
+            <RemoteImage
+              path={item.imageUrl}
+              className="mt-1 h-20 w-20 rounded-xl"
+              fallback={<Monogram name={item.source} fontSize={28} />}
+            />
           )}
         </View>
       </Pressable>

@@ -3,14 +3,19 @@ import { Pressable, ScrollView, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import type { ResultItem } from "@/api/types";
+import { useFontScale } from "@/hooks/use-font-scale";
 import { useOpenLink } from "@/hooks/use-open-link";
 
 import { SourceLine } from "./source-line";
 import { Text } from "./ui/text";
 
+const CARD_WIDTH = 152;
+const MAX_CARD_WIDTH = 240;
+
 /** A horizontal row of numbered link cards, inset by 16 points. */
 export function SourceCards({ sources }: { sources: ResultItem[] }): ReactElement {
   const openLink = useOpenLink();
+  const cardWidth = Math.min(CARD_WIDTH * useFontScale(), MAX_CARD_WIDTH);
   return (
     <ScrollView
       horizontal
@@ -23,10 +28,8 @@ export function SourceCards({ sources }: { sources: ResultItem[] }): ReactElemen
           key={index}
           role="link"
           onPress={() => openLink(source.url)}
-          className={twMerge(
-            "justify-between gap-2 rounded-xl border border-border bg-background p-3 active:opacity-70",
-            sources.length === 1 ? "flex-1" : "w-[152px]",
-          )}
+          className="justify-between gap-2 rounded-xl border border-border bg-background p-3 active:opacity-70"
+          style={sources.length === 1 ? { flex: 1 } : { width: cardWidth }}
         >
           <Text variant="label" numberOfLines={2}>
             {source.title}

@@ -1,16 +1,23 @@
 import { MONOGRAM_COLORS, PALETTE } from "./theme";
 
 const TEXT_PAIRS = [
-  ...["foreground", "muted", "primary", "secondary", "success", "error"].flatMap((text) => [
-    [text, "background"],
-    [text, "surface"],
-  ]),
+  ...["foreground", "muted", "primary", "secondary", "success", "warning", "error"].flatMap(
+    (text) => [
+      [text, "background"],
+      [text, "surface"],
+    ],
+  ),
   ["on-primary", "primary"],
   ["on-primary", "error"],
   ["primary", "primary-tint"],
+  ["foreground", "primary-tint"],
+  ["muted", "primary-tint"],
+  ["foreground", "secondary-tint"],
+  ["primary", "secondary-tint"],
   ["secondary", "secondary-tint"],
   ["muted", "secondary-tint"],
   ["warning", "warning-tint"],
+  ["background", "foreground"],
 ];
 
 function getLuminance(hexColor) {

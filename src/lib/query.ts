@@ -1,7 +1,6 @@
 import { z } from "zod";
 
-import type { InputType, Schemas } from "@/api/types";
-import type { Photos } from "@/platform/photos";
+import type { InputType } from "@/api/types";
 
 export const inputTypeSchema: z.ZodType<InputType> = z.enum([
   "text",
@@ -18,15 +17,6 @@ export interface Submission {
   inputType: InputType;
   /** A photo or video frame that the server combines with the query. */
   photoUri?: string;
-}
-
-/** Returns the fields of `POST /search` that `submission` determines. */
-export async function createSearchFields(
-  { query, inputType, photoUri }: Submission,
-  photos: Photos,
-): Promise<Pick<Schemas["SearchRequest"], "query" | "inputType" | "imageBase64">> {
-  if (photoUri === undefined) return { query, inputType };
-  return { query, inputType, imageBase64: await photos.readBase64(photoUri) };
 }
 
 export const MAX_QUERY_LENGTH = 2000;

@@ -6,3 +6,8 @@ export function foldText(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+/** Keeps the groups of a phone number in order within a right-to-left layout. */
+export function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}

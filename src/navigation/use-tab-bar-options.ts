@@ -11,7 +11,7 @@ export function useTabBarOptions(scheme: ColorScheme): BottomTabNavigationOption
     tabBarActiveTintColor: colors.primary,
     tabBarInactiveTintColor: colors.muted,
     tabBarLabelPosition: "below-icon",
-    tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
+    tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 16, fontWeight: "600" },
     tabBarAllowFontScaling: false,
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,

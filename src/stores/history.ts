@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { InputType, Schemas } from "@/api/types";
 import { createId } from "@/lib/create-id";
 import { inputTypeSchema } from "@/lib/query";
+import { foldText } from "@/lib/text";
 
 import { defineQueuedOperation } from "./offline-queue";
 import { createPersistedStore } from "./persisted-store";
@@ -32,7 +33,19 @@ export const useHistoryStore = createPersistedStore({
   initialState: { entries: [] },
 });
 
-export function findEntry(id: string): HistoryEntry | undefined {
+const foldedQueries = new WeakMap<Pick<HistoryEntry, "query">, string>();
+
+/** Returns `foldText` of the entry's query. It is cached, since a keystroke reads every entry. */
+export function getFoldedQuery(entry: Pick<HistoryEntry, "query">): string {
+  let foldedQuery = foldedQueries.get(entry);
+  if (foldedQuery === undefined) {
+    foldedQuery = foldText(entry.query);
+    foldedQueries.set(entry, foldedQuery);
+  }
+  return foldedQuery;
+}
+
+function findEntry(id: string): HistoryEntry | undefined {
   return useHistoryStore.getState().entries.find((entry) => entry.id === id);
 }
 

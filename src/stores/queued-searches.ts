@@ -2,13 +2,12 @@ import { z } from "zod";
 
 import { getProblem, isUnreachable } from "@/api/api-error";
 import type { SearchResponse } from "@/api/web-search-api";
-import { createSearchFields, inputTypeSchema, type Submission } from "@/lib/query";
+import { inputTypeSchema, type Submission } from "@/lib/query";
 
-import { getHistoryFields } from "./history";
 import { defineQueuedOperation } from "./offline-queue";
 import { createPersistedStore } from "./persisted-store";
+import { createSearchRequest } from "./search-request";
 import { getUserId } from "./session";
-import { getRequestLocale } from "./settings";
 import { isInRange, registerUserData } from "./user-data";
 
 const resultItemSchema = z.looseObject({
@@ -81,8 +80,7 @@ const enqueueReplay = defineQueuedOperation({
     const search = findQueuedSearch(entryId);
     if (search?.status !== "waiting") return;
     try {
-      const fields = await createSearchFields(search, photos);
-      const request = { ...fields, ...getRequestLocale(), ...getHistoryFields(entryId) };
+      const request = await createSearchRequest(search, photos);
       updateSearch(entryId, { status: "ready", response: await api.search(request) });
     } catch (error) {
       // After a 401 the session has ended, and the queue repeats the search without a token.

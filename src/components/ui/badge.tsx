@@ -24,7 +24,7 @@ export function Badge({ label, color = "primary", icon, className }: BadgeProps)
   return (
     <View
       className={twMerge(
-        "flex-row items-center gap-1 self-start rounded-full px-2.5 py-1",
+        "max-w-full flex-row items-center gap-1 self-start rounded-2xl px-2.5 py-1",
         BACKGROUND_CLASSES[color],
         className,
       )}

@@ -44,7 +44,7 @@ export function Button({
       disabled={disabled || loading}
       onPress={() => onPress()}
       className={twMerge(
-        "min-h-12 flex-row items-center justify-center gap-2 rounded-full px-5 py-2 active:opacity-70",
+        "min-h-12 flex-row items-center justify-center gap-2 rounded-[32px] px-5 py-2 active:opacity-70",
         variantClassName,
         disabled && "opacity-40",
         className,

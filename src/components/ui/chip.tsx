@@ -51,7 +51,7 @@ export function Chip({
     >
       <View
         className={twMerge(
-          "min-h-9 flex-row items-center gap-1.5 rounded-full border border-transparent px-3.5 py-1",
+          "min-h-9 flex-row items-center gap-1.5 rounded-3xl border border-transparent px-3.5 py-1",
           className,
         )}
       >

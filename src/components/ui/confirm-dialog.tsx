@@ -31,14 +31,15 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   return (
     <Overlay visible={visible} onClose={onCancel} label={title} position="center">
-      <View className="mx-6 my-12 shrink rounded-3xl border border-border bg-background">
-        <ScrollView contentContainerClassName="gap-2 p-6">
+      <View className="mx-6 my-12 shrink overflow-hidden rounded-3xl border border-border bg-background">
+        <ScrollView contentContainerClassName="gap-2 px-6 pt-6">
           <Text role="heading" variant="section">
             {title}
           </Text>
-          <Text color="muted" className="mb-3">
-            {message}
-          </Text>
+          <Text color="muted">{message}</Text>
+        </ScrollView>
+        <View className="gap-2 px-6 pb-6 pt-5">
+          {" "}
           <Button
             label={confirmLabel}
             variant={confirmVariant}
@@ -46,7 +47,7 @@ export function ConfirmDialog({
             onPress={onConfirm}
           />
           <Button label={t("actions.cancel")} variant="outline" onPress={onCancel} />
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );

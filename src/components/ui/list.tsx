@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import type { ColorName } from "@/constants/theme";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
@@ -74,6 +75,7 @@ export function ListRow({
   onPress,
   className,
 }: ListRowProps): ReactElement {
+  const isValueStacked = useIsTextLarge();
   const contentClassName = "min-h-[52px] flex-1 flex-row items-center gap-3 px-4 py-2";
   const content = (
     <>
@@ -87,8 +89,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {value !== undefined && isValueStacked && <Text color="muted">{value}</Text>}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueStacked && (
         <Text color="muted" numberOfLines={1} className="max-w-[45%] shrink-0">
           {value}
         </Text>

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
 import { foldText } from "@/lib/text";
 
+import { FilterField, NoMatches } from "./filter-field";
 import { ListRow, SectionTitle } from "./list";
-import { StateView } from "./state-view";
-import { TextField } from "./text-field";
+import { Text } from "./text";
 
 export interface PickerOption {
   value: string;
@@ -20,8 +19,18 @@ interface PickerListProps {
   value: string | undefined;
   onChange: (value: string) => void;
   filterLabel: string;
+  description?: string;
   /** Options to show first while the filter is empty, such as recent choices. */
   pinned?: { title: string; options: PickerOption[] };
+}
+
+/** Returns the options that contain `foldedFilter`, beginning with those that start with it. */
+function filterOptions(options: PickerOption[], foldedFilter: string): PickerOption[] {
+  const matches = options.filter(({ label, detail = "" }) =>
+    foldText(`${label} ${detail}`).includes(foldedFilter),
+  );
+  const hasPrefix = ({ label }: PickerOption): boolean => foldText(label).startsWith(foldedFilter);
+  return [...matches.filter(hasPrefix), ...matches.filter((option) => !hasPrefix(option))];
 }
 
 /** A searchable single-choice list for a screen or a full-height `Sheet`. */
@@ -30,14 +39,12 @@ export function PickerList({
   value,
   onChange,
   filterLabel,
+  description,
   pinned,
 }: PickerListProps): ReactElement {
-  const { t } = useTranslation();
   const [filter, setFilter] = useState("");
   const foldedFilter = foldText(filter);
-  const matches = options.filter(({ label, detail = "" }) =>
-    foldText(`${label} ${detail}`).includes(foldedFilter),
-  );
+  const matches = filterOptions(options, foldedFilter);
 
   const renderOption = (option: PickerOption): ReactElement => (
     <ListRow
@@ -52,13 +59,7 @@ export function PickerList({
   return (
     <View className="flex-1">
       <View className="px-5 pb-2">
-        <TextField
-          label={filterLabel}
-          icon="search"
-          value={filter}
-          onChangeText={setFilter}
-          autoCorrect={false}
-        />
+        <FilterField label={filterLabel} value={filter} onChange={setFilter} />
       </View>
       <FlatList
         data={matches}
@@ -69,17 +70,26 @@ export function PickerList({
         keyboardDismissMode="on-drag"
         contentContainerClassName="px-1 pb-5"
         ListHeaderComponent={
-          pinned?.options.length && !foldedFilter ? (
+          foldedFilter ? null : (
             <View>
-              <View className="px-4 pb-1 pt-3">
-                <SectionTitle title={pinned.title} />
-              </View>
-              {pinned.options.map(renderOption)}
-              <View className="mx-4 my-2 h-px bg-border" />
+              {description !== undefined && (
+                <Text variant="meta" color="muted" className="px-4 py-1">
+                  {description}
+                </Text>
+              )}
+              {pinned && pinned.options.length > 0 && (
+                <>
+                  <View className="px-4 pb-1 pt-3">
+                    <SectionTitle title={pinned.title} />
+                  </View>
+                  {pinned.options.map(renderOption)}
+                  <View className="mx-4 my-2 h-px bg-border" />
+                </>
+              )}
             </View>
-          ) : null
+          )
         }
-        ListEmptyComponent={<StateView inline icon="search-off" title={t("noMatches")} />}
+        ListEmptyComponent={<NoMatches />}
       />
     </View>
   );

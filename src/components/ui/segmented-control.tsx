@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { useIsTextLarge } from "@/hooks/use-font-scale";
+
 import { Text } from "./text";
 
 export interface Option<Value extends string> {
@@ -20,8 +22,15 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  const isStacked = useIsTextLarge();
   return (
-    <View role="radiogroup" className="flex-row rounded-xl border border-border bg-surface p-1">
+    <View
+      role="radiogroup"
+      className={twMerge(
+        "rounded-xl border border-border bg-surface p-1",
+        !isStacked && "flex-row",
+      )}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -32,7 +41,8 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
             className={twMerge(
-              "min-h-10 flex-1 justify-center rounded-lg px-2 active:opacity-70",
+              "min-h-10 justify-center rounded-lg px-2 active:opacity-70",
+              isStacked ? "py-1.5" : "flex-1",
               isSelected && "bg-primary",
             )}
           >

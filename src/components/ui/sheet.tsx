@@ -49,7 +49,10 @@ function SheetPanel({ onClose, title, hideTitle, fullHeight, children }: SheetPr
     <Animated.View style={[layoutStyle, animatedStyle]}>
       <View
         onAccessibilityEscape={onClose}
-        className={twMerge("shrink rounded-t-3xl bg-background", fullHeight && "flex-1")}
+        className={twMerge(
+          "-m-px shrink rounded-t-3xl border border-border bg-background",
+          fullHeight && "flex-1",
+        )}
         style={{ paddingBottom: insets.bottom }}
       >
         <GestureDetector gesture={dragGesture}>

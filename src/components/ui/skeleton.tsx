@@ -13,7 +13,7 @@ const PULSE_DURATION_MS = 800;
 
 /** One block of a `SkeletonGroup`. `className` gives its size. */
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return <View className={twMerge("rounded-lg bg-muted/20", className)} />;
+  return <View className={twMerge("rounded-lg bg-muted/15", className)} />;
 }
 
 interface SkeletonGroupProps {

@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
+import { useIsTextLarge } from "@/hooks/use-font-scale";
+
 import { Button, type ButtonProps } from "./button";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -26,11 +28,15 @@ export function StateView({
   inline = false,
   children,
 }: StateViewProps): ReactElement {
+  // Large text needs the height, to keep the action in view.
+  const hasIcon = !useIsTextLarge();
   const content = (
     <View className="w-full max-w-sm gap-3 self-center py-6">
-      <View className="mb-2 h-24 w-24 items-center justify-center self-center rounded-full bg-primary-tint">
-        <Icon name={icon} size={48} color="primary" />
-      </View>
+      {hasIcon && (
+        <View className="mb-2 h-24 w-24 items-center justify-center self-center rounded-full bg-primary-tint">
+          <Icon name={icon} size={48} color="primary" />
+        </View>
+      )}
       <Text role="heading" variant="section" className="text-center">
         {title}
       </Text>

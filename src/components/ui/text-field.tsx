@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from "react";
+import { useTranslation } from "react-i18next";
 import { TextInput as NativeTextInput, View, type TextInputProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 
@@ -15,8 +16,11 @@ interface InputProps extends TextInputProps {
 
 /** A themed input without a frame, for the search box and the message input. */
 export function TextInput({ label, className, ...props }: InputProps): ReactElement {
+  const { i18n } = useTranslation();
   const colors = useColors();
   const scheme = useColorSchemeName();
+  // Unlike a `Text`, an input does not follow the layout direction.
+  const alignmentClass = i18n.dir() === "rtl" && "text-right";
   return (
     <NativeTextInput
       aria-label={label}
@@ -24,7 +28,11 @@ export function TextInput({ label, className, ...props }: InputProps): ReactElem
       placeholderTextColor={colors.muted}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
-      className={twMerge("min-w-0 py-2.5 text-[16px] text-foreground outline-none", className)}
+      className={twMerge(
+        "min-w-0 py-2.5 text-[16px] text-foreground outline-none",
+        alignmentClass,
+        className,
+      )}
       {...props}
     />
   );

@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { useFontScale } from "@/hooks/use-font-scale";
+
 const VARIANT_CLASSES = {
   pageTitle: "text-4xl font-bold tracking-tight",
   headline: "text-3xl font-bold",
@@ -38,14 +40,19 @@ export interface TextProps extends NativeTextProps {
   color?: TextColor;
 }
 
+/** `numberOfLines` grows with the font scale, so that large text is truncated no earlier. */
 export function Text({
   variant = "body",
   color = "foreground",
+  numberOfLines,
   className,
   ...props
 }: TextProps): ReactElement {
+  const maxFontScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
+  const lineScale = Math.max(1, Math.min(useFontScale(), maxFontScale ?? Infinity));
   return (
     <NativeText
+      numberOfLines={numberOfLines && Math.round(numberOfLines * lineScale)}
       className={twMerge(
         ALIGNMENT_CLASS,
         VARIANT_CLASSES[variant],

@@ -1,10 +1,12 @@
-import { useEffect, useId, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TAB_BAR_HEIGHT } from "@/constants/theme";
-import { hideToast, registerToastHost, useToastStore } from "@/stores/toast";
+import { hideToast, useToastStore } from "@/stores/toast";
 
+import { createHostStack } from "./host-stack";
 import { Icon } from "./icon";
 import { SlideIn } from "./slide-in";
 import { Text } from "./text";
@@ -12,13 +14,14 @@ import { Text } from "./text";
 const TOAST_DURATION_MS = 3500;
 const ACTION_TOAST_DURATION_MS = 6000;
 
+const useIsTopmostHost = createHostStack();
+
 /** Draws the toast of `showToast`. The app and each modal have one host. */
 export function ToastHost(): ReactElement | null {
-  const hostId = useId();
+  const isTopmost = useIsTopmostHost();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const toast = useToastStore((state) => (isTopmost ? state.toast : null));
 
-  useEffect(() => registerToastHost(hostId), [hostId]);
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -32,7 +35,15 @@ export function ToastHost(): ReactElement | null {
   if (!toast) return null;
   const { message, icon, action } = toast;
   return (
-    <View className="absolute inset-x-5" style={{ bottom: insets.bottom + TAB_BAR_HEIGHT + 16 }}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={{
+        position: "absolute",
+        start: 20,
+        end: 20,
+        bottom: insets.bottom + TAB_BAR_HEIGHT + 16,
+      }}
+    >
       <SlideIn key={message}>
         <View
           role="alert"
@@ -58,6 +69,6 @@ export function ToastHost(): ReactElement | null {
           )}
         </View>
       </SlideIn>
-    </View>
+    </KeyboardStickyView>
   );
 }

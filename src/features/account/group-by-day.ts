@@ -13,10 +13,16 @@ export interface DaySection {
 export function groupByDay(entries: HistoryEntry[]): DaySection[] {
   const sections: DaySection[] = [];
   for (const entry of entries) {
-    const dayStart = startOfDay(entry.createdAt).getTime();
     const lastSection = sections.at(-1);
-    if (lastSection?.dayStart === dayStart) lastSection.data.push(entry);
-    else sections.push({ key: entry.id, dayStart, data: [entry] });
+    if (lastSection && entry.createdAt >= lastSection.dayStart) {
+      lastSection.data.push(entry);
+    } else {
+      sections.push({
+        key: entry.id,
+        dayStart: startOfDay(entry.createdAt).getTime(),
+        data: [entry],
+      });
+    }
   }
   return sections;
 }

@@ -55,6 +55,20 @@ test("entries are grouped by local day", async () => {
   expect(screen.getByRole("heading", { name: "Yesterday" })).toBeOnTheScreen();
 });
 
+test("5,000 entries mount a bounded number of rows", async () => {
+  const entries = Array.from({ length: 5000 }, (_, index) => ({
+    id: `${index}`,
+    query: `query ${index}`,
+    inputType: "text",
+    createdAt: NOON.getTime() - index * MINUTE_MS,
+  }));
+  await renderApp({ route: { name: "History" }, stores: { history: { entries } } });
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getAllByText(/^query /).length).toBeLessThan(50);
+});
+
 test("delete all asks first, then empties the device and the server", async () => {
   const { services } = await renderApp(SIGNED_IN);
 
@@ -88,6 +102,13 @@ test("the filter ignores case", async () => {
   fireEvent.changeText(screen.getByPlaceholderText("Search your history"), "RAIN");
 
   expect(listShownQueries()).toEqual(["rain"]);
+});
+
+test("a failed first sync offers a retry, and does not claim that the history is empty", async () => {
+  await renderApp({ ...SIGNED_IN, settings: { ...SIGNED_IN.settings, forcedErrorStatus: 500 } });
+
+  expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+  expect(screen.queryByText("No searches yet")).toBeNull();
 });
 
 test("a deletion made offline keeps its bounds, so a later search survives", async () => {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
@@ -7,19 +6,19 @@ import { useTranslation } from "react-i18next";
 import { SectionList, View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
+import { NoMatches } from "@/components/ui/filter-field";
 import { SectionTitle } from "@/components/ui/list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
-import { StateView } from "@/components/ui/state-view";
 import { useAccountSync } from "@/hooks/use-account-sync";
 import { foldText } from "@/lib/text";
 import { useServices } from "@/platform/services";
+import { updateAccountSettings } from "@/stores/account";
 import { useIsOnline } from "@/stores/connectivity";
-import { MAX_ENTRY_COUNT, useHistoryStore } from "@/stores/history";
+import { getFoldedQuery, MAX_ENTRY_COUNT, useHistoryStore } from "@/stores/history";
 import { useSettingsStore } from "@/stores/settings";
 
+import { EmptyHistory } from "./empty-history";
 import { groupByDay } from "./group-by-day";
 import { HistoryRow } from "./history-row";
 import { HistoryToolbar } from "./history-toolbar";
@@ -44,31 +43,6 @@ function DayTitle({ dayStart }: { dayStart: number }): ReactElement {
   );
 }
 
-function EmptyHistory({ isLoading }: { isLoading: boolean }): ReactElement {
-  const { t } = useTranslation("account");
-  const navigation = useNavigation();
-  if (isLoading) {
-    return (
-      <SkeletonGroup className="gap-3 pt-2">
-        <Skeleton className="mb-3 h-12" />
-        <Skeleton className="h-3 w-16" />
-        <Skeleton className="h-44 rounded-xl" />
-      </SkeletonGroup>
-    );
-  }
-  return (
-    <View className="flex-1 justify-center px-3 pb-14">
-      <StateView
-        inline
-        icon="history"
-        title={t("history.empty")}
-        message={t("history.emptyMessage")}
-        action={{ label: t("history.startSearch"), onPress: () => navigation.navigate("Search") }}
-      />
-    </View>
-  );
-}
-
 export function HistoryScreen(): ReactElement {
   const { t, i18n } = useTranslation(["account", "common"]);
   const { locale } = useServices();
@@ -80,7 +54,9 @@ export function HistoryScreen(): ReactElement {
 
   const foldedFilter = foldText(filter);
   const sections = groupByDay(
-    entries.filter(({ query }) => foldText(query).includes(foldedFilter)),
+    foldedFilter
+      ? entries.filter((entry) => getFoldedQuery(entry).includes(foldedFilter))
+      : entries,
   );
   const timeFormat = new Intl.DateTimeFormat(i18n.language, {
     hour: "numeric",
@@ -91,13 +67,21 @@ export function HistoryScreen(): ReactElement {
   const header = (
     <View className="gap-3">
       {!isOnline && <Banner icon="cloud-off" message={t("history.offline")} />}
-      {!saveHistory && <Banner icon="history-toggle-off" message={t("history.paused")} />}
-      {isOnline && sync.isError && (
-        <Button
-          variant="tonal"
-          icon="refresh"
-          label={t("history.syncFailed")}
-          onPress={sync.refetch}
+      {!saveHistory && (
+        <Banner
+          icon="history-toggle-off"
+          message={t("history.paused")}
+          action={{
+            label: t("history.turnOn"),
+            onPress: () => updateAccountSettings({ saveHistory: true }),
+          }}
+        />
+      )}
+      {isOnline && sync.isError && entries.length > 0 && (
+        <Banner
+          icon="sync-problem"
+          message={t("history.syncFailed")}
+          action={{ label: t("common:actions.retry"), onPress: sync.refetch }}
         />
       )}
       {entries.length > 0 && <HistoryToolbar filter={filter} onChangeFilter={setFilter} />}
@@ -126,13 +110,7 @@ export function HistoryScreen(): ReactElement {
         keyboardDismissMode="on-drag"
         contentContainerStyle={CONTENT_STYLE}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          entries.length > 0 ? (
-            <StateView inline icon="search-off" title={t("common:noMatches")} />
-          ) : (
-            <EmptyHistory isLoading={sync.isLoading} />
-          )
-        }
+        ListEmptyComponent={entries.length > 0 ? <NoMatches /> : <EmptyHistory sync={sync} />}
       />
     </Screen>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
+import { FilterField } from "@/components/ui/filter-field";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 
 import { DeleteAllDialog } from "./delete-all-dialog";
 import { useHistoryDeletion } from "./use-history-deletion";
@@ -20,14 +20,7 @@ export function HistoryToolbar({ filter, onChangeFilter }: HistoryToolbarProps):
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <View>
-      <TextField
-        label={t("history.filter")}
-        icon="search"
-        value={filter}
-        onChangeText={onChangeFilter}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FilterField label={t("history.filter")} value={filter} onChange={onChangeFilter} />
       <View className="flex-row flex-wrap gap-x-2 pb-1 pt-2">
         <Chip icon="timer" label={t("deletion.recent")} onPress={deleteRecent} />
         <Chip

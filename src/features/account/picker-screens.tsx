@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { PickerList, type PickerOption } from "@/components/ui/picker-list";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
-import { Text } from "@/components/ui/text";
 import { getInterfaceLanguage } from "@/i18n";
 import { INTERFACE_LANGUAGES } from "@/i18n/resources";
 import { getLanguageName, getRegionName, LANGUAGE_CODES, REGION_CODES } from "@/lib/locale-names";
@@ -58,19 +57,18 @@ export function LanguagePickerScreen(): ReactElement {
 
   function createOption(code: string): PickerOption {
     const label = getLanguageName(code, i18n.language);
-    if (code === deviceLanguage) return { value: code, label, detail: t("picker.device") };
+    // The language's own name lets a user leave an interface that they cannot read.
     const ownName = getInterfaceLanguage(code) === code ? getLanguageName(code, code) : label;
-    return { value: code, label, detail: ownName === label ? undefined : ownName };
+    const details = [ownName !== label && ownName, code === deviceLanguage && t("picker.device")];
+    return { value: code, label, detail: details.filter(Boolean).join(" · ") || undefined };
   }
 
   return (
     <Screen edges={["top", "bottom"]}>
       <ScreenHeader title={t("language.title")} />
-      <Text variant="meta" color="muted" className="px-5 pb-3">
-        {t("language.resultsOnly")}
-      </Text>
       <PickerList
         filterLabel={t("language.filter")}
+        description={t("language.resultsOnly")}
         options={sortOptions(LANGUAGE_CODES.map(createOption), i18n.language)}
         pinned={{
           title: t("picker.suggested"),

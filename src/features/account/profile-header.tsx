@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useSignIn } from "@/hooks/use-sign-in";
 import { useUser } from "@/stores/session";
 
@@ -13,11 +14,12 @@ import { Avatar } from "./avatar";
 export function ProfileHeader({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation(["account", "common"]);
   const user = useUser();
+  const isTextLarge = useIsTextLarge();
   const { isConfigured, isPending, startSignIn } = useSignIn();
   return (
     <View className="gap-4">
       <View className="flex-row items-center gap-3">
-        <Avatar isLarge />
+        {!isTextLarge && <Avatar isLarge />}
         <View className="flex-1 items-start">
           <Text role="heading" variant="section" numberOfLines={1} className="max-w-full">
             {user?.displayName ?? t("profile.anonymous")}

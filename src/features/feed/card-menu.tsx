@@ -7,6 +7,7 @@ import type { FeedCard } from "@/api/feed-api";
 import { SourceLine } from "@/components/source-line";
 import { Button } from "@/components/ui/button";
 import { ListRow, ListSection } from "@/components/ui/list";
+import { Monogram } from "@/components/ui/monogram";
 import { RemoteImage } from "@/components/ui/remote-image";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
@@ -65,7 +66,7 @@ export function CardMenu({ card, onClose }: CardMenuProps): ReactElement {
   const isSignedIn = useUser() !== undefined;
   const [isExplaining, setIsExplaining] = useState(false);
 
-  function dismiss(): void {
+  function dismissWithUndo(): void {
     onClose();
     haptics.playImpact();
     dismissCard(card);
@@ -86,7 +87,11 @@ export function CardMenu({ card, onClose }: CardMenuProps): ReactElement {
     <Sheet visible hideTitle onClose={onClose} title={card.title}>
       <View className="flex-row items-center gap-3">
         {card.imageUrl !== undefined && (
-          <RemoteImage path={card.imageUrl} className="h-16 w-16 rounded-lg" />
+          <RemoteImage
+            path={card.imageUrl}
+            className="h-16 w-16 rounded-lg"
+            fallback={<Monogram name={card.source} fontSize={24} />}
+          />
         )}
         <View className="flex-1 items-start gap-1">
           <Text variant="button" numberOfLines={2}>
@@ -102,7 +107,7 @@ export function CardMenu({ card, onClose }: CardMenuProps): ReactElement {
           onPress={() => shareText(`${card.title}\n${card.url}`)}
         />
         <ListRow icon="link" title={t("menu.copyLink")} onPress={() => copyText(card.url)} />
-        <ListRow icon="visibility-off" title={t("menu.dismiss")} onPress={dismiss} />
+        <ListRow icon="visibility-off" title={t("menu.dismiss")} onPress={dismissWithUndo} />
         <ListRow
           icon="info-outline"
           title={t("menu.why")}

@@ -1,3 +1,4 @@
+import { createFeedCards } from "@dev/fakes/feed-cards";
 import { pressButton, renderApp } from "@dev/testing/render-app";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
@@ -67,6 +68,16 @@ test("the end of the list requests the next page", async () => {
 
   expect(await screen.findByText("You’re all caught up")).toBeOnTheScreen();
   expect(services.api.getFeed).toHaveBeenCalledTimes(2);
+});
+
+test("500 cards mount a bounded number of rows", async () => {
+  const [card] = createFeedCards();
+  const cards = Array.from({ length: 500 }, (_, index) => ({ ...card!, id: `${index}` }));
+  await renderApp({ api: { getFeed: async () => ({ cards }) } });
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getAllByText(RIDGE_TITLE).length).toBeLessThan(20);
 });
 
 test("a failed pull to refresh keeps the cards and says so", async () => {

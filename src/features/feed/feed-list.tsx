@@ -6,13 +6,14 @@ import { FlatList, RefreshControl, View } from "react-native";
 import type { FeedCard } from "@/api/feed-api";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { useColors } from "@/hooks/use-colors";
+import { useRefreshColors } from "@/hooks/use-refresh-colors";
 import { useUser } from "@/stores/session";
 import { showToast } from "@/stores/toast";
 
 import { CardMenu } from "./card-menu";
 import { Collapsible } from "./collapsible";
-import { EmptyFeed, FeedEnd } from "./feed-footer";
+import { EmptyFeed } from "./empty-feed";
+import { FeedEnd } from "./feed-end";
 import { useFeedStore } from "./feed-store";
 import { SignInInvitation } from "./sign-in-invitation";
 import { StoryCard } from "./story-card";
@@ -47,7 +48,7 @@ function FeedTitle({ isSignedIn }: { isSignedIn: boolean }): ReactElement {
 /** The scrolling content of Home: `header`, then the feed. */
 export function FeedList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation("feed");
-  const colors = useColors();
+  const refreshColors = useRefreshColors();
   const feed = useFeed();
   const isSignedIn = useUser() !== undefined;
   const dismissedCardIds = useFeedStore((state) => state.dismissedCardIds);
@@ -61,7 +62,7 @@ export function FeedList({ header }: { header: ReactElement }): ReactElement {
   const isEmpty = !feed.hasNextPage && feed.cards.every(({ id }) => dismissedCardIds.includes(id));
   const Footer = isEmpty ? EmptyFeed : FeedEnd;
 
-  function refresh(): Promise<unknown> {
+  function refreshFeed(): Promise<unknown> {
     return feed
       .refresh()
       .catch(() => showToast({ message: t("refreshFailed"), icon: "error-outline" }));
@@ -69,7 +70,7 @@ export function FeedList({ header }: { header: ReactElement }): ReactElement {
 
   function handlePull(): void {
     setIsRefreshing(true);
-    void refresh().then(() => setIsRefreshing(false));
+    void refreshFeed().then(() => setIsRefreshing(false));
   }
 
   return (
@@ -84,13 +85,7 @@ export function FeedList({ header }: { header: ReactElement }): ReactElement {
         onEndReached={() => !feed.error && feed.loadNextPage()}
         onEndReachedThreshold={2}
         refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={handlePull}
-            tintColor={colors.primary}
-            colors={[colors.primary]}
-            progressBackgroundColor={colors.surface}
-          />
+          <RefreshControl refreshing={isRefreshing} onRefresh={handlePull} {...refreshColors} />
         }
         ListHeaderComponent={
           <>
@@ -116,7 +111,7 @@ export function FeedList({ header }: { header: ReactElement }): ReactElement {
         )}
         ListFooterComponent={
           <View className="px-5 pb-6">
-            <Footer feed={feed} onRefresh={refresh} />
+            <Footer feed={feed} onRefresh={refreshFeed} />
           </View>
         }
       />

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import type { Interest } from "@/api/feed-api";
 import { ErrorView } from "@/components/error-view";
+import { FilterField, NoMatches } from "@/components/ui/filter-field";
 import { Monogram } from "@/components/ui/monogram";
 import { RemoteImage } from "@/components/ui/remote-image";
 import { Screen } from "@/components/ui/screen";
@@ -13,7 +14,6 @@ import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { StateView } from "@/components/ui/state-view";
 import { Switch } from "@/components/ui/switch";
 import { Text } from "@/components/ui/text";
-import { TextField } from "@/components/ui/text-field";
 import { useSignIn } from "@/hooks/use-sign-in";
 import { foldText } from "@/lib/text";
 import { setInterestFollowed } from "@/stores/interests";
@@ -67,23 +67,26 @@ function InterestsSkeleton(): ReactElement {
 }
 
 function InterestList(): ReactElement {
-  const { t } = useTranslation(["feed", "common"]);
+  const { t } = useTranslation("feed");
   const { interests, error, retry } = useInterests();
   const [filter, setFilter] = useState("");
-  if (!interests)
+  if (!interests) {
     return error ? <ErrorView error={error} onRetry={retry} /> : <InterestsSkeleton />;
+  }
   if (interests.length === 0) {
-    return <StateView icon="newspaper" title={t("empty.title")} message={t("empty.message")} />;
+    return (
+      <StateView
+        icon="newspaper"
+        title={t("empty.title")}
+        message={t("empty.message")}
+        action={{ label: t("empty.action"), icon: "refresh", variant: "tonal", onPress: retry }}
+      />
+    );
   }
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <View className="px-5 pb-2">
-        <TextField
-          icon="search"
-          label={t("settings.filter")}
-          value={filter}
-          onChangeText={setFilter}
-        />
+        <FilterField label={t("settings.filter")} value={filter} onChange={setFilter} />
       </View>
       <FlatList
         data={interests.filter(({ name }) => foldText(name).includes(foldText(filter)))}
@@ -96,18 +99,7 @@ function InterestList(): ReactElement {
             {t("settings.message")}
           </Text>
         }
-        ListEmptyComponent={
-          <StateView
-            inline
-            icon="search-off"
-            title={t("common:noMatches")}
-            action={{
-              label: t("common:actions.clear"),
-              variant: "text",
-              onPress: () => setFilter(""),
-            }}
-          />
-        }
+        ListEmptyComponent={<NoMatches />}
       />
     </KeyboardAvoidingView>
   );

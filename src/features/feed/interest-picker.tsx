@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/icon";
 import { Monogram } from "@/components/ui/monogram";
 import { RemoteImage } from "@/components/ui/remote-image";
 import { Text } from "@/components/ui/text";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useServices } from "@/platform/services";
 import { setInterestFollowed } from "@/stores/interests";
 
@@ -21,13 +22,14 @@ interface InterestTileProps {
 }
 
 function InterestTile({ interest, isSelected, onPress }: InterestTileProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Pressable
       role="checkbox"
       aria-label={interest.name}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="w-1/3 p-1 active:opacity-70"
+      className={twMerge("p-1 active:opacity-70", isTextLarge ? "w-1/2" : "w-1/3")}
     >
       <View
         className={twMerge(
@@ -86,7 +88,11 @@ export function InterestPicker({ interests }: { interests: Interest[] }): ReactE
         <Text role="heading" variant="cardTitle">
           {requiredCount === STARTER_INTEREST_COUNT ? t("picker.title") : t("picker.shortTitle")}
         </Text>
-        <Text color="muted">{t("picker.message")}</Text>
+        <Text aria-live="polite" color="muted">
+          {selectedIds.length === 0 || isComplete
+            ? t("picker.message")
+            : t("picker.progress", { selected: selectedIds.length, required: requiredCount })}
+        </Text>
       </View>
       <View className="-m-1 flex-row flex-wrap">
         {interests.map((interest) => (
@@ -99,11 +105,7 @@ export function InterestPicker({ interests }: { interests: Interest[] }): ReactE
         ))}
       </View>
       <Button
-        label={
-          isComplete
-            ? t("picker.action")
-            : t("picker.progress", { selected: selectedIds.length, required: requiredCount })
-        }
+        label={t("picker.action")}
         disabled={!isComplete}
         onPress={() => selectedIds.forEach((id) => setInterestFollowed(id, true))}
       />

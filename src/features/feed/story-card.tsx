@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Monogram } from "@/components/ui/monogram";
 import { RemoteImage } from "@/components/ui/remote-image";
 import { Text } from "@/components/ui/text";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useOpenLink } from "@/hooks/use-open-link";
 
 import { formatAge } from "./format-age";
@@ -59,6 +60,7 @@ function LargeContent({ card }: { card: FeedCard }): ReactElement {
 }
 
 function CompactContent({ card }: { card: FeedCard }): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row gap-3 px-4 pt-4">
       <View className="flex-1 items-start gap-1">
@@ -73,7 +75,7 @@ function CompactContent({ card }: { card: FeedCard }): ReactElement {
           </Text>
         )}
       </View>
-      {card.imageUrl !== undefined && (
+      {card.imageUrl !== undefined && !isTextLarge && (
         <RemoteImage
           path={card.imageUrl}
           className="h-[88px] w-[88px] rounded-lg"
@@ -104,7 +106,7 @@ export function StoryCard({ card, size, onOpenMenu }: StoryCardProps): ReactElem
         className="active:opacity-70"
       >
         {size === "large" ? <LargeContent card={card} /> : <CompactContent card={card} />}
-        <View className="min-h-12 flex-row items-center pe-12 ps-4">
+        <View className="min-h-12 flex-row items-center py-2 pe-12 ps-4">
           <SourceLine source={card.source} iconUrl={card.iconUrl} details={details} />
         </View>
       </Pressable>

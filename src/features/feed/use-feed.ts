@@ -1,6 +1,5 @@
 import { useInfiniteQuery, useQueryClient, type InfiniteData } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
-import { AppState } from "react-native";
+import { useEffect } from "react";
 
 import type { FeedCard, FeedPage } from "@/api/feed-api";
 import { useServices } from "@/platform/services";
@@ -47,6 +46,7 @@ export function useFeed(): Feed {
     getNextPageParam: (page) => page.nextCursor,
     enabled: isOnline && !isFollowPending,
     staleTime: STALE_TIME_MS,
+    refetchOnWindowFocus: true,
     gcTime: 0,
   });
 
@@ -63,16 +63,6 @@ export function useFeed(): Feed {
     );
     return query.refetch({ throwOnError: true });
   }
-
-  const refetchIfStale = useEffectEvent(() => {
-    if (query.isStale) void query.refetch();
-  });
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") refetchIfStale();
-    });
-    return () => subscription.remove();
-  }, []);
 
   const cachedCards = cache && cache.userId === userId ? cache.cards : [];
   return {

@@ -33,7 +33,7 @@ export function AttachButton({
     setIsOpen(true);
   }
 
-  function attach(attachment: Attachment): void {
+  function submitAttachment(attachment: Attachment): void {
     setIsOpen(false);
     onAttach(attachment);
   }
@@ -42,20 +42,20 @@ export function AttachButton({
     showToast({ message: t("errors.video"), icon: "error-outline" });
   const chooseVideo = (): void => void videos.pickVideo().then(setVideo, reportVideoFailure);
   const choosePhoto = (): void =>
-    void pickPhoto().then((photo) => photo && attach({ photoUri: photo.uri, inputType: "image" }));
+    void pickPhoto().then(
+      (photo) => photo && submitAttachment({ photoUri: photo.uri, inputType: "image" }),
+    );
   const chooseFrame = (frameUri: string): void =>
     void photos
       .preparePhoto(frameUri)
-      .then((photo) => attach({ photoUri: photo.uri, inputType: "video" }), reportVideoFailure);
+      .then(
+        (photo) => submitAttachment({ photoUri: photo.uri, inputType: "video" }),
+        reportVideoFailure,
+      );
 
   return (
     <>
-      <IconButton
-        icon="add-photo-alternate"
-        color="primary"
-        label={t("attach.title")}
-        onPress={openSheet}
-      />
+      <IconButton icon="attach-file" label={t("attach.title")} onPress={openSheet} />
       <Sheet
         visible={isOpen}
         title={t(video ? "attach.pickFrame" : "attach.title")}

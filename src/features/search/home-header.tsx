@@ -24,26 +24,29 @@ export function HomeHeader({ profileButton }: { profileButton: ReactNode }): Rea
         {profileButton}
       </View>
       <View
-        className="mx-5 rounded-3xl border border-border bg-surface pb-2"
+        className="mx-5 rounded-3xl border border-border bg-surface"
         style={{ boxShadow: "0 4px 14px rgba(15, 23, 42, 0.07)" }}
       >
         <Pressable
           role="button"
           aria-label={t("placeholder")}
           onPress={() => navigation.navigate("Search")}
-          className="min-h-14 flex-row items-center gap-2 px-4 active:opacity-70"
+          className="min-h-[60px] flex-row items-center gap-2 px-4 py-3 active:opacity-70"
         >
           <Icon name="search" />
           <Text color="muted" numberOfLines={1} className="shrink text-xl">
             {t("placeholder")}
           </Text>
         </Pressable>
-        <View className="flex-row items-center pe-2 ps-4">
+        <View className="-mt-2 flex-row flex-wrap items-center pb-2 pe-2 ps-4">
           <AiModeChip />
-          <View className="flex-1" />
-          <AttachButton onAttach={(attachment) => navigation.navigate("Search", { attachment })} />
-          <VoiceSearchButton />
-          <CameraButton />
+          <View className="ms-auto flex-row">
+            <AttachButton
+              onAttach={(attachment) => navigation.navigate("Search", { attachment })}
+            />
+            <VoiceSearchButton />
+            <CameraButton />
+          </View>
         </View>
       </View>
       <ShortcutChips />

@@ -1,7 +1,9 @@
 import { mergeSuggestions } from "./merge-suggestions";
 
 test("history precedes completions, without duplicates", () => {
-  expect(mergeSuggestions("ca", ["Café hours", "rain"], ["cactus", "cafe hours"])).toEqual([
+  const entries = [{ query: "Café hours" }, { query: "rain" }];
+
+  expect(mergeSuggestions("ca", entries, ["cactus", "cafe hours"])).toEqual([
     { query: "Café hours", source: "history" },
     { query: "cactus", source: "server" },
   ]);
@@ -10,9 +12,9 @@ test("history precedes completions, without duplicates", () => {
 test("at most 8 suggestions are returned", () => {
   const completions = Array.from({ length: 8 }, (_, index) => `fix ${index}`);
 
-  expect(mergeSuggestions("fi", ["fig"], completions)).toHaveLength(8);
+  expect(mergeSuggestions("fi", [{ query: "fig" }], completions)).toHaveLength(8);
 });
 
 test("one character gives no suggestions", () => {
-  expect(mergeSuggestions("f", ["fig"], ["fix"])).toEqual([]);
+  expect(mergeSuggestions("f", [{ query: "fig" }], ["fix"])).toEqual([]);
 });

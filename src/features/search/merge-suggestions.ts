@@ -1,5 +1,6 @@
 import { getQueryLength } from "@/lib/query";
 import { foldText } from "@/lib/text";
+import { getFoldedQuery, type HistoryEntry } from "@/stores/history";
 
 export const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 8;
@@ -15,7 +16,7 @@ export interface Suggestion {
  */
 export function mergeSuggestions(
   text: string,
-  pastQueries: string[],
+  entries: Pick<HistoryEntry, "query">[],
   completions: string[],
 ): Suggestion[] {
   const length = getQueryLength(text);
@@ -23,9 +24,9 @@ export function mergeSuggestions(
 
   const prefix = ` ${foldText(text)}`;
   const candidates: Suggestion[] = [
-    ...pastQueries
-      .filter((query) => ` ${foldText(query)}`.includes(prefix))
-      .map((query) => ({ query, source: "history" as const })),
+    ...entries
+      .filter((entry) => length === 0 || ` ${getFoldedQuery(entry)}`.includes(prefix))
+      .map(({ query }) => ({ query, source: "history" as const })),
     ...(length > 0 ? completions : []).map((query) => ({ query, source: "server" as const })),
   ];
 

@@ -36,7 +36,7 @@ export function QueryBar({
             style={{ width: 32, height: 32, borderRadius: 8, marginEnd: 8 }}
           />
         )}
-        <Text variant="answer" numberOfLines={1} className="shrink">
+        <Text variant="answer" numberOfLines={1} maxFontSizeMultiplier={1.4} className="shrink">
           {query}
         </Text>
       </Pressable>

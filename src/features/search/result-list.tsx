@@ -10,7 +10,7 @@ import { ResultsSkeleton } from "@/components/results-skeleton";
 import { SolutionCard } from "@/components/solution/solution-card";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { useColors } from "@/hooks/use-colors";
+import { useRefreshColors } from "@/hooks/use-refresh-colors";
 import { showErrorToast } from "@/lib/error-message";
 
 import { CorrectionLink } from "./correction-link";
@@ -45,7 +45,7 @@ interface ResultListProps {
 }
 
 export function ResultList({ query, response, search }: ResultListProps): ReactElement {
-  const colors = useColors();
+  const refreshColors = useRefreshColors();
   const { overview, results, correction, indexSummary, solution } = response;
 
   function loadNextPage(): void {
@@ -74,8 +74,7 @@ export function ResultList({ query, response, search }: ResultListProps): ReactE
         <RefreshControl
           refreshing={search.isRefetching}
           onRefresh={() => void refreshResults()}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
+          {...refreshColors}
         />
       }
       ListHeaderComponent={

@@ -49,7 +49,7 @@ export function SearchBox({
           blurOnSubmit
           autoCapitalize="none"
           enterKeyHint="search"
-          className="max-h-36 min-h-11 flex-1 text-xl web:[field-sizing:content]"
+          className="my-1.5 max-h-32 min-h-8 flex-1 py-1 text-xl web:[field-sizing:content]"
         />
         {text !== "" && (
           <IconButton
@@ -70,18 +70,19 @@ export function SearchBox({
           {t("tooLong", { limit: MAX_QUERY_LENGTH, length })}
         </Text>
       )}
-      <View className="flex-row items-center pe-2 ps-3">
+      <View className="flex-row flex-wrap items-center pe-2 ps-3">
         <AiModeChip prompt={isValid ? text.trim() : undefined} photoUri={attachment?.photoUri} />
-        <View className="flex-1" />
-        <AttachButton onAttach={onChangeAttachment} />
-        <VoiceSearchButton />
-        <IconButton
-          variant="filled"
-          icon="arrow-forward"
-          label={t("submit")}
-          disabled={!canSubmit}
-          onPress={onSubmit}
-        />
+        <View className="ms-auto flex-row">
+          <AttachButton onAttach={onChangeAttachment} />
+          <VoiceSearchButton />
+          <IconButton
+            variant="filled"
+            icon="arrow-forward"
+            label={t("submit")}
+            disabled={!canSubmit}
+            onPress={onSubmit}
+          />
+        </View>
       </View>
     </View>
   );

@@ -1,7 +1,12 @@
+import { profileComponent } from "@dev/testing/profile-component";
 import { pressButton, renderApp, submitQuery, typeQuery } from "@dev/testing/render-app";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import * as queuedSearchList from "./queued-search-list";
+import * as screenRoot from "@/components/ui/screen";
+import * as tabNavigator from "@/navigation/tab-navigator";
+
+import * as searchBox from "./search-box";
+import * as suggestionList from "./suggestion-list";
 
 function changeText(text) {
   fireEvent.changeText(screen.getByPlaceholderText("Ask anything"), text);
@@ -10,6 +15,8 @@ function changeText(text) {
 function finishDebounce() {
   return act(() => jest.advanceTimersByTimeAsync(500));
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test("fast typing sends one suggestions request", async () => {
   const { services } = await renderApp({ route: { name: "Search" } });
@@ -47,17 +54,25 @@ test("a late suggestions response does not replace a newer one", async () => {
   expect(screen.queryByRole("button", { name: "fig jam" })).toBeNull();
 });
 
-test("a keystroke does not render Home", async () => {
-  const homeRender = jest.spyOn(queuedSearchList, "QueuedSearchList");
+test("a keystroke renders only the search box and the suggestions", async () => {
+  const onTabsRender = profileComponent(tabNavigator, "TabNavigator");
+  const onBoxRender = profileComponent(searchBox, "SearchBox");
+  const onSuggestionsRender = profileComponent(suggestionList, "SuggestionList");
+  const renderScreenRoot = jest.spyOn(screenRoot, "Screen");
   await renderApp();
-  await typeQuery("fi");
-  expect(homeRender).toHaveBeenCalled();
-  homeRender.mockClear();
+  await typeQuery("f");
+  await finishDebounce();
+  expect(onTabsRender).toHaveBeenCalled();
+  expect(renderScreenRoot).toHaveBeenCalled();
+  jest.clearAllMocks();
 
   changeText("fix z");
   await screen.findByRole("button", { name: "fix zipper pull" });
 
-  expect(homeRender).not.toHaveBeenCalled();
+  expect(onBoxRender).toHaveBeenCalledTimes(1);
+  expect(onSuggestionsRender).toHaveBeenCalled();
+  expect(onTabsRender).not.toHaveBeenCalled();
+  expect(renderScreenRoot).not.toHaveBeenCalled();
 });
 
 test.each([

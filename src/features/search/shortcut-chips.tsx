@@ -28,6 +28,7 @@ export function ShortcutChips(): ReactElement {
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       contentContainerClassName="gap-2 px-5"
     >
       <Shortcut feature="live" icon="graphic-eq" onPress={() => navigation.navigate("Live")} />

@@ -7,9 +7,10 @@ import { IconButton } from "@/components/ui/icon-button";
 import { SectionTitle } from "@/components/ui/list";
 import { Span, Text } from "@/components/ui/text";
 import { foldText } from "@/lib/text";
-import { useHistoryStore } from "@/stores/history";
+import { getFoldedQuery, useHistoryStore } from "@/stores/history";
 import { deleteEntries } from "@/stores/history-deletion";
 
+import { ShortcutChips } from "./shortcut-chips";
 import { useSuggestions } from "./use-suggestions";
 
 interface SuggestionListProps {
@@ -21,7 +22,8 @@ interface SuggestionListProps {
 /** A suggestion stands for every history entry with its query. */
 function deletePastQuery(query: string): void {
   const { entries } = useHistoryStore.getState();
-  deleteEntries(entries.filter((entry) => foldText(entry.query) === foldText(query)));
+  const foldedQuery = foldText(query);
+  deleteEntries(entries.filter((entry) => getFoldedQuery(entry) === foldedQuery));
 }
 
 /** Shows the typed prefix muted and the completion in bold. */
@@ -39,10 +41,12 @@ function SuggestionText({ query, typedText }: { query: string; typedText: string
 export function SuggestionList({ text, onSubmit, onInsert }: SuggestionListProps): ReactElement {
   const { t } = useTranslation("search");
   const suggestions = useSuggestions(text);
+  const isBoxEmpty = text.trim() === "";
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-      {text.trim() === "" && suggestions.length > 0 && (
-        <View className="px-7 pb-1 pt-3">
+      {isBoxEmpty && <ShortcutChips />}
+      {isBoxEmpty && suggestions.length > 0 && (
+        <View className="px-9 pb-1 pt-4">
           <SectionTitle title={t("suggestions.recent")} />
         </View>
       )}

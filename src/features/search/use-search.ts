@@ -3,18 +3,18 @@ import { useEffect } from "react";
 
 import { ApiError, getProblem, isUnreachable } from "@/api/api-error";
 import type { SearchResponse } from "@/api/web-search-api";
-import { createSearchFields, type Submission } from "@/lib/query";
+import type { Submission } from "@/lib/query";
 import { filterOverview, filterResults } from "@/lib/result-filter";
 import { useServices, type Services } from "@/platform/services";
 import { isOnline } from "@/stores/connectivity";
-import { addEntry, getHistoryFields } from "@/stores/history";
+import { addEntry } from "@/stores/history";
 import {
   findQueuedSearch,
   queueSearch,
   removeQueuedSearches,
   useQueuedSearchStore,
 } from "@/stores/queued-searches";
-import { getRequestLocale } from "@/stores/settings";
+import { createSearchRequest } from "@/stores/search-request";
 
 /** Joins the pages into one filtered response. A link can repeat when the index has changed. */
 function mergePages({ pages }: { pages: SearchResponse[] }): SearchResponse {
@@ -39,9 +39,7 @@ async function fetchFirstPage(
 
   try {
     if (!isOnline()) throw new ApiError("unreachable");
-    const fields = await createSearchFields(submission, photos);
-    const request = { ...fields, ...getRequestLocale(), ...getHistoryFields(entryId) };
-    return await api.search(request, signal);
+    return await api.search(await createSearchRequest(submission, photos), signal);
   } catch (error) {
     if (isUnreachable(error)) queueSearch(submission);
     throw error;
@@ -68,12 +66,7 @@ export function useSearch(submission: Submission): UseInfiniteQueryResult<Search
       offset === 0
         ? fetchFirstPage(services, submission, signal)
         : services.api.search(
-            {
-              ...(await createSearchFields(submission, services.photos)),
-              offset,
-              skipHistory: true,
-              ...getRequestLocale(),
-            },
+            await createSearchRequest(submission, services.photos, offset),
             signal,
           ),
     initialPageParam: 0,

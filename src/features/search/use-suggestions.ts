@@ -30,6 +30,5 @@ function useCompletions(text: string): string[] {
 export function useSuggestions(text: string): Suggestion[] {
   const completions = useCompletions(text.trimStart());
   const entries = useHistoryStore((state) => state.entries);
-  const pastQueries = entries.map((entry) => entry.query);
-  return mergeSuggestions(text, pastQueries, completions);
+  return mergeSuggestions(text, entries, completions);
 }
