@@ -1364,10 +1364,12 @@ components:
       properties:
         status:
           type: string
-          enum: [solved, undefined, too_large, out_of_reach]
+          enum: [solved, undefined, too_large, out_of_reach, unclear]
           description: |
             `solved` includes equations with no solution or infinitely many. `undefined` is a
-            division by zero or an even root of a negative number.
+            division by zero or an even root of a negative number. `unclear` is a photo in which a
+            character may have been misread: the user confirms or corrects `problem`, and the client
+            sends it as `text`.
         problem:
           type: string
           description: The problem as the solver read it, typeset with Unicode.

@@ -24,15 +24,10 @@ func (a *App) buildLens() error {
 		WebSearch:  a.Search,
 		Capacity:   a.Capacity,
 
-		// Translate mode.
+		// Translate and Homework modes.
 		TextRecognizer: ocr.New(a.Runner),
 		Translator:     translate.NewService(a.Runner, a.Chat),
-
-		// Homework mode.
-		Solver: solver.NewService(a.Chat),
-	}
-	if a.Lens.TextRecognizer != nil {
-		a.Lens.ProblemReader = a.Lens.TextRecognizer
+		Solver:         solver.NewService(a.Chat),
 	}
 	return nil
 }

@@ -9,6 +9,10 @@ import (
 
 	"querent/internal/app/apptest"
 	"querent/internal/httpapi"
+	"querent/internal/ocr"
+	"querent/internal/ocr/ocrtest"
+	"querent/internal/photo/phototest"
+	"querent/internal/runner/runnertest"
 )
 
 func postHomework(t *testing.T, server *apptest.Server, text, language string) httpapi.LensResult {
@@ -43,6 +47,19 @@ func TestHomeworkOutOfReachReturnsWebLinks(t *testing.T) {
 
 	if result.Solution.Status != httpapi.SolutionStatusOutOfReach || result.Answer != "" || len(result.Links) != 1 {
 		t.Errorf("result = %+v, expected no answer and the zipper page", result)
+	}
+}
+
+func TestHomeworkGivesNoAnswerToADoubtfulPhoto(t *testing.T) {
+	runnertest.RequireProgram(t, ocr.Program)
+	fields := map[string]string{"mode": "homework", "region": "US", "language": "en"}
+	files := map[string][]byte{"image": phototest.EncodeJPEG(t, ocrtest.Render(ocrtest.Style{}, "2x + 3 ≠ 11"))}
+	var result httpapi.LensResult
+
+	err := apptest.Start(t, apptest.Options{}).PostMultipart(t.Context(), "/lens", fields, files, &result)
+
+	if err != nil || result.Solution.Status != httpapi.SolutionStatusUnclear || result.Answer != "" || !strings.HasPrefix(result.RecognizedText, "2x + 3") {
+		t.Errorf("result = %+v, error = %v, expected the reading without an answer", result, err)
 	}
 }
 

@@ -60,17 +60,18 @@ func (s *Service) readIncidentalText(ctx context.Context, picture *image.NRGBA, 
 }
 
 // readTextOrFormula reads a photo of maths as Homework mode does, so that x² is not solved as x2.
-// A short formula has no line that readIncidentalText accepts.
+// A short formula has no line that readIncidentalText accepts. A doubtful formula yields no text,
+// because the caller would solve it and the user cannot correct it.
 func (s *Service) readTextOrFormula(ctx context.Context, picture *image.NRGBA, language string) (string, error) {
 	text, err := s.readIncidentalText(ctx, picture, language)
 	if err != nil || s.TextRecognizer == nil || text != "" && !ocr.HasFormula(text) {
 		return text, err
 	}
 	problem, err := s.TextRecognizer.ReadProblem(ctx, picture, language)
-	if text == "" && !ocr.HasFormula(problem) {
+	if problem.IsDoubtful || text == "" && !ocr.HasFormula(problem.Text) {
 		return "", err
 	}
-	return problem, err
+	return problem.Text, err
 }
 
 // listLeadingWords returns as many words of a photo's text as suit a query.

@@ -2,12 +2,10 @@ package lens
 
 import (
 	"context"
-	"image"
 	"math/rand/v2"
 	"strings"
 
-	"querent/internal/apperror"
-	"querent/internal/photo"
+	"querent/internal/ocr/formula"
 	"querent/internal/search"
 	"querent/internal/solver"
 	"querent/internal/solver/quiz"
@@ -15,12 +13,6 @@ import (
 
 // maxWebQueryLength is how many characters of an unsolved problem are searched for.
 const maxWebQueryLength = 500
-
-// ProblemReader recognizes a printed problem, with superscripts as x^2, stacked fractions as
-// (a)/(b) and one line per equation. The text is empty when the photo has none.
-type ProblemReader interface {
-	ReadProblem(ctx context.Context, picture *image.NRGBA, language string) (string, error)
-}
 
 // HomeworkResult is the outcome of Homework mode. Solution is nil for a photo without text.
 type HomeworkResult struct {
@@ -32,15 +24,20 @@ type HomeworkResult struct {
 }
 
 func (s *Service) solveHomework(ctx context.Context, request Request) (Result, error) {
-	problem, err := s.readProblem(ctx, request)
-	if err != nil || problem == "" {
+	reading, err := s.readProblem(ctx, request)
+	if err != nil || reading.Text == "" {
 		return Result{}, err
 	}
+	problem := reading.Text
 	// Added words, such as "factor" or "solve for y", say what to do with a photographed expression.
 	if request.Text == "" && request.AddedWords != "" {
 		if instructed := request.AddedWords + ": " + problem; solver.Solve(instructed, request.Language).Status == solver.StatusSolved {
 			problem = instructed
 		}
+	}
+	if reading.IsDoubtful {
+		solution := solver.DeclineUnclear(problem, request.Language)
+		return Result{RecognizedText: problem, Homework: HomeworkResult{Solution: &solution}}, nil
 	}
 	solution := s.Solver.Solve(ctx, problem, request.Language)
 	homework := HomeworkResult{Solution: &solution, Quiz: solution.CreateQuiz(rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())))}
@@ -56,17 +53,13 @@ func (s *Service) solveHomework(ctx context.Context, request Request) (Result, e
 	return Result{RecognizedText: problem, Homework: homework}, nil
 }
 
-func (s *Service) readProblem(ctx context.Context, request Request) (string, error) {
+func (s *Service) readProblem(ctx context.Context, request Request) (formula.Reading, error) {
 	if request.Text != "" {
-		return request.Text, nil
+		return formula.Reading{Text: request.Text}, nil
 	}
-	picture, err := request.decodePhoto(photo.MaxEdge)
+	picture, err := s.decodePhotoOfText(request)
 	if err != nil {
-		return "", err
+		return formula.Reading{}, err
 	}
-	if s.ProblemReader == nil {
-		return "", apperror.New(apperror.Unavailable, "text_recognition_not_configured", "this server cannot read photos; send the problem as text")
-	}
-	problem, err := s.ProblemReader.ReadProblem(ctx, picture, request.Language)
-	return strings.TrimSpace(problem), err
+	return s.TextRecognizer.ReadProblem(ctx, picture, request.Language)
 }

@@ -63,13 +63,10 @@ type Service struct {
 	// Capacity bounds DescribePhoto, whose callers are not compute-intensive operations.
 	Capacity *capacity.Limiter
 
-	// Translate mode. TextRecognizer is nil without Tesseract.
+	// Translate and Homework modes. TextRecognizer is nil without Tesseract.
 	TextRecognizer *ocr.Recognizer
 	Translator     *translate.Service
-
-	// Homework mode. ProblemReader is nil without text recognition.
-	Solver        *solver.Service
-	ProblemReader ProblemReader
+	Solver         *solver.Service
 }
 
 // Analyze runs the mode of request.
@@ -96,4 +93,13 @@ func (r Request) decodePhoto(maxEdge int) (*image.NRGBA, error) {
 		return nil, apperror.NewInvalidField("image", "is required and must not be empty")
 	}
 	return photo.Decode(r.Image, maxEdge)
+}
+
+// decodePhotoOfText is decodePhoto for the modes that need TextRecognizer.
+func (s *Service) decodePhotoOfText(request Request) (*image.NRGBA, error) {
+	picture, err := request.decodePhoto(ocr.MaxUsefulEdge)
+	if err == nil && s.TextRecognizer == nil {
+		return nil, apperror.New(apperror.Unavailable, "text_recognition_not_configured", "this server cannot read photos; send the text field")
+	}
+	return picture, err
 }

@@ -6,7 +6,6 @@ import (
 	"image"
 	"strings"
 
-	"querent/internal/apperror"
 	"querent/internal/ocr"
 	"querent/internal/translate"
 )
@@ -65,12 +64,9 @@ func (s *Service) readLines(ctx context.Context, request Request) (blocks []Bloc
 	if request.Text != "" {
 		return splitText(request.Text), image.Point{}, nil
 	}
-	picture, err := request.decodePhoto(ocr.MaxUsefulEdge)
+	picture, err := s.decodePhotoOfText(request)
 	if err != nil {
 		return nil, image.Point{}, err
-	}
-	if s.TextRecognizer == nil {
-		return nil, image.Point{}, apperror.New(apperror.Unavailable, "text_recognition_not_configured", "this server cannot read photos; send the text")
 	}
 	options := ocr.Options{Language: request.SourceLanguage}
 	if request.SourceLanguage == "" {

@@ -60,6 +60,12 @@ func (b Box) measureOverlap(other Box) float64 {
 	return max(width, 0) * max(height, 0) / (other.Width * other.Height)
 }
 
+func (b Box) isSimilarTo(other Box) bool {
+	const minOverlap, minAreaRatio = 0.85, 0.75
+	areaRatio := b.Width * b.Height / (other.Width * other.Height)
+	return b.measureOverlap(other) > minOverlap && min(areaRatio, 1/areaRatio) > minAreaRatio
+}
+
 // IsDirectlyAbove reports whether next can be the following line of the same paragraph.
 func (b Box) IsDirectlyAbove(next Box) bool {
 	const maxHeightRatio, maxGapInHeights = 1.7, 1.1

@@ -30,6 +30,15 @@ type component struct {
 	luminance float64
 }
 
+// listPoints returns the coordinates of the pixels of c, in an image with stride.
+func (c component) listPoints(stride int) []image.Point {
+	points := make([]image.Point, len(c.pixels))
+	for index, offset := range c.pixels {
+		points[index] = image.Pt(int(offset)%stride, int(offset)/stride)
+	}
+	return points
+}
+
 // classifyPixels returns the polarity of each pixel, or 0 for background, by comparing it with the
 // square window of the given radius around it.
 func classifyPixels(gray *image.Gray, radius int) []polarity {

@@ -2,7 +2,6 @@ package ocr
 
 import (
 	"image"
-	"image/color"
 	"image/draw"
 )
 
@@ -12,29 +11,43 @@ const (
 	cropMarginX    = 0.4
 	cropMarginY    = 0.2
 	cropBorder     = 10 // White pixels around the margins.
-
 )
 
-// crop is the picture of a candidate that Tesseract reads: upright, dark on white.
+// crop is a picture of a candidate for Tesseract: upright, centered and dark on white.
 type crop struct {
 	image *image.Gray
-	zoom  float64
+	// zoom is the number of crop pixels per pixel of the photo, along the line.
+	zoom float64
 }
 
-func (c *candidate) renderCrop(levels pyramid) {
-	c.crop.zoom = cropLineHeight / c.box.Height
-	padded := c.box
-	padded.Width, padded.Height = c.box.Width+2*cropMarginX*c.box.Height, c.box.Height*(1+2*cropMarginY)
-	content := levels.extract(padded, c.crop.zoom)
+// extractDarkOnLight returns the content of box in the channel of c, inverted if c is light text.
+func (c candidate) extractDarkOnLight(box Box, zoom float64) *image.Gray {
+	content := c.levels.extract(box, zoom)
 	if c.polarity == lightInk {
 		invertImage(content)
 	}
+	return content
+}
+
+func (c candidate) renderCrop(flattensLighting bool) crop {
+	zoom := cropLineHeight / c.box.Height
+	padded := c.box
+	padded.Width, padded.Height = c.box.Width+2*cropMarginX*c.box.Height, c.box.Height*(1+2*cropMarginY)
+	content := c.extractDarkOnLight(padded, zoom)
+	if flattensLighting {
+		flattenLighting(content, cropLineHeight)
+	}
 	stretchContrast(content)
 	eraseIntrusions(content)
-	c.crop.image = image.NewGray(content.Rect.Inset(-cropBorder).Add(image.Pt(cropBorder, cropBorder)))
-	draw.Draw(c.crop.image, c.crop.image.Rect, image.White, image.Point{}, draw.Src)
-	draw.Draw(c.crop.image, c.crop.image.Rect.Inset(cropBorder), content, image.Point{}, draw.Src)
+	border := image.Pt(cropBorder, cropBorder)
+	framed := image.NewGray(image.Rectangle{Max: content.Rect.Max.Add(border.Mul(2))})
+	draw.Draw(framed, framed.Rect, image.White, image.Point{}, draw.Src)
+	draw.Draw(framed, content.Rect.Add(border), content, image.Point{}, draw.Src)
+	return crop{framed, zoom}
 }
+
+// toLineOffset converts a column of c to the coordinates of word.
+func (c crop) toLineOffset(x float64) float64 { return (x - float64(c.image.Rect.Dx())/2) / c.zoom }
 
 // getLineArea returns the part of content inside the margins.
 func getLineArea(content *image.Gray) image.Rectangle {
@@ -81,37 +94,4 @@ func eraseIntrusions(gray *image.Gray) {
 			draw.Draw(gray, ink.bounds.Inset(-1), image.White, image.Point{}, draw.Src)
 		}
 	}
-}
-
-// measureColors returns the mean colors of the darkest and of the blank pixels of the crop.
-func (c candidate) measureColors(picture *image.NRGBA) (text, background color.NRGBA) {
-	const maxInkValue, minBlankValue = 60, 235
-	var ink, blank colorMean
-	size := c.crop.image.Rect.Size()
-	halfWidth, halfHeight := int(c.box.Width*c.crop.zoom/2), cropLineHeight/2
-	for y := -halfHeight; y < halfHeight; y += 2 {
-		for x := -halfWidth; x < halfWidth; x += 2 {
-			pictureX, pictureY := c.box.toPicture((float64(x)+0.5)/c.crop.zoom, (float64(y)+0.5)/c.crop.zoom)
-			position := image.Pt(int(pictureX), int(pictureY)).Add(picture.Rect.Min)
-			switch value := c.crop.image.GrayAt(size.X/2+x, size.Y/2+y).Y; {
-			case !position.In(picture.Rect):
-			case value <= maxInkValue:
-				ink.add(picture.NRGBAAt(position.X, position.Y))
-			case value >= minBlankValue:
-				blank.add(picture.NRGBAAt(position.X, position.Y))
-			}
-		}
-	}
-	return ink.toColor(), blank.toColor()
-}
-
-type colorMean struct{ red, green, blue, count int }
-
-func (m *colorMean) add(pixel color.NRGBA) {
-	m.red, m.green, m.blue, m.count = m.red+int(pixel.R), m.green+int(pixel.G), m.blue+int(pixel.B), m.count+1
-}
-
-func (m *colorMean) toColor() color.NRGBA {
-	count := max(1, m.count)
-	return color.NRGBA{R: uint8(m.red / count), G: uint8(m.green / count), B: uint8(m.blue / count), A: 255}
 }

@@ -2,6 +2,7 @@ package ocr
 
 import (
 	"cmp"
+	"image"
 	"math"
 	"slices"
 	"sync"
@@ -15,42 +16,60 @@ const (
 	minQuality = 0.35
 	// minLoneGlyphQuality is stricter, because one component is little evidence.
 	minLoneGlyphQuality = 0.75
-	maxOverlap          = 0.5
-	// These limits, the last in pixels, bound the recognition time of a photo.
-	maxCandidateCount = 250
-	maxChainCount     = 2000
-	maxTotalCropWidth = 150_000
+	// maxChainCount bounds the detection time of a photo.
+	maxChainCount = 2000
 )
 
 // candidate is a region that may be a line of text.
 type candidate struct {
-	box        Box
-	polarity   polarity
-	glyphCount int
-	// glyphs are in a pyramid level with levelStride, which is reduced by levelFactor.
-	glyphs      chain
-	levelStride int
-	levelFactor float64
-	quality     float64
-	crop        crop
+	// levels is the channel in which the line was found.
+	levels        pyramid
+	box           Box
+	polarity      polarity
+	glyphCount    int
+	quality       float64
+	isUnevenlyLit bool
 	// score ranks overlapping candidates: longer and cleaner ones are higher.
 	score float64
 }
 
-// detectLines returns the probable text lines of all sizes and both polarities, best first.
-func detectLines(levels pyramid) []candidate {
-	candidates := findCandidates(levels)
-	return suppressOverlaps(levels, slices.DeleteFunc(slices.Clone(candidates), func(line candidate) bool {
-		return line.isLoneGlyph() && !hasPeer(line, candidates)
-	}))
+// detectLines returns the possible text lines of all sizes and both polarities, best first. They
+// overlap, because each pyramid level and each channel finds a line again.
+func detectLines(picture *image.NRGBA, includesHue bool) []candidate {
+	const minHueGlyphCount, hueScoreFactor = 3, 0.6
+	found := make([][]candidate, 1+len(hueChannels))
+	var group sync.WaitGroup
+	group.Go(func() { found[0] = findCandidates(buildPyramid(picture, luminance), 0) })
+	for index, weights := range hueChannels {
+		if !includesHue {
+			break
+		}
+		group.Go(func() {
+			// JPEG stores hue at half the resolution, so level 0 adds nothing.
+			for _, line := range findCandidates(buildPyramid(picture, weights), 1) {
+				if line.glyphCount >= minHueGlyphCount {
+					line.score *= hueScoreFactor
+					found[1+index] = append(found[1+index], line)
+				}
+			}
+		})
+	}
+	group.Wait()
+	candidates := slices.Concat(found...)
+	sortByScore(candidates)
+	return slices.DeleteFunc(slices.Clone(candidates), func(line candidate) bool { return line.isLoneGlyph() && !hasPeer(line, candidates) })
 }
 
-// findCandidates returns the plausible chains of all levels, best first.
-func findCandidates(levels pyramid) []candidate {
+func sortByScore(candidates []candidate) {
+	slices.SortStableFunc(candidates, func(a, b candidate) int { return cmp.Compare(b.score, a.score) })
+}
+
+// findCandidates returns the plausible chains of the levels from firstLevel, best first.
+func findCandidates(levels pyramid, firstLevel int) []candidate {
 	chainsByLevel := make([][]chain, len(levels))
 	var group sync.WaitGroup
-	for level, gray := range levels {
-		group.Go(func() { chainsByLevel[level] = findChains(gray, level) })
+	for level := firstLevel; level < len(levels); level++ {
+		group.Go(func() { chainsByLevel[level] = findChains(levels[level], level) })
 	}
 	group.Wait()
 
@@ -63,7 +82,7 @@ func findCandidates(levels pyramid) []candidate {
 			}
 		}
 	}
-	slices.SortStableFunc(candidates, func(a, b candidate) int { return cmp.Compare(b.score, a.score) })
+	sortByScore(candidates)
 	candidates = candidates[:min(len(candidates), maxChainCount)]
 	return slices.DeleteFunc(slices.Clone(candidates), func(block candidate) bool {
 		return slices.ContainsFunc(candidates, block.isBlockAround)
@@ -104,50 +123,22 @@ func evaluateChain(levels pyramid, level int, glyphs chain, pageAngle float64) (
 	}
 	factor := float64(int(1) << level)
 	line = candidate{
-		box:         Box{box.CenterX * factor, box.CenterY * factor, box.Width * factor, box.Height * factor, angle},
-		polarity:    glyphs[0].polarity,
-		glyphCount:  len(glyphs),
-		glyphs:      glyphs,
-		levelStride: levels[level].Stride,
-		levelFactor: factor,
+		levels:     levels,
+		box:        Box{box.CenterX * factor, box.CenterY * factor, box.Width * factor, box.Height * factor, angle},
+		polarity:   glyphs[0].polarity,
+		glyphCount: len(glyphs),
 	}
-	quality := measureQuality(levels, line.box, line.polarity)
+	quality, isUnevenlyLit := line.measureQuality()
 	if quality < minQuality || line.isLoneGlyph() && quality < minLoneGlyphQuality {
 		return candidate{}, false
 	}
 	line.score = quality * quality * (1 + alignment) * line.box.Width * math.Sqrt(line.box.Height*min(1, float64(len(glyphs))/4))
-	line.quality = quality
+	line.quality, line.isUnevenlyLit = quality, isUnevenlyLit
 	return line, true
 }
 
 func (c candidate) isLoneGlyph() bool {
 	return c.glyphCount == 1 && c.box.Width < 1.5*c.box.Height
-}
-
-// suppressOverlaps keeps the best of the candidates that cover the same text, which every pyramid
-// level finds again, and renders their crops.
-func suppressOverlaps(levels pyramid, candidates []candidate) []candidate {
-	var kept []candidate
-	totalWidth := 0
-	for _, line := range candidates {
-		if slices.ContainsFunc(kept, func(better candidate) bool { return better.covers(line) }) {
-			continue
-		}
-		line.renderCrop(levels)
-		kept, totalWidth = append(kept, line), totalWidth+line.crop.image.Rect.Dx()
-		if len(kept) == maxCandidateCount || totalWidth > maxTotalCropWidth {
-			break
-		}
-	}
-	return kept
-}
-
-// covers reports whether other is the same text as c, or the counters of its letters. A smaller
-// line that is cleaner, or has more glyphs in the opposite polarity, stays, since c may be the panels on which it is printed.
-func (c candidate) covers(other candidate) bool {
-	isSeparateText := other.box.Height < c.box.Height*0.9 && other.glyphCount >= 3 &&
-		(other.quality > c.quality+0.1 || other.polarity != c.polarity && other.glyphCount > c.glyphCount)
-	return !isSeparateText && c.box.measureOverlap(other.box) > maxOverlap
 }
 
 // hasPeer reports whether a line of several glyphs has the style of glyph and is in its row.

@@ -106,10 +106,9 @@ func listOtherScripts(models []model, current model) []model {
 func (r *Recognizer) probeOtherScripts(ctx context.Context, readings []reading, models []model, current model) (model, error) {
 	const minProbeQuality, minProbeAspect = 0.8, 1.5
 	var samples []reading
-	var candidates []candidate
 	for _, read := range readings {
 		if len(samples) < probeCandidateCount && read.quality >= minProbeQuality && read.box.Width >= minProbeAspect*read.box.Height {
-			samples, candidates = append(samples, read), append(candidates, read.candidate)
+			samples = append(samples, read)
 		}
 	}
 	if len(samples) == 0 || measureMeanConfidence(samples) >= minSettledConfidence {
@@ -120,7 +119,8 @@ func (r *Recognizer) probeOtherScripts(ctx context.Context, readings []reading, 
 	group, ctx := errgroup.WithContext(ctx)
 	for index, other := range others {
 		group.Go(func() error {
-			probed, err := r.runTesseract(ctx, candidates, other)
+			probed := slices.Clone(samples)
+			err := r.runTesseract(ctx, probed, other)
 			if countDistinctLetters(joinReadings(probed)) >= minProbeLetterCount {
 				confidences[index] = measureMeanConfidence(probed)
 			}

@@ -73,51 +73,52 @@ func (r *Recognizer) Recognize(ctx context.Context, picture *image.NRGBA, option
 }
 
 func (r *Recognizer) recognizeUpright(ctx context.Context, picture *image.NRGBA, options Options) ([]Line, error) {
-	candidates := detectLines(buildPyramid(picture))
 	if options.IsIncidental {
-		candidates = slices.DeleteFunc(candidates, func(line candidate) bool { return line.quality < minIncidentalQuality || line.glyphCount < 3 })
-		candidates = candidates[:min(len(candidates), maxIncidentalLineCount)]
+		return r.recognizeIncidental(ctx, picture, options)
 	}
-	readings, err := r.readCandidates(ctx, candidates, options)
+	candidates := detectLines(picture, true)
+	readings := prepareReadings(selectBest(candidates))
+	language, err := r.readWithBestModel(ctx, readings, options)
 	if err != nil {
 		return nil, err
 	}
-	if options.IsIncidental {
-		readings = slices.DeleteFunc(readings, func(read reading) bool {
-			isDoubtful := read.measureConfidence() < minIncidentalConfidence || countAlphanumerics(read.getText()) < 3
-			return isDoubtful && !HasFormula(read.getText())
-		})
-	}
-	return toLines(readings, picture), nil
+	readings, err = r.retryDoubtful(ctx, readings, selectAlternatives(candidates, readings), language)
+	return toLines(selectLegible(readings), picture), err
 }
 
-// readCandidates returns the legible candidates, read with the model that suits them best.
-func (r *Recognizer) readCandidates(ctx context.Context, candidates []candidate, options Options) ([]reading, error) {
+func (r *Recognizer) recognizeIncidental(ctx context.Context, picture *image.NRGBA, options Options) ([]Line, error) {
+	candidates := slices.DeleteFunc(selectBest(detectLines(picture, false)), func(line candidate) bool {
+		return line.quality < minIncidentalQuality || line.glyphCount < 3
+	})
+	readings := prepareReadings(candidates[:min(len(candidates), maxIncidentalLineCount)])
+	_, err := r.readWithBestModel(ctx, readings, options)
+	return toLines(slices.DeleteFunc(selectLegible(readings), func(read reading) bool {
+		isDoubtful := read.measureConfidence() < minIncidentalConfidence || countAlphanumerics(read.getText()) < 3
+		return isDoubtful && !HasFormula(read.getText())
+	}), picture), err
+}
+
+// readWithBestModel sets the words of readings, and returns the model that suits them best.
+func (r *Recognizer) readWithBestModel(ctx context.Context, readings []reading, options Options) (model, error) {
 	models, err := r.listModels()
-	if err != nil || len(candidates) == 0 {
-		return nil, err
+	if err != nil {
+		return model{}, err
 	}
 	firstModel := selectFirstModel(models, options.Language)
-	readings, err := r.runTesseract(ctx, candidates, firstModel)
-	if err != nil {
-		return nil, err
+	if err := r.runTesseract(ctx, readings, firstModel); err != nil {
+		return model{}, err
 	}
 	bestModel, err := r.probeOtherScripts(ctx, readings, models, firstModel)
 	if err != nil {
-		return nil, err
+		return model{}, err
 	}
 	if bestModel == firstModel && options.DetectLanguage != nil {
 		if detected, isInstalled := findModel(models, options.DetectLanguage(joinReadings(selectLegible(readings)))); isInstalled {
 			bestModel = detected
 		}
 	}
-	if bestModel != firstModel {
-		if readings, err = r.runTesseract(ctx, candidates, bestModel); err != nil {
-			return nil, err
-		}
+	if bestModel == firstModel {
+		return bestModel, nil
 	}
-	if !options.IsIncidental {
-		err = r.retryDoubtful(ctx, readings, bestModel)
-	}
-	return selectLegible(readings), err
+	return bestModel, r.runTesseract(ctx, readings, bestModel)
 }

@@ -39,13 +39,15 @@ func recognize(t *testing.T, picture *image.NRGBA, options ocr.Options) []ocr.Li
 func TestRecognizeReadsText(t *testing.T) {
 	sign := []string{"Emergency exit", "Keep clear"}
 	for name, picture := range map[string]*image.NRGBA{
-		"dark on light":   ocrtest.Render(ocrtest.Style{}, sign...),
-		"light on dark":   ocrtest.Render(ocrtest.Style{Ink: yellow, Paper: navy}, sign...),
-		"tilted":          ocrtest.Render(ocrtest.Style{Degrees: 18}, sign...),
-		"blurred":         ocrtest.Render(ocrtest.Style{Blur: 1.2, Noise: 8}, sign...),
-		"small":           ocrtest.Render(ocrtest.Style{Size: 14}, sign...),
-		"rotated by 90°":  imaging.Rotate90(ocrtest.Render(ocrtest.Style{}, sign...)),
-		"rotated by 180°": imaging.Rotate180(ocrtest.Render(ocrtest.Style{}, sign...)),
+		"dark on light":    ocrtest.Render(ocrtest.Style{}, sign...),
+		"light on dark":    ocrtest.Render(ocrtest.Style{Ink: yellow, Paper: navy}, sign...),
+		"tilted":           ocrtest.Render(ocrtest.Style{Degrees: 18}, sign...),
+		"blurred":          ocrtest.Render(ocrtest.Style{Blur: 1.2, Noise: 8}, sign...),
+		"in hue only":      ocrtest.Render(ocrtest.Style{Ink: color.NRGBA{R: 230, G: 60, B: 60, A: 255}, Paper: color.NRGBA{R: 40, G: 160, B: 45, A: 255}}, sign...),
+		"partly in shadow": ocrtest.Photograph(ocrtest.Render(ocrtest.Style{}, sign...), 2),
+		"small":            ocrtest.Render(ocrtest.Style{Size: 14}, sign...),
+		"rotated by 90°":   imaging.Rotate90(ocrtest.Render(ocrtest.Style{}, sign...)),
+		"rotated by 180°":  imaging.Rotate180(ocrtest.Render(ocrtest.Style{}, sign...)),
 	} {
 		t.Run(name, func(t *testing.T) {
 			if text := ocr.JoinLines(recognize(t, picture, ocr.Options{})); text != "Emergency exit\nKeep clear" {

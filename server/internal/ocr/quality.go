@@ -9,19 +9,41 @@ const (
 	qualityLineHeight = 14
 	qualityMarginRows = 3
 	minLineContrast   = 20
+	// flattenedQualityFactor is a penalty, because flattening also makes texture look cleaner.
+	flattenedQualityFactor = 0.9
 	// minStrokeDensity is the least number of strokes that a row of text crosses per line height.
 	minStrokeDensity = 0.9
 )
 
-// measureQuality returns, from 0 to 1, how much box looks like text: strokes in two distinct tones
-// inside, and no ink just above and below.
-func measureQuality(levels pyramid, box Box, ink polarity) float64 {
-	zoom := qualityLineHeight / box.Height
+// measureQuality returns, from 0 to 1, how much c looks like text: strokes in two distinct tones
+// inside, and no ink just above and below. isUnevenlyLit is true when c looks better with flat lighting.
+func (c candidate) measureQuality() (quality float64, isUnevenlyLit bool) {
+	box, zoom := c.box, qualityLineHeight/c.box.Height
 	box.Height += (2*qualityMarginRows + 0.5) / zoom
-	sample := levels.extract(box, zoom)
-	if ink == lightInk {
-		invertImage(sample)
+	sample := c.extractDarkOnLight(box, zoom)
+	if quality = scoreSample(sample); quality >= flattenedQualityFactor || box.Width < 2*box.Height || !isDarkerThanMargins(sample) {
+		return quality, false
 	}
+	flattenLighting(sample, qualityLineHeight)
+	flattenedQuality := flattenedQualityFactor * scoreSample(sample)
+	return max(quality, flattenedQuality), flattenedQuality > quality
+}
+
+// isDarkerThanMargins is false for the spaces between letters, which look like letters of the
+// opposite polarity once the lighting is flat.
+func isDarkerThanMargins(sample *image.Gray) bool {
+	measureMean := func(pixels []uint8) (mean float64) {
+		for _, value := range pixels {
+			mean += float64(value) / float64(len(pixels))
+		}
+		return mean
+	}
+	start, end := qualityMarginRows*sample.Stride, len(sample.Pix)-qualityMarginRows*sample.Stride
+	return 2*measureMean(sample.Pix[start:end]) < measureMean(sample.Pix[:start])+measureMean(sample.Pix[end:])
+}
+
+// scoreSample returns the quality of dark text with margins of qualityMarginRows.
+func scoreSample(sample *image.Gray) float64 {
 	inner := splitTones(sample.Pix[qualityMarginRows*sample.Stride : len(sample.Pix)-qualityMarginRows*sample.Stride])
 	contrast := inner.light - inner.dark
 	if contrast < minLineContrast || inner.darkShare > 0.75 {

@@ -8,22 +8,33 @@ import (
 // minPyramidEdge is the long edge below which no smaller pyramid level is built.
 const minPyramidEdge = 160
 
-// pyramid holds a photo's luminance. Level n is reduced by a factor of 2^n.
+// pyramid holds one channel of a photo. Level n is reduced by a factor of 2^n.
 type pyramid []*image.Gray
 
-func toGray(picture *image.NRGBA) *image.Gray {
+// channel is a weighted sum of red, green and blue. The weights are in 256ths.
+type channel struct{ red, green, blue, offset int }
+
+var (
+	luminance = channel{red: 77, green: 150, blue: 29}
+	// hueChannels show text that is about as bright as its background: red against green, and blue
+	// against yellow.
+	hueChannels = []channel{{red: 200, green: -200, offset: 128}, {red: -90, green: -90, blue: 180, offset: 128}}
+)
+
+func toGray(picture *image.NRGBA, weights channel) *image.Gray {
 	gray := image.NewGray(image.Rectangle{Max: picture.Rect.Size()})
 	for y := range gray.Rect.Dy() {
 		source, target := picture.Pix[y*picture.Stride:], gray.Pix[y*gray.Stride:(y+1)*gray.Stride]
 		for x := range target {
-			target[x] = uint8((77*int(source[4*x]) + 150*int(source[4*x+1]) + 29*int(source[4*x+2])) >> 8)
+			sum := weights.red*int(source[4*x]) + weights.green*int(source[4*x+1]) + weights.blue*int(source[4*x+2])
+			target[x] = uint8(max(0, min(255, weights.offset+sum>>8)))
 		}
 	}
 	return gray
 }
 
-func buildPyramid(picture *image.NRGBA) pyramid {
-	gray := toGray(picture)
+func buildPyramid(picture *image.NRGBA, weights channel) pyramid {
+	gray := toGray(picture, weights)
 	levels := pyramid{gray}
 	for size := gray.Rect.Size(); max(size.X, size.Y) >= minPyramidEdge && min(size.X, size.Y) >= 2; size = gray.Rect.Size() {
 		gray = halveImage(gray)

@@ -14,14 +14,16 @@ import (
 const (
 	minLineConfidence     = 0.45
 	minMatchingConfidence = 0.15
-	// A line of fewer than minLongLineLength letters and digits needs minShortLineConfidence.
-	minLongLineLength      = 4
-	minShortLineConfidence = 0.75
-	// minPageLineCount legible lines make a photo a page, in which a doubtful line is text too.
-	minPageLineCount = 8
+	minWeakLineConfidence = 0.65
+	minCleanQuality       = 0.8
+	// minLongLineLength is in letters and digits.
+	minLongLineLength = 4
+	// minPageLineCount settled lines make a photo a page, in which a doubtful line is text too.
+	minPageLineCount   = 8
+	minPageLineQuality = 0.6
 )
 
-// word is a word of a crop. left and right are in crop pixels.
+// word is a word of a line. left and right are offsets from the center of the line, in pixels of the photo.
 type word struct {
 	text        string
 	left, right float64
@@ -31,7 +33,17 @@ type word struct {
 // reading is what Tesseract read in a candidate.
 type reading struct {
 	candidate
+	crop  crop
 	words []word
+}
+
+// prepareReadings returns a reading without words for each of candidates.
+func prepareReadings(candidates []candidate) []reading {
+	readings := make([]reading, len(candidates))
+	for index, line := range candidates {
+		readings[index] = reading{candidate: line, crop: line.renderCrop(line.isUnevenlyLit)}
+	}
+	return readings
 }
 
 func countAlphanumerics(text string) (count int) {
@@ -71,18 +83,28 @@ func measureMeanConfidence(readings []reading) float64 {
 
 func (r reading) measureConfidence() float64 { return measureMeanConfidence([]reading{r}) }
 
+// isSettled reports whether reading the line again is unlikely to improve r.
+func (r reading) isSettled() bool {
+	return r.measureConfidence() >= minSettledConfidence && 2*countAlphanumerics(r.getText()) >= r.glyphCount
+}
+
+// isLegible asks more confidence of a short line, and of one that looks like texture.
 func (r reading) isLegible() bool {
-	length := countAlphanumerics(r.getText())
-	// Tesseract's confidence is low for display type that it reads well. One character per glyph is
-	// independent evidence.
-	if r.glyphCount >= 3 && r.quality >= minLoneGlyphQuality && r.measureConfidence() >= minMatchingConfidence &&
-		4*length >= 3*r.glyphCount && 4*length <= 5*r.glyphCount && length >= 3 {
-		return true
+	length, confidence, isClean := countAlphanumerics(r.getText()), r.measureConfidence(), r.quality >= minCleanQuality
+	hasCharacterPerGlyph := 4*length >= 3*r.glyphCount && 4*length <= 5*r.glyphCount
+	switch {
+	case length < 3:
+		return length > 0 && isClean && confidence >= minSettledConfidence
+	case length < minLongLineLength && !isClean:
+		return confidence >= minSettledConfidence
+	case length < minLongLineLength || !isClean:
+		return confidence >= minWeakLineConfidence
+	// Tesseract's confidence is low for display type that it reads well.
+	case hasCharacterPerGlyph:
+		return confidence >= minMatchingConfidence
+	default:
+		return confidence >= minLineConfidence
 	}
-	if length < minLongLineLength {
-		return length > 0 && r.measureConfidence() >= minShortLineConfidence
-	}
-	return r.measureConfidence() >= minLineConfidence
 }
 
 // trimNoise removes the arrows, pictograms and frame edges that were read as words at the ends.
@@ -103,14 +125,18 @@ func (r reading) trimNoise() reading {
 // selectLegible returns the readings that are text, without overlaps.
 func selectLegible(readings []reading) []reading {
 	var legible, doubtful []reading
+	settledCount := 0
 	for _, read := range readings {
-		if read = read.trimNoise(); read.isLegible() {
+		if read.isSettled() && countAlphanumerics(read.getText()) >= minLongLineLength {
+			settledCount++
+		}
+		if read = read.trimNoise().restoreSpaces(); read.isLegible() {
 			legible = append(legible, read)
-		} else if countAlphanumerics(read.getText()) > 0 && read.quality >= minLoneGlyphQuality {
+		} else if countAlphanumerics(read.getText()) > 0 && read.quality >= minPageLineQuality {
 			doubtful = append(doubtful, read)
 		}
 	}
-	if len(legible) >= minPageLineCount {
+	if settledCount >= minPageLineCount {
 		legible = append(legible, doubtful...)
 	}
 	measureScore := func(read reading) float64 {

@@ -2,76 +2,101 @@ package ocr
 
 import (
 	"context"
-	"image"
-	"image/color"
-	"image/draw"
+	"slices"
 
 	"github.com/disintegration/imaging"
 )
 
 const (
-	maxRetryCount   = 30
-	minRetryQuality = 0.5
-	// minRetryGain is the confidence by which a variant must beat the first reading.
-	minRetryGain = 0.06
+	maxRetryCount         = 30
+	minRetryQuality       = 0.5
+	minSureWordConfidence = 0.75
+	minVariantConfidence  = 0.3
+	// minRetryGain is the confidence by which the words of a variant must beat the first reading.
+	minRetryGain = 0.03
 	// usualGlyphPitch is the width per glyph of ordinary type, in line heights.
 	usualGlyphPitch = 0.72
 )
 
-// retryDoubtful reads each doubtful line again in two variants, and keeps the most confident words.
-func (r *Recognizer) retryDoubtful(ctx context.Context, readings []reading, language model) error {
-	var variants []candidate
+// retryDoubtful reads the doubtful lines again in other renderings, and keeps the most confident
+// words. It returns readings followed by those of alternatives.
+func (r *Recognizer) retryDoubtful(ctx context.Context, readings []reading, alternatives []candidate, language model) ([]reading, error) {
+	var variants []reading
 	var origins []*reading
+	retryCount := 0
 	for index := range readings {
 		read := &readings[index]
-		if len(origins) < 2*maxRetryCount && read.measureConfidence() < minSettledConfidence && read.quality >= minRetryQuality && read.glyphCount >= 3 {
-			variants = append(variants, candidate{crop: crop{image: read.renderGlyphsAlone()}}, candidate{crop: crop{image: read.renderAtUsualPitch()}})
-			origins = append(origins, read, read)
+		if retryCount == maxRetryCount || !read.hasDoubtfulWord() || read.quality < minRetryQuality || read.glyphCount < 2 {
+			continue
+		}
+		retryCount++
+		for _, variant := range read.renderVariants() {
+			variants, origins = append(variants, reading{crop: variant}), append(origins, read)
 		}
 	}
-	retried, err := r.runTesseract(ctx, variants, language)
-	for index, variant := range retried {
-		origin := origins[index]
-		// A variant in which Tesseract found only a fragment of the line does not count.
-		isComplete := 10*countAlphanumerics(variant.getText()) >= 7*min(origin.glyphCount, countAlphanumerics(origin.getText()))
-		if isComplete && variant.measureConfidence() > origin.measureConfidence()+minRetryGain {
-			origin.words = variant.words
+	retried := append(variants, prepareReadings(alternatives)...)
+	if err := r.runTesseract(ctx, retried, language); err != nil {
+		return nil, err
+	}
+	for index, origin := range origins {
+		origin.words = mergeWords(origin.words, retried[index].words)
+	}
+	return append(readings, retried[len(origins):]...), nil
+}
+
+func (r reading) hasDoubtfulWord() bool {
+	return len(r.words) == 0 || slices.ContainsFunc(r.words, func(next word) bool { return next.confidence < minSureWordConfidence })
+}
+
+// mergeWords compares two readings of a line between the spaces that they have in common, and
+// returns the more confident words of each such span.
+func mergeWords(first, second []word) (merged []word) {
+	for len(first) > 0 && len(second) > 0 {
+		firstCount, secondCount := measureCommonSpan(first, second)
+		kept, other := reading{words: first[:firstCount]}, reading{words: second[:secondCount]}
+		// A variant in which Tesseract found only a fragment does not count.
+		isComplete := 10*countAlphanumerics(other.getText()) >= 7*countAlphanumerics(kept.getText())
+		if isComplete && other.measureConfidence() > max(kept.measureConfidence()+minRetryGain, minVariantConfidence) {
+			kept = other
+		}
+		merged, first, second = append(merged, kept.words...), first[firstCount:], second[secondCount:]
+	}
+	if rest := (reading{words: second}); len(merged) == 0 || rest.measureConfidence() > minLineConfidence {
+		merged = append(merged, second...)
+	}
+	return append(merged, first...)
+}
+
+// measureCommonSpan returns how many words of each reading precede the first space of both.
+func measureCommonSpan(first, second []word) (firstCount, secondCount int) {
+	end := min(first[0].right, second[0].right)
+	for {
+		switch {
+		case firstCount < len(first) && first[firstCount].left <= end:
+			end, firstCount = max(end, first[firstCount].right), firstCount+1
+		case secondCount < len(second) && second[secondCount].left <= end:
+			end, secondCount = max(end, second[secondCount].right), secondCount+1
+		default:
+			return firstCount, secondCount
 		}
 	}
-	return err
 }
 
-// renderGlyphsAlone draws only the components of the chain, without the background behind them.
-func (c candidate) renderGlyphsAlone() *image.Gray {
-	const margin = 32
-	var bounds image.Rectangle
-	for _, glyph := range c.glyphs {
-		bounds = bounds.Union(glyph.bounds)
+// renderVariants returns crops that each fail in other ways than the first. Widening and blurring
+// help with condensed and dot-matrix print.
+func (r reading) renderVariants() []crop {
+	const usualPitchBlur, inkSpreadStretch, inkSpreadBlur, inkSpreadGamma = 0.9, 1.2, 1.3, 0.5
+	glyphCount := max(r.glyphCount, countAlphanumerics(r.getText()))
+	usualPitchStretch := max(0.65, min(1.5, usualGlyphPitch*r.box.Height*float64(glyphCount)/r.box.Width))
+	return []crop{
+		r.renderCrop(!r.isUnevenlyLit).transform(usualPitchStretch, usualPitchBlur, 1),
+		r.crop.transform(inkSpreadStretch, inkSpreadBlur, inkSpreadGamma),
 	}
-	bounds = bounds.Inset(-margin)
-	mask := image.NewGray(image.Rectangle{Max: bounds.Size()})
-	draw.Draw(mask, mask.Rect, image.White, image.Point{}, draw.Src)
-	for _, glyph := range c.glyphs {
-		for _, offset := range glyph.pixels {
-			mask.SetGray(int(offset)%c.levelStride-bounds.Min.X, int(offset)/c.levelStride-bounds.Min.Y, color.Gray{})
-		}
-	}
-	width, height := c.box.Width/c.levelFactor, c.box.Height/c.levelFactor
-	area := Box{
-		CenterX: c.box.CenterX/c.levelFactor - float64(bounds.Min.X), CenterY: c.box.CenterY/c.levelFactor - float64(bounds.Min.Y),
-		Width: width + height, Height: 1.8 * height, Angle: c.box.Angle,
-	}
-	return blurImage(pyramid{mask}.extract(area, cropLineHeight/height))
 }
 
-// renderAtUsualPitch widens condensed type and narrows spaced type. The blur joins printer dots.
-func (c candidate) renderAtUsualPitch() *image.Gray {
-	stretch := max(0.65, min(1.5, usualGlyphPitch*c.box.Height*float64(c.glyphCount)/c.box.Width))
-	size := c.crop.image.Rect.Size()
-	return blurImage(imaging.Resize(c.crop.image, int(float64(size.X)*stretch), size.Y, imaging.Linear))
-}
-
-func blurImage(source image.Image) *image.Gray {
-	const deviation = 0.9
-	return toGray(imaging.Blur(source, deviation))
+// transform widens c by stretch, blurs it by deviation pixels, and darkens it by a gamma below 1.
+func (c crop) transform(stretch, deviation, gamma float64) crop {
+	size := c.image.Rect.Size()
+	stretched := imaging.Resize(c.image, int(float64(size.X)*stretch), size.Y, imaging.Linear)
+	return crop{toGray(imaging.AdjustGamma(imaging.Blur(stretched, deviation), gamma), luminance), c.zoom * stretch}
 }

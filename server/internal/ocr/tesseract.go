@@ -21,15 +21,15 @@ const (
 	textColumn       = 11
 )
 
-// runTesseract returns one reading per candidate. All crops are pages of one file, because
-// starting Tesseract costs as much as reading several lines.
-func (r *Recognizer) runTesseract(ctx context.Context, candidates []candidate, language model) ([]reading, error) {
-	if len(candidates) == 0 {
-		return nil, nil
+// runTesseract sets the words of each of readings from its crop. All crops are pages of one file,
+// because starting Tesseract costs as much as reading several lines.
+func (r *Recognizer) runTesseract(ctx context.Context, readings []reading, language model) error {
+	if len(readings) == 0 {
+		return nil
 	}
-	readings, pages := make([]reading, len(candidates)), make([]*image.Gray, len(candidates))
-	for index, line := range candidates {
-		readings[index].candidate, pages[index] = line, line.crop.image
+	pages := make([]*image.Gray, len(readings))
+	for index, read := range readings {
+		pages[index], readings[index].words = read.crop.image, nil
 	}
 	output, err := r.runner.Run(ctx, runner.Command{
 		Program: Program,
@@ -40,17 +40,19 @@ func (r *Recognizer) runTesseract(ctx context.Context, candidates []candidate, l
 		Stdin:       bytes.NewReader(encodeTIFF(pages)),
 	})
 	if err != nil {
-		return nil, fmt.Errorf("recognize %d lines with model %s: %w", len(pages), language.name, err)
+		return fmt.Errorf("recognize %d lines with model %s: %w", len(pages), language.name, err)
 	}
 	for row := range strings.Lines(string(output)) {
 		if pageNumber, parsed, isWord := parseWord(row); isWord && pageNumber >= 1 && pageNumber <= len(readings) {
-			readings[pageNumber-1].words = append(readings[pageNumber-1].words, parsed)
+			read := &readings[pageNumber-1]
+			parsed.left, parsed.right = read.crop.toLineOffset(parsed.left), read.crop.toLineOffset(parsed.right)
+			read.words = append(read.words, parsed)
 		}
 	}
-	return readings, nil
+	return nil
 }
 
-// parseWord parses a TSV row. isWord is false for the header and the rows of pages, blocks and lines.
+// parseWord parses a TSV row into a word in crop pixels. isWord is false for the header and the rows of pages, blocks and lines.
 func parseWord(row string) (pageNumber int, parsed word, isWord bool) {
 	cells := strings.Split(strings.TrimSpace(row), "\t")
 	if len(cells) <= textColumn {

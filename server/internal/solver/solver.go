@@ -24,6 +24,7 @@ const (
 	StatusUndefined  Status = "undefined"
 	StatusTooLarge   Status = "too_large"
 	StatusOutOfReach Status = "out_of_reach"
+	StatusUnclear    Status = "unclear"
 )
 
 // Step is a rule in the user's language and the math that results from it.
@@ -51,6 +52,12 @@ func Solve(text, language string) Solution {
 	locale := step.GetLocale(language)
 	work, err := solveText(text, locale)
 	return newSolution(text, work, err, locale)
+}
+
+// DeclineUnclear returns the response to a photographed problem whose text may have been misread.
+func DeclineUnclear(text, language string) Solution {
+	locale := step.GetLocale(language)
+	return Solution{Status: StatusUnclear, Problem: text, Explanation: locale.Translate(step.NewText(step.Unclear)), locale: locale}
 }
 
 func solveText(text string, locale step.Locale) (step.Work, error) {

@@ -3,8 +3,6 @@ package glyph
 import (
 	"image"
 	"math"
-
-	"gonum.org/v1/gonum/blas/gonum"
 )
 
 const (
@@ -12,44 +10,45 @@ const (
 	gridMargin     = 2
 	cellCount      = 6
 	directionCount = 8
-	aspectWeight   = 0.12
+	histogramSize  = cellCount * cellCount * directionCount
+	// histogramLength is the Euclidean length to which the histograms are scaled.
+	histogramLength = 4
 )
 
-// features are the histograms of edge directions in the cells of a shape, with unit length.
-type features struct {
-	histograms [cellCount * cellCount * directionCount]float32
-	logAspect  float64
-}
+// Features are the histograms of edge directions in the cells of a shape, followed by the logarithm
+// of its aspect ratio and the constant 1.
+type Features [histogramSize + 2]float32
 
 type grid [gridSize][gridSize]float64
 
-func (f *features) measureDistance(other *features) float64 {
-	similarity := gonum.Implementation{}.Sdot(len(f.histograms), f.histograms[:], 1, other.histograms[:], 1)
-	return 2 - 2*float64(similarity) + aspectWeight*(f.logAspect-other.logAspect)*(f.logAspect-other.logAspect)
-}
-
-func extractFeatures(points []image.Point) features {
-	var bounds image.Rectangle
+// GetBounds returns the smallest rectangle that contains points.
+func GetBounds(points []image.Point) (bounds image.Rectangle) {
 	for _, point := range points {
 		bounds = bounds.Union(image.Rectangle{Min: point, Max: point.Add(image.Pt(1, 1))})
 	}
+	return bounds
+}
+
+// ExtractFeatures describes the shape that consists of points, which must not be empty.
+func ExtractFeatures(points []image.Point) (shape Features) {
+	bounds := GetBounds(points)
 	aspect := float64(bounds.Dx()) / float64(bounds.Dy())
 	ink := drawNormalized(points, bounds, aspect)
-	shape := features{logAspect: math.Log(aspect)}
 	total := 0.0
 	for y := 1; y < gridSize-1; y++ {
 		for x := 1; x < gridSize-1; x++ {
 			gradientX := ink[y-1][x+1] + 2*ink[y][x+1] + ink[y+1][x+1] - ink[y-1][x-1] - 2*ink[y][x-1] - ink[y+1][x-1]
 			gradientY := ink[y+1][x-1] + 2*ink[y+1][x] + ink[y+1][x+1] - ink[y-1][x-1] - 2*ink[y-1][x] - ink[y-1][x+1]
-			if magnitude := math.Hypot(gradientX, gradientY); magnitude > 0 {
+			if magnitude := math.Sqrt(gradientX*gradientX + gradientY*gradientY); magnitude > 1e-6 {
 				shape.addEdge(x, y, math.Atan2(gradientY, gradientX), magnitude)
 				total += magnitude
 			}
 		}
 	}
-	for index, value := range shape.histograms {
-		shape.histograms[index] = float32(math.Sqrt(float64(value) / total))
+	for index, value := range shape[:histogramSize] {
+		shape[index] = float32(histogramLength * math.Sqrt(float64(value)/total))
 	}
+	shape[histogramSize], shape[histogramSize+1] = float32(math.Log(aspect)), 1
 	return shape
 }
 
@@ -71,13 +70,14 @@ func drawNormalized(points []image.Point, bounds image.Rectangle, aspect float64
 }
 
 // addEdge distributes magnitude over the nearest cells and directions.
-func (f *features) addEdge(x, y int, angle, magnitude float64) {
+func (f *Features) addEdge(x, y int, angle, magnitude float64) {
 	const scale = float64(cellCount-1) / (gridSize - 1)
+	columns, directions := splitBetweenBins(float64(x)*scale), splitBetweenBins((angle/(2*math.Pi)+1)*directionCount)
 	for _, row := range splitBetweenBins(float64(y) * scale) {
-		for _, column := range splitBetweenBins(float64(x) * scale) {
-			for _, direction := range splitBetweenBins((angle/(2*math.Pi) + 1) * directionCount) {
+		for _, column := range columns {
+			for _, direction := range directions {
 				index := (row.index*cellCount+column.index)*directionCount + direction.index%directionCount
-				f.histograms[index] += float32(magnitude * row.weight * column.weight * direction.weight)
+				f[index] += float32(magnitude * row.weight * column.weight * direction.weight)
 			}
 		}
 	}

@@ -9,6 +9,7 @@ import (
 	"math/rand/v2"
 	"regexp"
 	"strings"
+	"unicode"
 
 	"github.com/disintegration/imaging"
 	"golang.org/x/image/font"
@@ -19,9 +20,11 @@ import (
 
 // Style describes a photo. The zero value is sharp, black on white, in Go Medium at 40 pixels.
 type Style struct {
-	Font       []byte
-	Size       float64
-	Ink, Paper color.Color
+	Font []byte
+	// VariableFont, when set, is the font of single letters, which textbooks print in italics.
+	VariableFont []byte
+	Size         float64
+	Ink, Paper   color.Color
 	// Degrees is the counterclockwise tilt.
 	Degrees float64
 	// Blur and Noise are standard deviations, in pixels and in gray levels.
@@ -29,23 +32,22 @@ type Style struct {
 }
 
 var (
-	tokenPattern    = regexp.MustCompile(`\[[^]]*]|\^(\{[^}]*}|.)|\t|.`)
+	tokenPattern    = regexp.MustCompile(`\[[^]]*]|\^(\{[^}]*}|.)|\t|\pL+|.`)
 	fractionPattern = regexp.MustCompile(`\[([^|]*)\|([^]]*)]`)
 	atomPattern     = regexp.MustCompile(`^(\d+|\pL)$`)
 )
 
 // Render draws lines. In a line, x^2 and x^{10} are superscripts, [a|b] is a stacked fraction, and a
-// tab starts the second column. It panics when style.Font is not a font.
+// tab starts the second column. It panics when a font of style does not parse.
 func Render(style Style, lines ...string) *image.NRGBA {
 	if style.Font == nil {
 		style.Font = gomedium.TTF
 	}
-	parsed, err := opentype.Parse(style.Font)
-	if err != nil {
-		panic(err)
+	if style.VariableFont == nil {
+		style.VariableFont = style.Font
 	}
 	size, paper := cmp.Or(style.Size, 40), cmp.Or[color.Color](style.Paper, color.White)
-	writer := pen{font: parsed, ink: image.NewUniform(cmp.Or[color.Color](style.Ink, color.Black)), canvas: &image.NRGBA{}}
+	writer := pen{font: mustParseFont(style.Font), variableFont: mustParseFont(style.VariableFont), ink: image.NewUniform(cmp.Or[color.Color](style.Ink, color.Black)), canvas: &image.NRGBA{}}
 	width, pitch := 0.0, 1.4*size
 	if strings.Contains(strings.Join(lines, ""), "[") {
 		pitch = 3 * size
@@ -60,6 +62,14 @@ func Render(style Style, lines ...string) *image.NRGBA {
 	return addNoise(imaging.Blur(imaging.Rotate(writer.canvas, style.Degrees, paper), style.Blur), style.Noise)
 }
 
+func mustParseFont(file []byte) *opentype.Font {
+	parsed, err := opentype.Parse(file)
+	if err != nil {
+		panic(err)
+	}
+	return parsed
+}
+
 // ToPlainText returns what ReadProblem should read in the rendering of line.
 func ToPlainText(line string) string {
 	parenthesize := func(text string) string {
@@ -72,19 +82,21 @@ func ToPlainText(line string) string {
 		parts := fractionPattern.FindStringSubmatch(fraction)
 		return parenthesize(parts[1]) + "/" + parenthesize(parts[2])
 	})
-	return strings.ReplaceAll(line, "−", "-")
+	return strings.NewReplacer("−", "-", "²", "^2", "³", "^3").Replace(line)
 }
 
 type pen struct {
-	font   *opentype.Font
-	ink    image.Image
-	canvas *image.NRGBA
+	font, variableFont *opentype.Font
+	ink                image.Image
+	canvas             *image.NRGBA
 }
 
 // write draws markup from x on baseline, and returns where it ends.
 func (p pen) write(markup string, x, baseline, size float64) float64 {
 	const secondColumnStart = 18 // In font sizes.
+	// NewFace never fails.
 	face, _ := opentype.NewFace(p.font, &opentype.FaceOptions{Size: size, DPI: 72})
+	variableFace, _ := opentype.NewFace(p.variableFont, &opentype.FaceOptions{Size: size, DPI: 72})
 	for _, token := range tokenPattern.FindAllString(markup, -1) {
 		switch token[0] {
 		case '\t':
@@ -95,6 +107,9 @@ func (p pen) write(markup string, x, baseline, size float64) float64 {
 			x = p.writeFraction(token, x, baseline-0.3*size, size)
 		default:
 			drawer := font.Drawer{Dst: p.canvas, Src: p.ink, Face: face, Dot: fixed.Point26_6{X: fixed.Int26_6(x * 64), Y: fixed.Int26_6(baseline * 64)}}
+			if len(token) == 1 && unicode.IsLower(rune(token[0])) {
+				drawer.Face = variableFace
+			}
 			drawer.DrawString(token)
 			x = float64(drawer.Dot.X) / 64
 		}
@@ -104,7 +119,8 @@ func (p pen) write(markup string, x, baseline, size float64) float64 {
 
 func (p pen) writeFraction(markup string, x, axis, size float64) float64 {
 	numerator, denominator, _ := strings.Cut(strings.Trim(markup, "[]"), "|")
-	ruler := pen{font: p.font, ink: p.ink, canvas: &image.NRGBA{}}
+	ruler := p
+	ruler.canvas = &image.NRGBA{}
 	numeratorWidth, denominatorWidth := ruler.write(numerator, 0, 0, size), ruler.write(denominator, 0, 0, size)
 	width := max(numeratorWidth, denominatorWidth) + 0.2*size
 	p.write(numerator, x+(width-numeratorWidth)/2, axis-0.35*size, size)

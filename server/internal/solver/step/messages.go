@@ -135,6 +135,7 @@ const (
 	TooLarge                Message = "TooLarge"
 	TooDeep                 Message = "TooDeep"
 	OutOfReach              Message = "OutOfReach"
+	Unclear                 Message = "Unclear"
 )
 
 // Quiz questions.
