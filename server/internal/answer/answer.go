@@ -87,6 +87,9 @@ func (s *Service) StreamAnswer(ctx context.Context, request Request, sink Sink) 
 	if err != nil {
 		return Answer{}, err
 	}
+	if reply, isSmallTalk := replyToSmallTalk(question); isSmallTalk {
+		return reply, sendAnswer(reply, sink)
+	}
 	found, err := s.research(ctx, question)
 	if err != nil {
 		return Answer{}, err

@@ -15,6 +15,8 @@ const (
 	maxStepsWords   = 260
 	// minSupportScore is the fraction of the best score that further evidence needs.
 	minSupportScore = 0.7
+	// minSupportOwnCoverage keeps out a sentence that matches only through its page's title.
+	minSupportOwnCoverage = 0.5
 )
 
 // composeQuotedAnswer is the extractive generator: every cited sentence is copied from its page.
@@ -122,7 +124,7 @@ func isProse(evidence passage.Evidence) bool {
 func (c *composer) selectLead(ranked []passage.Evidence, maxWords int) []passage.Quote {
 	for _, best := range ranked {
 		// The best sentence is worth quoting even when it alone is longer than maxWords.
-		quotes := passage.SelectSentences([]passage.Evidence{best}, 2*maxLeadWords)
+		quotes := passage.QuoteEvidence(best, 2*maxLeadWords)
 		if len(quotes) == 0 || !c.isNew(quotes[0].Text) {
 			continue
 		}
@@ -158,6 +160,7 @@ func (c *composer) selectSupport(part finding, ranked []passage.Evidence, leadMa
 	var support []passage.Evidence
 	for _, evidence := range ranked {
 		isStrong := evidence.Score >= minSupportScore*ranked[0].Score && evidence.Coverage >= minSupportScore*ranked[0].Coverage &&
+			evidence.OwnCoverage >= minSupportOwnCoverage &&
 			passage.HasEnoughEvidence(part.retrieval.Query, []passage.Evidence{evidence})
 		if isStrong && isProse(evidence) && (isSpecific || !slices.Contains(usedMatches, evidence.Match)) && c.isNew(evidence.GetText()) &&
 			collectTerms(analyzer, evidence.GetText(), false).computeShareIn(leadTerms) < maxSharedTerms {

@@ -23,6 +23,8 @@ func TestQuotedAnswers(t *testing.T) {
 		{"section per question", []string{"How often do I water a monstera and is it toxic?"}, []string{"every one to two weeks", "### Is it toxic?\n\nA monstera is toxic"}},
 		{"ideas grouped by source", []string{"plan a weekend in Lisbon"}, []string{"### A weekend in Lisbon", "**Saturday**\n\n- Climb", "### Lisbon weekend markets"}},
 		{"page text stays literal", []string{"what is a glob"}, []string{`\*.go or !`}},
+		{"one word does not change the subject to a page that only mentions it", []string{"what is a monstera", "A plant.", "what about wax"}, []string{"I couldn't find an answer"}},
+		{"greeting", []string{"Hello!"}, []string{"Ask me a question"}},
 		{"nothing indexed", []string{"quantum chromodynamics"}, []string{"I couldn't find an answer"}},
 		{"the subject alone is no answer", []string{"what is a monstera", "A plant.", "is it edible?"}, []string{"I couldn't find an answer"}},
 	}
@@ -31,6 +33,19 @@ func TestQuotedAnswers(t *testing.T) {
 			requireText(t, mustAnswer(t, service, newRequest(test.thread...)).Text, test.expected...)
 		})
 	}
+
+	t.Run("a paragraph of several sentences is quoted once", func(t *testing.T) {
+		expected := "A hammock hangs between two trees. [1] Wide straps protect the bark. [1]"
+		if text := mustAnswer(t, service, newRequest("hammock")).Text; text != expected {
+			t.Errorf("text = %q, expected %q", text, expected)
+		}
+	})
+
+	t.Run("thanks keep the subject", func(t *testing.T) {
+		if reply := mustAnswer(t, service, newRequest("what is a monstera", "A plant.", "ok, thanks!")); reply.Subject != "monstera" {
+			t.Errorf("answer = %+v", reply)
+		}
+	})
 
 	t.Run("a cited link has the quoted passage", func(t *testing.T) {
 		link := mustAnswer(t, service, newRequest("is a monstera toxic?")).Links[0]

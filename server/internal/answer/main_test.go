@@ -25,6 +25,7 @@ A zipper with missing teeth has to be replaced.`},
 	{URL: "https://trail.example/tent", Title: "Fix a tent zipper", Text: `To fix a zipper on a tent, clean out the grit first.
 1. Brush both sides with water.
 2. Rub wax along the coil.`},
+	{URL: "https://trail.example/hammock", Title: "Hammock", Text: "A hammock hangs between two trees. Wide straps protect the bark."},
 	{URL: "https://cook.example/eggs", Title: "Boil an egg", Text: "Boil an egg for 6 minutes for a runny yolk.\nThe tools for poaching are a pan and a slotted spoon."},
 	{URL: "https://cook.example/press", Title: "French press", Text: "A French press steeps coarse grounds for four minutes."},
 	{URL: "https://cook.example/moka", Title: "Moka pot", Text: "A moka pot pushes steam through fine grounds."},

@@ -104,12 +104,16 @@ func (s *Service) researchComparison(ctx context.Context, q *question, sides []s
 // keeps the likeliest subject and the pages of the reading that assumes least.
 func (s *Service) findEvidence(ctx context.Context, text string, readings []followup.Reading, language string) (finding, error) {
 	nearest := finding{heading: text, subject: readings[0].Subject}
-	for _, reading := range readings {
+	for position, reading := range readings {
 		retrieval, err := s.search.Retrieve(ctx, search.Request{Query: reading.Query, Language: language})
 		if err != nil {
 			return finding{}, err
 		}
 		evidence := keepRelevantEvidence(text, retrieval.Query, retrieval.RankEvidence())
+		// Some page mentions almost any word, so one word changes the subject only to a page about it.
+		if position > 0 && len(retrieval.Query.Words) == 1 {
+			evidence = filterEvidence(evidence, func(evidence passage.Evidence) bool { return len(evidence.Match.TitleOccurrences) > 0 })
+		}
 		if passage.HasEnoughEvidence(retrieval.Query, evidence) {
 			return finding{heading: text, retrieval: retrieval, evidence: evidence, subject: reading.Subject}, nil
 		}

@@ -42,6 +42,8 @@ type Evidence struct {
 	Score float64
 	// Coverage is the share, from 0 to 1, of the query's weight that the sentence and its context contain.
 	Coverage float64
+	// OwnCoverage is the share that the sentence contains by itself.
+	OwnCoverage float64
 
 	words, contextWords wordSet
 	adjacentPairCount   int
@@ -161,6 +163,7 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 			Match:             match,
 			SentenceIndex:     index,
 			Coverage:          context.computeCoverage(r.globalWeights),
+			OwnCoverage:       context.own.sumWeights(r.globalWeights),
 			isDirectAnswer:    opening >= minDirectOpening,
 			words:             context.own,
 			contextWords:      context.own | context.heading | context.title | context.paragraph,
@@ -196,7 +199,7 @@ func (r evidenceRanker) scoreOpening(document *Document, sentenceIndex int, cont
 		}
 		precision := min(1, float64(len(groups[heading]))/float64(contentCount))
 		recall := (context.heading | context.title).sumWeights(r.globalWeights)
-		return math.Pow(recall, strictness) * precision
+		return math.Pow(recall*precision, strictness)
 	default:
 		return 0
 	}

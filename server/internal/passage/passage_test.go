@@ -115,6 +115,16 @@ func TestSelectQuotes(t *testing.T) {
 			[]string{"Simmer them for seven minutes.", "Cool in ice water afterwards."},
 		},
 		{
+			"a heading with a further word is another question", "robins sing winter", "A robin in winter",
+			"## Why do robins sing at night?\nStreet lights keep robins awake.\n## Territory\nRobins sing in winter to defend food.", 8,
+			[]string{"Robins sing in winter to defend food."},
+		},
+		{
+			"an item that is no sentence does not follow a sentence", "zipper repair", "",
+			"Our shop does zipper repair daily.\n- Trouser zipper from 20 dollars", 80,
+			[]string{"Our shop does zipper repair daily."},
+		},
+		{
 			"a question about a quantity prefers a number", "how long to boil eggs", "",
 			"Boil eggs in a deep pan.\nBoil eggs for seven whole minutes.", 6,
 			[]string{"Boil eggs for seven whole minutes."},

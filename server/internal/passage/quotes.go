@@ -3,6 +3,8 @@ package passage
 import (
 	"slices"
 	"strings"
+	"unicode"
+	"unicode/utf8"
 
 	"querent/internal/analysis"
 )
@@ -57,7 +59,7 @@ func SelectQuotes(query Query, ranked []Evidence, maxWords int) []Quote {
 }
 
 // focusOnDirectAnswers keeps an answer on its subject. When the best sentence is a direct answer,
-// it returns that sentence's paragraph followed by the direct answers of other pages.
+// it returns that sentence's paragraph followed by the direct answers of other pages that name the subject.
 func focusOnDirectAnswers(ranked []Evidence) []Evidence {
 	if len(ranked) == 0 || !ranked[0].isDirectAnswer {
 		return ranked
@@ -68,7 +70,7 @@ func focusOnDirectAnswers(ranked []Evidence) []Evidence {
 		focused = append(focused, next)
 	}
 	for _, evidence := range ranked {
-		if evidence.isDirectAnswer && !slices.ContainsFunc(focused, func(kept Evidence) bool { return kept.Match == evidence.Match }) {
+		if evidence.isDirectAnswer && evidence.words != 0 && !slices.ContainsFunc(focused, func(kept Evidence) bool { return kept.Match == evidence.Match }) {
 			focused = append(focused, evidence)
 		}
 	}
@@ -84,19 +86,38 @@ func SelectSentences(ranked []Evidence, maxWords int) []Quote {
 		if evidence.Score < minRelativeScore*ranked[0].Score || remainingWords < minSentenceTokens {
 			break
 		}
-		// A step reads wrongly outside its list, unless it is the answer itself.
-		isStep := evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Kind == Step
-		if (isStep && len(quotes) > 0) || slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {
+		if (len(quotes) > 0 && needsItsList(evidence)) || slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {
 			continue
 		}
 		additions, position := listAdditions(evidence, quotes)
-		if len(additions) > 0 && countQuotedWords(additions) > remainingWords {
-			last := &additions[len(additions)-1]
-			last.Text = dropTrailingClauses(*last, remainingWords-countQuotedWords(additions[:len(additions)-1]))
-		}
-		if countQuotedWords(additions) <= remainingWords {
-			quotes = slices.Insert(quotes, position, additions...)
-			remainingWords -= countQuotedWords(additions)
+		additions = fitQuotes(additions, remainingWords)
+		quotes = slices.Insert(quotes, position, additions...)
+		remainingWords -= countQuotedWords(additions)
+	}
+	return quotes
+}
+
+// needsItsList is true for a step, and for an item that is not a sentence. Either reads wrongly
+// among sentences, though it can be the answer itself.
+func needsItsList(evidence Evidence) bool {
+	sentence := evidence.Match.Document.ListSentences()[evidence.SentenceIndex]
+	last, _ := utf8.DecodeLastRuneInString(evidence.Match.Document.Text[:sentence.End])
+	return sentence.Kind == Step || (sentence.Kind == Item && !unicode.IsPunct(last))
+}
+
+// QuoteEvidence returns the evidence's sentence, preceded by those that it refers back to. It
+// returns nil when they exceed maxWords, or one of them cannot be quoted.
+func QuoteEvidence(evidence Evidence, maxWords int) []Quote {
+	quotes, _ := listAdditions(evidence, nil)
+	return fitQuotes(quotes, maxWords)
+}
+
+// fitQuotes shortens the last of quotes if they exceed maxWords, and returns nil if they still do.
+func fitQuotes(quotes []Quote, maxWords int) []Quote {
+	if last := len(quotes) - 1; last >= 0 && countQuotedWords(quotes) > maxWords {
+		quotes[last].Text = dropTrailingClauses(quotes[last], maxWords-countQuotedWords(quotes[:last]))
+		if countQuotedWords(quotes) > maxWords {
+			return nil
 		}
 	}
 	return quotes

@@ -11,7 +11,7 @@ const (
 // ListSteps returns the first sentence of each step of the numbered list in match that best
 // answers query, or nil when the page has no list on the query's subject.
 func ListSteps(query Query, match *Match) []Quote {
-	sentences, groups := match.Document.ListSentences(), match.Document.groupBySentence(match.Occurrences)
+	sentences, groups := match.Document.ListSentences(), match.Document.groupBySentence(match.listRelatedOccurrences(query))
 	weights, titleWords := normalizeWeights(query.listWeights()), collectWords(match.TitleOccurrences)
 	var best []Quote
 	bestScore := 0.0

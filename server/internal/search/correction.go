@@ -50,7 +50,7 @@ func correctSpelling(ctx context.Context, snapshot *index.Snapshot, retrieval *R
 			if isRemoval || (word.PageCount > 0 && !isLikelyTypo(word, token, dictionaries)) {
 				break
 			}
-			isUsable, err := isSearchable(ctx, snapshot, token)
+			isUsable, err := isSearchable(ctx, snapshot, token, listOtherTerms(retrieval.Query, word))
 			if err != nil {
 				return "", err
 			}
@@ -96,12 +96,26 @@ func hasGoodResults(retrieval *Retrieval, hasOverview bool) bool {
 	return hasOverview || float64(len(foundWords)) > goodCoverage*float64(len(words))
 }
 
-// isSearchable is false for a word that only deleted, blocked or spam pages contain.
-func isSearchable(ctx context.Context, snapshot *index.Snapshot, token queryToken) (bool, error) {
+// listOtherTerms returns the terms of the query's indexed words, except those of word.
+func listOtherTerms(query passage.Query, word passage.Word) []analysis.Term {
+	var terms []analysis.Term
+	for _, other := range query.Words {
+		if other.Text != word.Text && other.PageCount > 0 {
+			terms = append(terms, other.Terms...)
+		}
+	}
+	return terms
+}
+
+// isSearchable reports whether a visible page contains token, together with one of otherTerms if there are any.
+func isSearchable(ctx context.Context, snapshot *index.Snapshot, token queryToken, otherTerms []analysis.Term) (bool, error) {
 	if token.kind == analysis.StopWord {
 		return true, nil
 	}
 	lookup := index.Query{SpamLimit: SpamLimit, Limit: 1}
+	if len(otherTerms) > 0 {
+		lookup.Required = [][]analysis.Term{otherTerms}
+	}
 	for _, term := range token.terms {
 		lookup.Terms = append(lookup.Terms, index.WeightedTerm{Term: term, Weight: 1})
 	}

@@ -206,6 +206,7 @@ func TestCorrection(t *testing.T) {
 		{"an unknown word is corrected", "fix ziper", "fix zipper"},
 		{"a misspelling with an indexed stem is corrected", "begining", "beginning"},
 		{"a word is not corrected to a stop word", "zipper thee", ""},
+		{"a word is not corrected to one that no page has beside the other words", "zipper begining", ""},
 		{"a correct query is not", "fix zipper", ""},
 		{"another form of an indexed word is not", "zippers", ""},
 		{"a query with good results is not", "fix broken jacket slider ziper", ""},

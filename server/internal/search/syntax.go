@@ -40,6 +40,8 @@ var excludedWordPattern = regexp.MustCompile(`^\pL.|^\p{Han}`)
 
 // parseQuery takes quoted phrases, -term and site: out of text.
 func parseQuery(text string) parsedQuery {
+	// The server does not know where the user is.
+	text = strings.TrimSuffix(text, " near me")
 	if !strings.ContainsAny(text, `"“„«-:`) {
 		return parsedQuery{text: text}
 	}
