@@ -15,6 +15,7 @@ import { AppDialogContext, DialogHost } from "@/components/ui/dialog-host";
 import { ICON_FONT } from "@/components/ui/icon";
 import { ThemeScope } from "@/components/ui/theme-scope";
 import { ToastHost } from "@/components/ui/toast-host";
+import { ToastTimer } from "@/components/ui/toast-timer";
 import { SessionExpiredDialog } from "@/features/account/session-expired-dialog";
 import { useAppliedSettings } from "@/hooks/use-applied-settings";
 import { useConnectivityMonitor } from "@/hooks/use-connectivity-monitor";
@@ -57,6 +58,7 @@ function AppContent({
           <ToastHost />
           <DialogHost />
         </AppDialogContext>
+        <ToastTimer />
         <BackgroundSync />
         {children}
       </ThemeScope>

@@ -67,6 +67,10 @@ export function defineScenario(name: string, { prepare, ...launchOptions }: Scen
     }
 
     page.on("pageerror", (error) => expect.soft(error).toBeUndefined());
+    // The browser only logs text outside a `Text`, on which a phone throws.
+    page.on("console", (message) => {
+      if (message.type() === "error") expect.soft(message.text()).not.toContain("text node");
+    });
     await page.addInitScript(`globalThis.launchOptions = ${JSON.stringify(launchOptions)}`);
     await page.goto("/");
     await prepare(page);

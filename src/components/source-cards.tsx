@@ -21,7 +21,7 @@ export function SourceCards({ sources }: { sources: ResultItem[] }): ReactElemen
       horizontal
       showsHorizontalScrollIndicator={false}
       className="grow-0"
-      contentContainerClassName={twMerge("gap-2 px-4", sources.length === 1 && "w-full")}
+      contentContainerClassName={twMerge("min-w-full gap-2 px-4", sources.length === 1 && "w-full")}
     >
       {sources.map((source, index) => (
         <Pressable
@@ -29,7 +29,7 @@ export function SourceCards({ sources }: { sources: ResultItem[] }): ReactElemen
           role="link"
           onPress={() => openLink(source.url)}
           className="justify-between gap-2 rounded-xl border border-border bg-background p-3 active:opacity-70"
-          style={sources.length === 1 ? { flex: 1 } : { width: cardWidth }}
+          style={sources.length === 1 ? { flex: 1 } : { flexGrow: 1, width: cardWidth }}
         >
           <Text variant="label" numberOfLines={2}>
             {source.title}

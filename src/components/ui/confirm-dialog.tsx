@@ -39,7 +39,6 @@ export function ConfirmDialog({
           <Text color="muted">{message}</Text>
         </ScrollView>
         <View className="gap-2 px-6 pb-6 pt-5">
-          {" "}
           <Button
             label={confirmLabel}
             variant={confirmVariant}

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from "react";
-import { AccessibilityInfo, Pressable, View } from "react-native";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -11,9 +11,6 @@ import { Icon } from "./icon";
 import { SlideIn } from "./slide-in";
 import { Text } from "./text";
 
-const TOAST_DURATION_MS = 3500;
-const ACTION_TOAST_DURATION_MS = 6000;
-
 const useIsTopmostHost = createHostStack();
 
 /** Draws the toast of `showToast`. The app and each modal have one host. */
@@ -21,16 +18,6 @@ export function ToastHost(): ReactElement | null {
   const isTopmost = useIsTopmostHost();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => (isTopmost ? state.toast : null));
-
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      hideToast,
-      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   if (!toast) return null;
   const { message, icon, action } = toast;

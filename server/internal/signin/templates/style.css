@@ -60,7 +60,7 @@ input {
 input::placeholder { color: var(--muted); opacity: 0.8; }
 input:focus { border-color: var(--primary); outline: 1px solid var(--primary); }
 input[aria-invalid] { border-color: var(--error); outline-color: var(--error); }
-#code { min-height: 60px; font-size: 1.75rem; font-weight: 600; letter-spacing: 0.4em; text-align: center; text-indent: 0.4em; }
+#code { min-height: 60px; font-size: min(1.75rem, 11vw); font-weight: 600; letter-spacing: 0.4em; text-align: center; text-indent: 0.4em; }
 
 .message { margin-top: 8px; color: var(--muted); font-size: 0.875rem; }
 .message.success { color: var(--success); }
