@@ -2,6 +2,7 @@
 package weburl
 
 import (
+	"errors"
 	"fmt"
 	"net/netip"
 	"net/url"
@@ -18,8 +19,9 @@ import (
 const maxLength = 2000
 
 var (
-	defaultPortSuffixes = map[string]string{"http": ":80", "https": ":443"}
-	trackingParameter   = regexp.MustCompile(`^(?i:utm_\w+|fbclid|gclid|msclkid|mc_cid|mc_eid|phpsessid|jsessionid)=`)
+	defaultPorts      = map[string]string{"http": "80", "https": "443"}
+	hostNamePattern   = regexp.MustCompile(`^[a-z0-9._-]+$`)
+	trackingParameter = regexp.MustCompile(`^(?i:utm_\w+|fbclid|gclid|msclkid|mc_cid|mc_eid|phpsessid|jsessionid)=`)
 	// Browsers ignore tabs and line breaks inside a URL.
 	lineBreakRemover = strings.NewReplacer("\t", "", "\n", "", "\r", "")
 )
@@ -34,16 +36,18 @@ func Parse(rawURL string) (*url.URL, error) {
 func Resolve(base *url.URL, reference string) (*url.URL, error) {
 	withoutFragment, _, _ := strings.Cut(reference, "#")
 	resolved, err := base.Parse(lineBreakRemover.Replace(strings.TrimSpace(withoutFragment)))
-	if err != nil || defaultPortSuffixes[resolved.Scheme] == "" || resolved.Hostname() == "" {
+	if err != nil || defaultPorts[resolved.Scheme] == "" || resolved.Hostname() == "" {
 		return nil, fmt.Errorf("%q is not an absolute http or https URL", reference)
 	}
-	host := strings.TrimSuffix(strings.ToLower(resolved.Host), defaultPortSuffixes[resolved.Scheme])
-	if host, err = idna.ToASCII(host); err != nil {
+	host, err := normalizeHost(resolved)
+	if err != nil {
 		return nil, fmt.Errorf("%q has an invalid host: %w", reference, err)
 	}
 	normalized := &url.URL{Scheme: resolved.Scheme, Host: host, Path: "/"}
 	if resolved.Path != "" {
 		normalized.Path, normalized.RawPath = resolved.Path, NormalizeEscapes(resolved.EscapedPath())
+		// Decoding "%2E" can reveal dot segments, which would leave the directory that a crawl covers.
+		normalized = normalized.ResolveReference(normalized)
 	}
 	if resolved.RawQuery != "" {
 		parameters := slices.DeleteFunc(strings.Split(resolved.RawQuery, "&"), trackingParameter.MatchString)
@@ -53,6 +57,23 @@ func Resolve(base *url.URL, reference string) (*url.URL, error) {
 		return nil, fmt.Errorf("URL has %d bytes; the limit is %d", length, maxLength)
 	}
 	return normalized, nil
+}
+
+// normalizeHost returns the lower-case ASCII host of address, with its port unless that is the default.
+func normalizeHost(address *url.URL) (string, error) {
+	host, err := idna.ToASCII(strings.ToLower(address.Hostname()))
+	if err != nil {
+		return "", err
+	}
+	if ip, err := netip.ParseAddr(host); err == nil && ip.Is6() && ip.Zone() == "" {
+		host = "[" + host + "]"
+	} else if !hostNamePattern.MatchString(host) {
+		return "", errors.New("it is neither a host name nor an IP address")
+	}
+	if port := address.Port(); port != "" && port != defaultPorts[address.Scheme] {
+		host += ":" + port
+	}
+	return host, nil
 }
 
 // NormalizeEscapes applies RFC 3986 section 6.2.2 to a path or query: it decodes unreserved

@@ -18,6 +18,9 @@ func TestResolveNormalizes(t *testing.T) {
 		{"tracking parameters", "?utm_source=x&id=1&fbclid=2", "https://a.example/docs/page?id=1"},
 		{"escapes", "/%7euser/a%2fb", "https://a.example/~user/a%2Fb"},
 		{"spaces and non-ASCII", " /café menu?q=é 1\n", "https://a.example/caf%C3%A9%20menu?q=%C3%A9%201"},
+		{"escaped dot segments", "/docs/%2e%2E/private", "https://a.example/private"},
+		{"international host with a port", "//пример.рф:8080", "https://xn--e1afmkfd.xn--p1ai:8080/"},
+		{"IPv6 host", "//[2001:DB8::1]:443", "https://[2001:db8::1]/"},
 		{"international host", "//bücher.example/", "https://xn--bcher-kva.example/"},
 	} {
 		t.Run(test.name, func(t *testing.T) {
