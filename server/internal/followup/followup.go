@@ -41,6 +41,7 @@ func Resolve(history []Turn, question, language string) []Reading {
 		if len(candidate.context) > 0 {
 			candidate.context = slices.Concat(candidate.context, expandDefiniteReference(words, history, language), findRecentThing(words, history, candidate.subject, language))
 		}
+		candidate.context = slices.Concat(candidate.context, state.findComparedSubject(words, candidate.subject))
 		var missing []word
 		for _, w := range candidate.context {
 			if !containsWord(words, w) && !containsWord(missing, w) {
@@ -64,6 +65,8 @@ type interpretation struct {
 type threadState struct {
 	language string
 	subjects [][]word
+	// lastPhrases holds the phrases of the previous question.
+	lastPhrases [][]word
 }
 
 func (s *threadState) addTurn(turn Turn) {
@@ -78,6 +81,7 @@ func (s *threadState) addTurn(turn Turn) {
 	if len(subject) > 0 {
 		s.subjects = append(s.subjects, subject)
 	}
+	s.lastPhrases = listPhrases(parseWords(turn.Question, s.language))
 }
 
 func (s *threadState) listInterpretations(words []word) []interpretation {
@@ -109,14 +113,38 @@ func continueSubject(subject []word) interpretation {
 	return interpretation{context: subject, subject: subject}
 }
 
-// findAntecedent returns the latest subject, or the latest name for "he" and "she".
+// findAntecedent returns the latest subject. It prefers the latest name for "he" and "she", and a
+// plural of the previous question for "they".
 func (s *threadState) findAntecedent(words []word) []word {
 	for _, subject := range slices.Backward(s.subjects) {
 		if isName(subject) && containsWordOf(words, personalAnaphors) {
-			return subject
+			return slices.DeleteFunc(slices.Clone(subject), func(w word) bool { return w.text == w.lowercase })
 		}
 	}
-	return s.subjects[len(s.subjects)-1]
+	current := s.subjects[len(s.subjects)-1]
+	if containsWordOf(words, pluralAnaphors) && !isName(current) && !slices.ContainsFunc(current, isPlural) {
+		for _, phrase := range s.lastPhrases {
+			if isPlural(phrase[len(phrase)-1]) {
+				return phrase
+			}
+		}
+	}
+	return current
+}
+
+// findComparedSubject returns the latest subject other than subject when words compare without
+// saying with what, as "how does it differ?" does.
+func (s *threadState) findComparedSubject(words, subject []word) []word {
+	index := slices.IndexFunc(words, func(w word) bool { return comparisonWords.containsInflection(w.lowercase) })
+	if index < 0 || len(listPhrases(words[index+1:])) > 0 {
+		return nil
+	}
+	for _, earlier := range slices.Backward(s.subjects) {
+		if countShared(earlier, subject) < len(earlier) {
+			return earlier
+		}
+	}
+	return nil
 }
 
 // findMentionedSubject returns the latest subject that words repeat in full or in short, as
@@ -131,9 +159,10 @@ func (s *threadState) findMentionedSubject(words []word) []word {
 }
 
 // isSameEntity is false for "lung cancer" after "throat cancer" and for "tiger sharks" after "sharks".
+// A longer name, such as "Oxford Street" after "Oxford", is another entity too.
 func isSameEntity(phrase, subject []word) bool {
 	for _, w := range slices.Backward(phrase) {
-		if containsWord(subject, w) {
+		if containsWord(subject, w) || w.isName {
 			break
 		}
 		phrase = phrase[:len(phrase)-1]

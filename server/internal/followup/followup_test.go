@@ -31,6 +31,12 @@ func TestLikeliestReading(t *testing.T) {
 		{"she skips a thing", []string{"Who was Marie Curie?", "What is radium?"}, "When did she die?", "When did she die? Marie Curie"},
 		{"it is not the person", []string{"Who was Mary Shelley?", "Did she write Frankenstein?"}, "Was it popular?", "Was it popular? Mary Shelley Frankenstein"},
 		{"pronoun with its own antecedent", []string{"fix zipper"}, "What is yeast and how does it work?", "What is yeast and how does it work?"},
+		{"noun made from a verb", []string{"fix a bottle opener"}, "what tools?", "what tools? bottle opener"},
+		{"longer name is another subject", []string{"Where is Oxford?", "Tell me about Oxford Street."}, "How long is it?", "How long is it? Oxford Street"},
+		{"they skips a singular", []string{"What is pectin?", "Is it in apples?"}, "When are they ripe?", "When are they ripe? apples"},
+		{"she is only the name", []string{"What was Marie Curie's nationality?"}, "When did she die?", "When did she die? Marie Curie"},
+		{"comparison adds the earlier subject", []string{"What is butter?", "What is ghee?"}, "How does it differ?", "How does it differ? ghee butter"},
+		{"opening remark", []string{"fix zipper"}, "OK, what is yeast?", "OK, what is yeast?"},
 		{"dummy pronoun", []string{"fix zipper"}, "How long does it take to boil an egg?", "How long does it take to boil an egg?"},
 	}
 	for _, test := range tests {

@@ -35,11 +35,14 @@ var (
 	anaphors = newWordSet(`it its itself they them their theirs themselves he him his himself she her hers herself ones
 		él ella ellos ellas eso esto ello su sus elle ils elles ça cela leur leurs`)
 	personalAnaphors   = newWordSet(`he him his himself she her hers herself`)
+	pluralAnaphors     = newWordSet(`they them their theirs themselves`)
 	impersonalAnaphors = newWordSet(`it its this that`)
 	// demonstratives are anaphors unless they start a relative clause.
 	demonstratives = newWordSet(`this that these those`)
 	// contrastWords ask for more of what the thread is about.
 	contrastWords = newWordSet(`else other others another also too instead again next then afterwards similar alternative alternatives`)
+
+	comparisonWords = newWordSet(`compare comparison differ difference similarity`)
 
 	questionWords = newWordSet(`what who whom whose which when where why how`)
 	auxiliaries   = newWordSet(`do does did can could should would will shall may might must`)

@@ -6,13 +6,15 @@ import (
 	"strings"
 )
 
+const maxRemarkWords = 2
+
 // introductionPattern matches a question whose words are replaced by their classes.
 var introductionPattern = regexp.MustCompile(`^(` + strings.Join([]string{
 	`(what|who|where) (BE )?(a |an |the )?NAME `,                                                                    // who was Ada Lovelace
 	`(what|who) BE (a |an )?(NOUN |ASPECT )*NOUN (ASPECT )?(and .*)?$`,                                              // what is yeast
 	`(what|who) BE the (NOUN )+(NOUN |ASPECT )$`,                                                                    // what is the carbon cycle
 	`(what|who|which) (BE |VERB )(the |some )?(ASPECT )*(of (the )?NAME|between (NAME|NOUN)) `,                      // what is the history of tea
-	`what about (the )?NAME (NAME |ASPECT )`,                                                                        // what about the Eiffel Tower
+	`(what|how) about (the )?(NAME (NAME |ASPECT |NOUN )|ASPECT NOUN )`,                                             // what about the Eiffel Tower
 	`(DO you )?VERB (me )?(more )?(about |a |an |the )`,                                                             // tell me about tides
 	`how (to|(ASPECT |much |many |often )?DO (i|you|we|it VERB to)) (VERB |NOUN |ASPECT )+(a |an |my |NOUN |NAME )`, // how do I boil an egg
 	`(how|why) (ASPECT |much |many )?(BE|DO) (a |an )?(ASPECT )?(NAME|NOUN) `,                                       // why do leaves fall
@@ -46,6 +48,10 @@ func extractFirstSubject(words []word) []word {
 
 func containsName(words []word) bool {
 	return slices.ContainsFunc(words, func(w word) bool { return w.isName })
+}
+
+func isPlural(w word) bool {
+	return strings.HasSuffix(w.lowercase, "s") && !strings.HasSuffix(w.lowercase, "ss")
 }
 
 func isName(subject []word) bool {
@@ -84,6 +90,10 @@ func isDummyPronoun(words []word) bool {
 // introducesSubject reports whether a question has a form that opens a subject, such as "what is
 // yeast", "how do I boil an egg" or bare keywords.
 func introducesSubject(words []word) bool {
+	// An opening remark, such as "Interesting." or "In general,", is not part of the form.
+	if start := slices.IndexFunc(words, func(w word) bool { return strings.Contains(",.!", w.lowercase) }); start >= 0 && start <= maxRemarkWords && len(listPhrases(words[:start])) == 0 {
+		words = words[start+1:]
+	}
 	var shape strings.Builder
 	for _, w := range words {
 		switch {

@@ -11,6 +11,9 @@ import (
 
 var wordPattern = regexp.MustCompile(`[\p{L}\p{N}][\p{L}\p{N}\p{M}]*(?:['&-][\p{L}\p{N}]+)*|[,;:.?!]`)
 
+// nominalEnding can turn a verb into a noun.
+var nominalEnding = regexp.MustCompile(`(ers?|ing)$`)
+
 type wordClass int
 
 const (
@@ -68,6 +71,8 @@ func classifyWord(lowercase string, previous word) wordClass {
 		return specific
 	case aspectWords.containsInflection(lowercase):
 		return aspect
+	case previous.class == specific && !previous.isName && !commonVerbs[lowercase] && nominalEnding.MatchString(lowercase):
+		return specific // door opener, binge drinking
 	case commonVerbs.containsInflection(lowercase) && !isAfterArticle:
 		return verb
 	case len(lowercase) > 5 && !isAfterArticle && (strings.HasSuffix(lowercase, "ed") || strings.HasSuffix(lowercase, "ally")):
