@@ -7,6 +7,7 @@ import type { Services } from "@/platform/services";
 import { deviceStorage } from "@/platform/storage";
 import { showToast } from "@/stores/toast";
 
+import { browserCamera } from "./browser-camera";
 import { browserVideos } from "./browser-videos";
 import { browserMicrophone } from "./browser-microphone";
 
@@ -30,6 +31,7 @@ function downloadFile(uri: string, fileName = "querent"): void {
 /** Replacements for the capabilities that the browser preview lacks. */
 export function createBrowserStandIns(): Partial<Services> {
   return {
+    camera: browserCamera,
     locale: {
       ...deviceLocale,
       setLayoutDirection(direction) {

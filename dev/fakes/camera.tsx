@@ -19,6 +19,7 @@ export const SCENES = {
   shoe: createPhoto(require("../sites/images/tempo-racer-scarlet.jpg"), 720, 720),
   plant: createPhoto(require("../sites/images/monstera.jpg"), 960, 600),
   bird: createPhoto(require("../sites/images/robin.jpg"), 960, 600),
+  worksheet: createPhoto(require("./worksheet.jpg"), 720, 960),
   menu: createPhoto(require("./french-menu.jpg"), 960, 1280),
 };
 

@@ -30,7 +30,7 @@ const DEFAULT_SETTINGS = {
   /** The picture that replaces the camera's. */
   cameraScene: null as keyof typeof SCENES | null,
   /** A Lens result that replaces the one for `cameraScene`. */
-  lensResult: null as "empty" | "qr" | "barcode" | null,
+  lensResult: null as "empty" | "qr" | "barcode" | "unclear" | null,
   translationResult: null as "no_text" | "source_unknown" | null,
   isMicrophoneDenied: false,
   /** Another app holds the microphone, as during a call. */

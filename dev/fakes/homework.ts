@@ -27,8 +27,14 @@ export function findSolution(query: string): Solution | undefined {
 
 export function solveHomework(controls: FakeControls, { text }: LensRequest): LensResult {
   const result = { captureId: "fake-capture", labels: [], matches: [] };
-  if (text === undefined && controls.getState().lensResult === "empty") return result;
+  const photoResult = text === undefined ? controls.getState().lensResult : null;
   const problem = text ?? PHOTOGRAPHED_PROBLEM;
+  if (photoResult === "empty") return result;
+  if (photoResult === "unclear") {
+    const explanation = "Part of the photo was hard to read. Check each digit and sign, then solve.";
+    const solution: Solution = { status: "unclear", problem, steps: [], explanation };
+    return { ...result, recognizedText: problem, solution };
+  }
   const body = BODIES.get(normalizeProblem(problem));
   if (body) return { ...result, ...body, recognizedText: problem, answer: body.solution?.answer };
 

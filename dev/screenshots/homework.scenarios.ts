@@ -5,6 +5,7 @@ import type { InitialRoute } from "../launch-options";
 import { pressButton, waitForButton, waitForText } from "./page-actions";
 import { defineScenario } from "./scenario";
 
+const CAMERA_ROUTE: InitialRoute = { name: "Lens", params: { mode: "homework" } };
 const PHOTO_ROUTE: InitialRoute = {
   name: "LensResults",
   params: { photoUri: "data:,", mode: "homework" },
@@ -29,8 +30,8 @@ async function answerQuestion(page: Page): Promise<void> {
 }
 
 defineScenario("camera", {
-  route: { name: "Lens", params: { mode: "homework" } },
-  settings: { cameraScene: "shoe" },
+  route: CAMERA_ROUTE,
+  settings: { cameraScene: "worksheet" },
   prepare: (page) => waitForButton(page, "Type a problem"),
 });
 
@@ -61,8 +62,21 @@ defineScenario("error", {
 });
 
 defineScenario("editing", {
-  route: PHOTO_ROUTE,
-  prepare: (page) => pressButton(page, "Edit problem"),
+  route: CAMERA_ROUTE,
+  settings: { cameraScene: "worksheet" },
+  async prepare(page) {
+    await pressButton(page, "Take photo");
+    await pressButton(page, "Edit problem");
+  },
+});
+
+defineScenario("unclear", {
+  route: CAMERA_ROUTE,
+  settings: { cameraScene: "worksheet", lensResult: "unclear" },
+  async prepare(page) {
+    await pressButton(page, "Take photo");
+    await waitForButton(page, "Solve");
+  },
 });
 
 defineScenario("typing", {

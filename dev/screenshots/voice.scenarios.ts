@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton, waitForText } from "./page-actions";
 import { defineScenario } from "./scenario";
 
 const route = { name: "Live" } as const;
@@ -8,8 +9,8 @@ const cameraScene = "plant";
 /** Presses `buttons` in order and waits until the screen shows `text`. */
 function reachText(text: string, ...buttons: string[]): (page: Page) => Promise<void> {
   return async (page) => {
-    for (const name of buttons) await page.getByRole("button", { name, exact: true }).click();
-    await page.getByText(text).last().waitFor();
+    for (const name of buttons) await pressButton(page, name);
+    await waitForText(page, text);
   };
 }
 
@@ -30,7 +31,10 @@ defineScenario("sheet-not-understood", {
 
 defineScenario("sheet-error", {
   settings: { forcedErrorStatus: 500 },
-  prepare: reachText("Retry", "Search by voice"),
+  async prepare(page) {
+    await pressButton(page, "Search by voice");
+    await page.getByRole("dialog").getByRole("button", { name: "Retry" }).waitFor();
+  },
 });
 
 defineScenario("sheet-denied", {

@@ -3,14 +3,16 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/platform/services";
 
-import { StateView } from "./ui/state-view";
+import { StateView, type StateViewProps } from "./ui/state-view";
 
-export function MicrophoneDenied({ inline }: { inline?: boolean }): ReactElement {
+export function MicrophoneDenied(
+  props: Pick<StateViewProps, "inline" | "secondaryAction">,
+): ReactElement {
   const { t } = useTranslation();
   const { links } = useServices();
   return (
     <StateView
-      inline={inline}
+      {...props}
       icon="mic-off"
       title={t("microphone.deniedTitle")}
       message={t("microphone.deniedMessage")}

@@ -1,20 +1,17 @@
+import { Image } from "expo-image";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, View, type TextInput } from "react-native";
+import { ScrollView, View, type TextInput } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { useFontScale } from "@/hooks/use-font-scale";
 import { getQueryLength, isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
 
 import { Button } from "../ui/button";
 import { Chip } from "../ui/chip";
 import { Text } from "../ui/text";
 import { TextField } from "../ui/text-field";
-
-/** The characters that a phone's letter keyboard lacks or hides, in rows that fit 320 points. */
-const SYMBOL_ROWS = [
-  ["+", "−", "×", "/", "(", ")"],
-  ["=", "²", "^", "√", "<", ">"],
-];
+import { SymbolKeys } from "./symbol-keys";
 
 const EXAMPLES = [
   "x² − 5x = 6",
@@ -26,6 +23,10 @@ const EXAMPLES = [
 
 interface ProblemEditorProps {
   initialText: string;
+  /** Shown above the text, to compare it with. */
+  photoUri?: string;
+  /** Says what to check. The keyboard then stays closed, since the text may need no change. */
+  notice?: ReactElement;
   onSubmit: (text: string) => void;
   /** Omitted when there is no solution to return to. */
   onCancel?: () => void;
@@ -33,10 +34,13 @@ interface ProblemEditorProps {
 
 export function ProblemEditor({
   initialText,
+  photoUri,
+  notice,
   onSubmit,
   onCancel,
 }: ProblemEditorProps): ReactElement {
-  const { t } = useTranslation(["homework", "common"]);
+  const { t } = useTranslation(["homework", "lens", "common"]);
+  const fontScale = useFontScale();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
   const [selection, setSelection] = useState({
@@ -55,6 +59,17 @@ export function ProblemEditor({
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 py-3">
+        {notice}
+        {photoUri !== undefined && (
+          <View className="h-28 overflow-hidden rounded-xl bg-muted/10">
+            <Image
+              source={photoUri}
+              accessibilityLabel={t("lens:yourPhoto")}
+              contentFit="contain"
+              style={{ flex: 1 }}
+            />
+          </View>
+        )}
         <TextField
           ref={inputRef}
           label={t("problem")}
@@ -64,49 +79,29 @@ export function ProblemEditor({
           onChangeText={setText}
           onSelectionChange={(event) => setSelection(event.nativeEvent.selection)}
           error={isTooLong ? t("editor.tooLong", { limit: MAX_QUERY_LENGTH }) : undefined}
-          autoFocus
+          autoFocus={!notice}
           multiline
           autoCapitalize="none"
           autoCorrect={false}
           textAlignVertical="top"
           className="rounded-xl"
-          style={{ minHeight: 88, maxHeight: 160 }}
+          style={{ minHeight: 72 * fontScale, maxHeight: 160 * fontScale }}
         />
-        <View className="gap-1">
-          {SYMBOL_ROWS.map((symbols) => (
-            <View key={symbols.join("")} className="flex-row gap-0.5" style={{ direction: "ltr" }}>
-              {symbols.map((symbol) => (
-                <Pressable
-                  key={symbol}
-                  role="button"
-                  aria-label={t("editor.insert", { symbol })}
-                  onPress={() => insertSymbol(symbol)}
-                  className="min-h-11 flex-1 px-px active:opacity-70"
-                >
-                  <View className="flex-1 items-center justify-center rounded-lg bg-primary-tint">
-                    <Text color="primary" className="text-2xl">
-                      {symbol === "²" ? "x²" : symbol}
-                    </Text>
-                  </View>
-                </Pressable>
-              ))}
-            </View>
-          ))}
-        </View>
-        <View className="flex-row gap-3">
+        <SymbolKeys onInsert={insertSymbol} />
+        <View className="flex-row flex-wrap gap-2">
           {onCancel && (
             <Button
               variant="outline"
               label={t("common:actions.cancel")}
               onPress={onCancel}
-              className="flex-1"
+              className="grow"
             />
           )}
           <Button
             label={t("editor.solve")}
             disabled={!isValidQuery(text)}
             onPress={() => onSubmit(text.trim())}
-            className="flex-1"
+            className="grow"
           />
         </View>
         {text === "" && (

@@ -7,10 +7,11 @@ import { useAnalyzePhoto } from "@/hooks/use-analyze-photo";
 import { MAX_QUERY_LENGTH } from "@/lib/query";
 import { recordSearch } from "@/stores/history";
 
-import { ErrorView } from "../error-view";
+import { SearchFailure } from "../search-failure";
 import { Skeleton, SkeletonGroup } from "../ui/skeleton";
 import { StateView } from "../ui/state-view";
 import { ProblemEditor } from "./problem-editor";
+import { Refusal } from "./solution-parts";
 import { WorkedSolution } from "./worked-solution";
 
 function SolutionSkeleton(): ReactElement {
@@ -43,7 +44,9 @@ export function SolutionPanel({ photoUri }: { photoUri?: string }): ReactElement
       const input = text === undefined ? { photoUri } : { text };
       const response = await analyzePhoto({ mode: "homework", ...input }, signal);
       const query = response.recognizedText?.slice(0, MAX_QUERY_LENGTH);
-      if (query) recordSearch({ query, inputType: text === undefined ? "image" : "text" });
+      if (query && response.solution?.status !== "unclear") {
+        recordSearch({ query, inputType: text === undefined ? "image" : "text" });
+      }
       return response;
     },
     enabled: hasProblem,
@@ -51,16 +54,20 @@ export function SolutionPanel({ photoUri }: { photoUri?: string }): ReactElement
     gcTime: 0,
   });
   const startEditing = (): void => setIsEditing(true);
+  // The server gives no answer until the user has confirmed or corrected a doubtful reading.
+  const unclearSolution = result?.solution?.status === "unclear" ? result.solution : undefined;
 
-  if (isEditing || !hasProblem) {
+  if (isEditing || !hasProblem || unclearSolution) {
     return (
       <ProblemEditor
+        photoUri={photoUri}
+        notice={unclearSolution && <Refusal solution={unclearSolution} />}
         initialText={text ?? result?.recognizedText ?? ""}
         onSubmit={(submitted) => {
           setText(submitted);
           setIsEditing(false);
         }}
-        onCancel={hasProblem ? () => setIsEditing(false) : undefined}
+        onCancel={hasProblem && isEditing ? () => setIsEditing(false) : undefined}
       />
     );
   }
@@ -78,5 +85,7 @@ export function SolutionPanel({ photoUri }: { photoUri?: string }): ReactElement
       />
     );
   }
-  return error ? <ErrorView error={error} onRetry={refetch} /> : <SolutionSkeleton />;
+  if (!error) return <SolutionSkeleton />;
+  const editAction = { label: t(text === undefined ? "type" : "edit"), onPress: startEditing };
+  return <SearchFailure error={error} onRetry={refetch} secondaryAction={editAction} />;
 }

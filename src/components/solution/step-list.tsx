@@ -20,7 +20,12 @@ export function StepList({ steps }: { steps: SolutionStep[] }): ReactElement {
           )}
         >
           <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-primary-tint px-1">
-            <Text variant="caption" color="primary" className="font-bold">
+            <Text
+              variant="caption"
+              color="primary"
+              maxFontSizeMultiplier={1.3}
+              className="font-bold"
+            >
               {index + 1}
             </Text>
           </View>

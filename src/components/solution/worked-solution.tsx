@@ -9,6 +9,7 @@ import { filterResults } from "@/lib/result-filter";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 
 import { ResultRow } from "../result-row";
+import { ActionBar } from "../ui/action-bar";
 import { Button } from "../ui/button";
 import { Card } from "../ui/card";
 import { IconButton } from "../ui/icon-button";
@@ -90,12 +91,14 @@ export function WorkedSolution({ result, solution, onEdit }: WorkedSolutionProps
         <WebLinks result={result} />
       </ScrollView>
       {quiz && (
-        <Button
-          icon="quiz"
-          label={t("testMe")}
-          onPress={() => navigation.navigate("Quiz", { problem, items: quiz })}
-          className="mx-5 my-3"
-        />
+        <ActionBar>
+          <Button
+            icon="quiz"
+            label={t("testMe")}
+            onPress={() => navigation.navigate("Quiz", { problem, items: quiz })}
+            className="shrink grow"
+          />
+        </ActionBar>
       )}
     </>
   );

@@ -1,22 +1,23 @@
 import type { ReactElement } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { ChoiceScrollView } from "./choice-scroll-view";
 import type { ChoiceProps } from "./segmented-control";
 import { Text } from "./text";
 
-/** Underlined tabs within a screen. They share the width, and scroll when they do not fit. */
+/** Underlined tabs across the screen. They share the width, and scroll when they do not fit. */
 export function Tabs<Value extends string>({
   options,
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <View className="border-b border-border">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
+    <View className="border-b border-border bg-background">
+      <ChoiceScrollView
+        selectedIndex={options.findIndex((option) => option.value === value)}
+        choiceCount={options.length}
+        contentContainerClassName="grow px-3"
       >
         <View role="tablist" className="grow flex-row">
           {options.map((option) => {
@@ -28,7 +29,7 @@ export function Tabs<Value extends string>({
                 aria-selected={isSelected}
                 onPress={() => onChange(option.value)}
                 className={twMerge(
-                  "min-h-11 grow items-center justify-center border-b-2 px-3 active:opacity-70",
+                  "min-h-11 grow items-center justify-center border-b-2 px-2 active:opacity-70",
                   isSelected ? "border-primary" : "border-transparent",
                 )}
               >
@@ -39,7 +40,7 @@ export function Tabs<Value extends string>({
             );
           })}
         </View>
-      </ScrollView>
+      </ChoiceScrollView>
     </View>
   );
 }

@@ -60,7 +60,7 @@ export function ListeningView({
   );
 
   const cancelAction = { label: t("common:actions.cancel"), onPress: onCancel };
-  if (status === "denied") return <MicrophoneDenied inline />;
+  if (status === "denied") return <MicrophoneDenied inline secondaryAction={cancelAction} />;
   if (state.phase === "requestFailed") {
     return <ErrorView inline error={state.error} onRetry={state.retry} />;
   }

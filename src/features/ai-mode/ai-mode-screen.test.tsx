@@ -48,6 +48,14 @@ describe("asking", () => {
     );
   });
 
+  test("a question without an answer is followed by examples", async () => {
+    await renderApp({ route: { name: "AiMode", params: { prompt: "Who won in 1966?" } } });
+
+    await waitForAnswer();
+
+    expect(await screen.findByRole("button", { name: /boil an egg/ })).toBeOnTheScreen();
+  });
+
   test("a related question carries the subject of the answer", async () => {
     const { services } = await renderApp({ route: ASKED });
 

@@ -73,7 +73,10 @@ export function AiModeScreen({ route }: ScreenProps<"AiMode">): ReactElement {
           {thread ? (
             <ThreadView key={thread.id} thread={thread} onSend={(text) => send({ text })} />
           ) : (
-            !seed && !prompt && <EmptyThread onSend={(text) => send({ text })} />
+            !seed &&
+            !prompt && (
+              <EmptyThread hasPhoto={photoUri !== undefined} onSend={(text) => send({ text })} />
+            )
           )}
         </View>
         {(!thread || thread.isLoaded) && (

@@ -14,7 +14,7 @@ interface DraftAttachmentsProps {
   onLeaveImageCreation: () => void;
 }
 
-/** What will be sent with the typed text, each with its way out. */
+/** What will be sent with the typed text, each with a button that removes it. */
 export function DraftAttachments({
   photoUri,
   isImageCreation,
@@ -24,7 +24,7 @@ export function DraftAttachments({
   const { t } = useTranslation("aiMode");
   if (!photoUri && !isImageCreation) return null;
   return (
-    <View className="flex-row items-end gap-4 px-1">
+    <View className="flex-row flex-wrap items-end gap-x-4 px-1">
       {photoUri !== undefined && (
         <View className="pt-1">
           <LocalImage uri={photoUri} label={t("input.attachedPhoto")} className="w-16 rounded-xl" />

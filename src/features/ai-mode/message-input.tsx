@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { TextInput } from "@/components/ui/text-field";
 import { VoiceButton } from "@/components/voice-button";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { usePickPhoto } from "@/hooks/use-pick-photo";
 import { getQueryLength, isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
 import type { Question } from "@/stores/answers";
@@ -14,6 +15,9 @@ import { useIsOnline } from "@/stores/connectivity";
 import { useFeature } from "@/stores/flags";
 
 import { DraftAttachments } from "./draft-attachments";
+
+/** A longer draft takes the full width, and the buttons move below it. */
+const MAX_INLINE_LENGTH = 14;
 
 interface MessageInputProps {
   isFollowUp: boolean;
@@ -35,12 +39,14 @@ export function MessageInput({
   const { t } = useTranslation("aiMode");
   const pickPhoto = usePickPhoto();
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const hasImageCreation = useFeature("image_create");
   const [text, setText] = useState("");
   const [hasChosenImage, setHasChosenImage] = useState(false);
 
   const isImageCreation = hasImageCreation && hasChosenImage;
   const length = getQueryLength(text);
+  const isExpanded = isTextLarge || isImageCreation || length > MAX_INLINE_LENGTH;
   const isPhotoQuestion = length === 0 && photoUri !== undefined && !isImageCreation;
   const canSend = isOnline && !isAnswering && (isValidQuery(text) || isPhotoQuestion);
   const imageLabel = photoUri ? t("input.describeEdit") : t("input.describeImage");
@@ -58,6 +64,14 @@ export function MessageInput({
     if (photo) onChangePhoto(photo.uri);
   }
 
+  const attachButton = (
+    <IconButton
+      icon="add-photo-alternate"
+      label={t("input.attachPhoto")}
+      disabled={!isOnline}
+      onPress={() => void attachPhoto()}
+    />
+  );
   return (
     <View className="gap-2 border-t border-border px-2 py-2.5">
       <DraftAttachments
@@ -67,23 +81,19 @@ export function MessageInput({
         onLeaveImageCreation={() => setHasChosenImage(false)}
       />
       {length > MAX_QUERY_LENGTH && (
-        <Text role="alert" variant="meta" color="error" className="px-3">
+        <Text
+          role="alert"
+          variant="meta"
+          color="error"
+          maxFontSizeMultiplier={1.5}
+          className="px-3"
+        >
           {t("input.tooLong", { limit: MAX_QUERY_LENGTH, length })}
         </Text>
       )}
       <View className="flex-row items-end gap-1.5">
-        <View
-          className={twMerge(
-            "flex-1 flex-row items-end rounded-3xl border border-border bg-surface",
-            !isOnline && "opacity-60",
-          )}
-        >
-          <IconButton
-            icon="add-photo-alternate"
-            label={t("input.attachPhoto")}
-            disabled={!isOnline}
-            onPress={() => void attachPhoto()}
-          />
+        <View className="flex-1 flex-row flex-wrap items-end overflow-hidden rounded-3xl border border-border bg-surface">
+          {!isExpanded && attachButton}
           <TextInput
             label={isImageCreation ? imageLabel : questionLabel}
             value={text}
@@ -93,8 +103,12 @@ export function MessageInput({
             multiline
             blurOnSubmit
             enterKeyHint="send"
-            className="max-h-32 min-h-11 flex-1 leading-6 web:[field-sizing:content]"
+            className={twMerge(
+              "max-h-32 min-h-11 leading-6 web:[field-sizing:content]",
+              isExpanded ? "w-full px-3.5" : "flex-1",
+            )}
           />
+          {isExpanded && <View className="flex-1">{attachButton}</View>}
           {hasImageCreation && !isImageCreation && (
             <IconButton
               icon="palette"

@@ -21,7 +21,8 @@ const MAX_DIALOG_TITLE_LENGTH = 80;
 
 interface ThreadListProps {
   currentThreadId: string | undefined;
-  onOpen: (threadId: string) => void;
+  /** Receives undefined for a new thread. */
+  onOpen: (threadId: string | undefined) => void;
 }
 
 function ListSkeleton(): ReactElement {
@@ -62,6 +63,7 @@ export function ThreadList({ currentThreadId, onOpen }: ThreadListProps): ReactE
         icon="forum"
         title={t("threads.emptyTitle")}
         message={t("threads.emptyMessage")}
+        action={{ label: t("threads.emptyAction"), onPress: () => onOpen(undefined) }}
       />
     </View>
   );

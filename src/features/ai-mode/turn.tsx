@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { Message } from "@/stores/thread-model";
+
 import { AnswerActions } from "./answer-actions";
 import { AnswerBubble } from "./answer-bubble";
+import { ExamplePrompts } from "./example-prompts";
 import { FailedAnswer } from "./failed-answer";
 import { ImageAnswer } from "./image-answer";
 import { PromptList } from "./prompt-list";
@@ -14,6 +17,14 @@ interface RowProps {
   /** Whether it ends the thread. */
   isLast: boolean;
   onSend: (text: string) => void;
+}
+
+function NextQuestions({
+  answer: { kind, relatedQuestions = [] },
+  onSend,
+}: Pick<RowProps, "onSend"> & { answer: Message }): ReactElement {
+  if (kind === "none" && relatedQuestions.length === 0) return <ExamplePrompts onSend={onSend} />;
+  return <PromptList prompts={relatedQuestions} icon="subdirectory-arrow-right" onSend={onSend} />;
 }
 
 function MessageRow({
@@ -42,13 +53,7 @@ function MessageRow({
     <View className="gap-1">
       <AnswerBubble message={message} />
       {isDone && <AnswerActions threadId={threadId} answer={message} isLast={isLast} />}
-      {isDone && isLast && message.relatedQuestions && (
-        <PromptList
-          prompts={message.relatedQuestions}
-          icon="subdirectory-arrow-right"
-          onSend={onSend}
-        />
-      )}
+      {isDone && isLast && <NextQuestions answer={message} onSend={onSend} />}
     </View>
   );
 }

@@ -51,6 +51,15 @@ test("a corrected problem is sent as text in place of the photo", async () => {
   );
 });
 
+test("a doubtful reading is solved once the user confirms it unchanged", async () => {
+  await renderApp({ route: PHOTO_ROUTE, settings: { lensResult: "unclear" } });
+  await screen.findByDisplayValue("x^2 - 5x = 6");
+
+  await pressButton("Solve");
+
+  expect(await screen.findByText("Checked")).toBeOnTheScreen();
+});
+
 test("a symbol key inserts at the cursor", async () => {
   await renderApp({ route: { name: "Homework" } });
   const input = await screen.findByLabelText("Problem");
@@ -99,6 +108,15 @@ test("Retry sends the typed problem again", async () => {
   expect(await screen.findByText("≈ 1.166667")).toBeOnTheScreen();
 });
 
+test("a problem that failed can be edited", async () => {
+  await renderApp({ route: { name: "Homework" }, settings: { forcedErrorStatus: 500 } });
+  await solveTyped("1/2 + 2/3");
+
+  await pressButton("Edit problem");
+
+  expect(screen.getByLabelText("Problem")).toHaveDisplayValue("1/2 + 2/3");
+});
+
 test("a wrong option reveals the right one and the explanation", async () => {
   await renderApp({ route: PHOTO_ROUTE });
   await pressButton("Test me");
@@ -110,7 +128,7 @@ test("a wrong option reveals the right one and the explanation", async () => {
   expect(
     screen.getByRole("radio", { name: `${options[correctIndex]}, right answer` }),
   ).toBeDisabled();
-  expect(screen.getByText(explanation.split("\n")[0]!)).toBeOnTheScreen();
+  expect(screen.getByText(explanation.split(": ")[0]!)).toBeOnTheScreen();
 });
 
 test("the quiz ends with the score", async () => {

@@ -1,11 +1,13 @@
 import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import type { QuizItem } from "@/api/types";
+import { StepList } from "@/components/solution/step-list";
 import { SlideIn } from "@/components/ui/slide-in";
 import { Text } from "@/components/ui/text";
 
+import { parseExplanation } from "./explanation";
 import { QuizOption, type OptionState } from "./quiz-option";
 
 interface QuizQuestionProps {
@@ -17,6 +19,7 @@ interface QuizQuestionProps {
 /** One question. Choosing an option is final and reveals the explanation. */
 export function QuizQuestion({ item, chosenIndex, onChoose }: QuizQuestionProps): ReactElement {
   const { t } = useTranslation("homework");
+  const { height } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const isAnswered = chosenIndex !== undefined;
   const isCorrect = chosenIndex === item.correctIndex;
@@ -27,12 +30,12 @@ export function QuizQuestion({ item, chosenIndex, onChoose }: QuizQuestionProps)
     return index === chosenIndex ? "wrong" : "other";
   }
 
+  function revealVerdict(verdictOffset: number): void {
+    scrollRef.current?.scrollTo({ y: Math.max(0, verdictOffset - height / 2) });
+  }
+
   return (
-    <ScrollView
-      ref={scrollRef}
-      contentContainerClassName="gap-4 px-5 py-4"
-      onContentSizeChange={() => isAnswered && scrollRef.current?.scrollToEnd()}
-    >
+    <ScrollView ref={scrollRef} contentContainerClassName="gap-4 px-5 py-2" tabIndex={0}>
       <Text role="heading" variant="section" className="self-start">
         {item.question}
       </Text>
@@ -48,19 +51,19 @@ export function QuizQuestion({ item, chosenIndex, onChoose }: QuizQuestionProps)
         ))}
       </View>
       {isAnswered && (
-        <SlideIn>
-          <View className="items-start gap-1.5">
-            <Text role="alert" variant="cardTitle" color={isCorrect ? "success" : "error"}>
+        <View onLayout={(event) => revealVerdict(event.nativeEvent.layout.y)}>
+          <SlideIn>
+            <Text
+              role="alert"
+              variant="cardTitle"
+              color={isCorrect ? "success" : "error"}
+              className="self-start"
+            >
               {t(isCorrect ? "quiz.correct" : "quiz.incorrect")}
             </Text>
-            {item.explanation.split("\n").map((line, index) => (
-              <View key={index} className="flex-row gap-2">
-                <Text color="muted">{index + 1}.</Text>
-                <Text className="shrink">{line}</Text>
-              </View>
-            ))}
-          </View>
-        </SlideIn>
+            <StepList steps={parseExplanation(item.explanation)} />
+          </SlideIn>
+        </View>
       )}
     </ScrollView>
   );

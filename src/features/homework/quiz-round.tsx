@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import type { QuizItem } from "@/api/types";
+import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { useServices } from "@/platform/services";
@@ -41,7 +42,7 @@ export function QuizRound({
 
   return (
     <>
-      <View className="gap-2 px-5 pt-1">
+      <View className="gap-2 px-5 pb-2 pt-1">
         <View className="flex-row gap-1">
           {items.map((_, index) => (
             <View
@@ -63,12 +64,14 @@ export function QuizRound({
         chosenIndex={chosenIndexes[itemIndex]}
         onChoose={chooseOption}
       />
-      <Button
-        label={t(itemIndex + 1 < items.length ? "quiz.next" : "quiz.finish")}
-        disabled={chosenIndexes[itemIndex] === undefined}
-        onPress={() => setItemIndex(itemIndex + 1)}
-        className="mx-5 my-3"
-      />
+      <ActionBar>
+        <Button
+          label={t(itemIndex + 1 < items.length ? "quiz.next" : "quiz.finish")}
+          disabled={chosenIndexes[itemIndex] === undefined}
+          onPress={() => setItemIndex(itemIndex + 1)}
+          className="shrink grow"
+        />
+      </ActionBar>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import type { QuizItem } from "@/api/types";
+import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
@@ -20,17 +21,17 @@ interface QuizScoreProps {
 export function QuizScore({ items, outcomes, onRestart }: QuizScoreProps): ReactElement {
   const { t } = useTranslation(["homework", "common"]);
   const navigation = useNavigation();
-  const correct = outcomes.filter(Boolean).length;
+  const correctCount = outcomes.filter(Boolean).length;
   const total = items.length;
-  const partialRating = correct * 2 >= total ? "good" : "practice";
+  const partialRating = correctCount * 2 >= total ? "good" : "practice";
   return (
     <>
-      <ScrollView contentContainerClassName="px-5 pb-3">
+      <ScrollView tabIndex={0} contentContainerClassName="px-5 pb-3">
         <StateView
           inline
-          icon={correct === total ? "emoji-events" : "school"}
-          title={t("quiz.score", { correct, total })}
-          message={t(`quiz.${correct === total ? "perfect" : partialRating}`)}
+          icon={correctCount === total ? "emoji-events" : "school"}
+          title={t("quiz.score", { correct: correctCount, total })}
+          message={t(`quiz.${correctCount === total ? "perfect" : partialRating}`)}
         />
         <Card className="gap-4">
           {items.map(({ question, options, correctIndex }, index) => (
@@ -58,14 +59,20 @@ export function QuizScore({ items, outcomes, onRestart }: QuizScoreProps): React
           ))}
         </Card>
       </ScrollView>
-      <View className="flex-row gap-3 px-5 py-3">
+      <ActionBar>
         <Button
           variant="outline"
           label={t("common:actions.done")}
           onPress={() => navigation.goBack()}
+          className="grow"
         />
-        <Button icon="refresh" label={t("quiz.again")} onPress={onRestart} className="flex-1" />
-      </View>
+        <Button
+          icon="refresh"
+          label={t("quiz.again")}
+          onPress={onRestart}
+          className="shrink grow"
+        />
+      </ActionBar>
     </>
   );
 }

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { TextInput } from "@/components/ui/text-field";
 import { VoiceButton } from "@/components/voice-button";
 import { useColors } from "@/hooks/use-colors";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { MAX_QUERY_LENGTH } from "@/lib/query";
 import type { LensMode } from "@/navigation/routes";
 import { useFeature } from "@/stores/flags";
@@ -28,12 +29,14 @@ interface WordsFieldProps {
 export function WordsField({ words, onChange }: WordsFieldProps): ReactElement {
   const { t } = useTranslation(["lens", "common"]);
   const colors = useColors();
+  const { isNarrow } = useWindowClass();
   return (
     <View className="mx-5 min-h-12 flex-row items-center gap-2 rounded-full bg-background/[0.72] pe-1 ps-4">
       <Icon name="add" size={20} color="foreground" />
       <TextInput
         label={t("addWords")}
-        placeholder={t("addWordsHint")}
+        placeholder={t(isNarrow ? "addWords" : "addWordsHint")}
+        maxFontSizeMultiplier={1.5}
         placeholderTextColor={colors.foreground}
         value={words}
         onChangeText={onChange}

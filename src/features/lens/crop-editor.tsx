@@ -6,6 +6,7 @@ import { useSharedValue } from "react-native-reanimated";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import type { Region } from "@/platform/photos";
 
 import { CropFrame } from "./crop-frame";
@@ -14,18 +15,16 @@ const DEFAULT_REGION: Region = { x: 0.15, y: 0.15, width: 0.7, height: 0.7 };
 
 interface CropEditorProps {
   photoUri: string;
+  /** The crop that is applied now. */
   initialRegion?: Region;
   /** Receives undefined for the whole photo. */
   onApply: (region: Region | undefined) => void;
 }
 
-export function CropEditor({
-  photoUri,
-  initialRegion = DEFAULT_REGION,
-  onApply,
-}: CropEditorProps): ReactElement {
+export function CropEditor({ photoUri, initialRegion, onApply }: CropEditorProps): ReactElement {
   const { t } = useTranslation("lens");
-  const region = useSharedValue(initialRegion);
+  const isTextLarge = useIsTextLarge();
+  const region = useSharedValue(initialRegion ?? DEFAULT_REGION);
   const [space, setSpace] = useState({ width: 0, height: 0 });
   const [aspectRatio, setAspectRatio] = useState(1);
   const width = Math.min(space.width, space.height * aspectRatio);
@@ -33,7 +32,7 @@ export function CropEditor({
 
   return (
     <View className="flex-1 gap-3 px-5 pb-3">
-      <Text color="muted">{t("crop.hint")}</Text>
+      {!isTextLarge && <Text color="muted">{t("crop.hint")}</Text>}
       <View
         className="m-2 flex-1 items-center justify-center"
         onLayout={(event) => setSpace(event.nativeEvent.layout)}
@@ -51,8 +50,14 @@ export function CropEditor({
         </View>
       </View>
       <View className="gap-1">
-        <Button icon="search" label={t("crop.apply")} onPress={() => onApply(region.get())} />
-        <Button variant="text" label={t("crop.reset")} onPress={() => onApply(undefined)} />
+        <Button
+          icon="search"
+          label={t(isTextLarge ? "modes.search" : "crop.apply")}
+          onPress={() => onApply(region.get())}
+        />
+        {initialRegion && (
+          <Button variant="text" label={t("crop.reset")} onPress={() => onApply(undefined)} />
+        )}
       </View>
     </View>
   );

@@ -93,6 +93,15 @@ test("Retry repeats a failed search", async () => {
   expect(await screen.findByText("Running shoe · 91%")).toBeOnTheScreen();
 });
 
+test("an offline search runs when the connection returns", async () => {
+  const app = await renderApp({ route: createRoute(), settings: { isOffline: true } });
+  await screen.findByText("Offline — will search when connected");
+
+  await app.changeSettings({ isOffline: false });
+
+  expect(await screen.findByText("Running shoe · 91%", {}, { timeout: 6000 })).toBeOnTheScreen();
+});
+
 test("a search enters History with its subject and words", async () => {
   await renderApp({ route: createRoute({ addedWords: "blue" }) });
 

@@ -1,8 +1,9 @@
-import { useRef, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 
+import { ChoiceScrollView } from "@/components/ui/choice-scroll-view";
 import { Text } from "@/components/ui/text";
 import { LENS_MODES, type LensMode } from "@/navigation/routes";
 import { useServices } from "@/platform/services";
@@ -27,32 +28,15 @@ interface ModeChipsProps {
 }
 
 export function ModeChips({ value, onChange, chipClassName }: ModeChipsProps): ReactElement {
-  const { t, i18n } = useTranslation("lens");
+  const { t } = useTranslation("lens");
   const { haptics } = useServices();
-  const { width } = useWindowDimensions();
   const modes = useAvailableModes();
-  const scrollRef = useRef<ScrollView>(null);
-  const contentWidthRef = useRef(0);
-
-  /** Scrolls in proportion to the position of `mode`, which brings its chip into view. */
-  function revealMode(mode: LensMode): void {
-    const fraction = modes.indexOf(mode) / Math.max(1, modes.length - 1);
-    const overflow = Math.max(0, contentWidthRef.current - width);
-    if (i18n.dir() === "ltr") scrollRef.current?.scrollTo({ x: fraction * overflow });
-  }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      className="grow-0"
+    <ChoiceScrollView
+      selectedIndex={modes.indexOf(value)}
+      choiceCount={modes.length}
       contentContainerClassName="grow justify-center px-2"
-      onContentSizeChange={(contentWidth) => {
-        contentWidthRef.current = contentWidth;
-        revealMode(value);
-      }}
     >
       <View role="radiogroup" aria-label={t("modeLabel")} className="flex-row gap-1">
         {modes.map((mode) => (
@@ -63,7 +47,6 @@ export function ModeChips({ value, onChange, chipClassName }: ModeChipsProps): R
             onPress={() => {
               haptics.playSelection();
               onChange(mode);
-              revealMode(mode);
             }}
             className="py-1 active:opacity-70"
           >
@@ -84,6 +67,6 @@ export function ModeChips({ value, onChange, chipClassName }: ModeChipsProps): R
           </Pressable>
         ))}
       </View>
-    </ScrollView>
+    </ChoiceScrollView>
   );
 }

@@ -54,6 +54,7 @@ export function PhotoQueryBox({
         onChangeText={setText}
         onSubmitEditing={() => submitWords(text)}
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={1.5}
         autoCapitalize="none"
         enterKeyHint="search"
         className="flex-1 text-[17px]"

@@ -2,7 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, View } from "react-native";
 
+import { ActionBar } from "@/components/ui/action-bar";
 import { Button } from "@/components/ui/button";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import { useIsOnline } from "@/stores/connectivity";
 import { useFeature } from "@/stores/flags";
@@ -20,6 +22,7 @@ export function ResultList({ photoUri, header, tabs, rows }: ResultListProps): R
   const { t } = useTranslation("lens");
   const { openAiMode } = useAppNavigation();
   const hasAiMode = useFeature("ai_mode");
+  const isTextLarge = useIsTextLarge();
   const isOnline = useIsOnline();
   return (
     <>
@@ -35,15 +38,16 @@ export function ResultList({ photoUri, header, tabs, rows }: ResultListProps): R
         keyboardShouldPersistTaps="handled"
       />
       {hasAiMode && (
-        <View className="border-t border-border px-5 py-2">
+        <ActionBar>
           <Button
             variant="tonal"
             icon="chat-bubble-outline"
-            label={t("askAboutPhoto")}
+            label={t(isTextLarge ? "ask" : "askAboutPhoto")}
             disabled={!isOnline}
             onPress={() => openAiMode({ photoUri })}
+            className="shrink grow"
           />
-        </View>
+        </ActionBar>
       )}
     </>
   );

@@ -4,10 +4,10 @@ import { View } from "react-native";
 
 import type { LensResult } from "@/api/lens-api";
 import type { ResultItem } from "@/api/types";
-import { ErrorView } from "@/components/error-view";
 import { OverviewCard } from "@/components/overview-card";
 import { ResultRow } from "@/components/result-row";
 import { ResultsSkeleton } from "@/components/results-skeleton";
+import { SearchFailure } from "@/components/search-failure";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 
 import { EmptyResults } from "./empty-results";
@@ -70,7 +70,7 @@ export function createResultRows({
 }: RowOptions): ReactElement[] {
   const result = search.data;
   if (!result && search.isError) {
-    return [<ErrorView key="error" inline error={search.error} onRetry={search.refetch} />];
+    return [<SearchFailure key="error" inline error={search.error} onRetry={search.refetch} />];
   }
   if (!result) {
     return [

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import { Tabs } from "@/components/ui/tabs";
 
@@ -22,12 +21,10 @@ export function ResultTabBar<Tab extends ResultTab>({
   const { t } = useTranslation("lens");
   const getLabel = (tab: ResultTab): string => t(`tabs.${tab}`);
   return (
-    <View className="bg-background px-5">
-      <Tabs
-        options={tabs.map((tab) => ({ value: tab, label: getLabel(tab) }))}
-        value={value}
-        onChange={onChange}
-      />
-    </View>
+    <Tabs
+      options={tabs.map((tab) => ({ value: tab, label: getLabel(tab) }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

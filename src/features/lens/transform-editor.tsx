@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Keyboard, ScrollView, View } from "react-native";
 
 import type { PhotoEffect } from "@/api/lens-api";
-import { ErrorView } from "@/components/error-view";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import type { IconName } from "@/components/ui/icon";
@@ -13,6 +13,7 @@ import { Text } from "@/components/ui/text";
 import { TextField } from "@/components/ui/text-field";
 import { MOTION_DURATION_MS } from "@/constants/theme";
 import { useColors } from "@/hooks/use-colors";
+import { getErrorMessage } from "@/lib/error-message";
 import { isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
 import { useFeature } from "@/stores/flags";
 
@@ -42,6 +43,7 @@ function PromptField({ onSubmit }: { onSubmit: (prompt: string) => void }): Reac
       onChangeText={setText}
       onSubmitEditing={submitPrompt}
       maxLength={MAX_QUERY_LENGTH}
+      maxFontSizeMultiplier={1.3}
       enterKeyHint="go"
       className="mx-5 rounded-3xl pe-0.5"
       trailing={
@@ -60,27 +62,25 @@ function PromptField({ onSubmit }: { onSubmit: (prompt: string) => void }): Reac
 /** Shows the photo with an effect or a described change, and shares the result. */
 export function TransformEditor({ photoUri }: { photoUri: string }): ReactElement {
   const { t } = useTranslation("lens");
+  const { t: tCommon } = useTranslation();
   const colors = useColors();
   const sharePhoto = useSharePhoto();
   const hasPrompt = useFeature("image_create");
   const [transform, setTransform] = useState<Transform>({});
   const result = useTransform(photoUri, transform);
   const shownUri = result.data ?? photoUri;
+  const hasFailed = result.isError && !result.isFetching;
 
   return (
     <View className="flex-1 gap-3 pb-3">
       <View className="mx-5 flex-1 overflow-hidden rounded-2xl bg-muted/10">
-        {result.isError && !result.isFetching ? (
-          <ErrorView error={result.error} onRetry={result.refetch} />
-        ) : (
-          <Image
-            source={shownUri}
-            accessibilityLabel={t("yourPhoto")}
-            contentFit="contain"
-            transition={MOTION_DURATION_MS}
-            style={{ flex: 1 }}
-          />
-        )}
+        <Image
+          source={shownUri}
+          accessibilityLabel={t("yourPhoto")}
+          contentFit="contain"
+          transition={MOTION_DURATION_MS}
+          style={{ flex: 1 }}
+        />
         {result.isFetching && (
           <View className="absolute inset-0 items-center justify-center gap-2 bg-background/[0.72]">
             <ActivityIndicator aria-hidden size="large" color={colors.primary} />
@@ -90,6 +90,13 @@ export function TransformEditor({ photoUri }: { photoUri: string }): ReactElemen
           </View>
         )}
       </View>
+      {hasFailed && (
+        <Banner
+          icon="error-outline"
+          message={getErrorMessage(result.error, tCommon)}
+          className="mx-5"
+        />
+      )}
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -107,13 +114,22 @@ export function TransformEditor({ photoUri }: { photoUri: string }): ReactElemen
         ))}
       </ScrollView>
       {hasPrompt && <PromptField onSubmit={(prompt) => setTransform({ prompt })} />}
-      <Button
-        icon="ios-share"
-        label={t("transform.share")}
-        disabled={!result.data}
-        onPress={() => sharePhoto(shownUri)}
-        className="mx-5"
-      />
+      {hasFailed ? (
+        <Button
+          icon="refresh"
+          label={tCommon("actions.retry")}
+          onPress={result.refetch}
+          className="mx-5"
+        />
+      ) : (
+        <Button
+          icon="ios-share"
+          label={t("transform.share")}
+          disabled={!result.data}
+          onPress={() => sharePhoto(shownUri)}
+          className="mx-5"
+        />
+      )}
     </View>
   );
 }

@@ -1,32 +1,32 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { useServices } from "@/platform/services";
 
-const MIN_HEIGHT_BESIDE_TRANSCRIPT = 700;
-
-export type CameraProblem = "off" | "denied" | "failed" | "waiting";
-
 interface CameraNoticeProps {
-  problem: CameraProblem;
+  problem: "off" | "denied" | "failed" | "waiting";
   /** A transcript and links share the screen. */
   isCompact: boolean;
 }
 
-/** Stands where the preview would, and says why it is missing. */
+/** Replaces the preview, and says why it is missing. */
 export function CameraNotice({ problem, isCompact }: CameraNoticeProps): ReactElement {
   const { t } = useTranslation(["voice", "common"]);
   const { links } = useServices();
-  const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_HEIGHT_BESIDE_TRANSCRIPT;
-  const hasRoom = isTall || !isCompact;
+  const { isShort } = useWindowClass();
+  const hasRoom = !isShort || !isCompact;
   return (
-    <View pointerEvents="box-none" className="items-center gap-2">
-      {isTall && (
+    <ScrollView
+      tabIndex={0}
+      className="flex-1"
+      contentContainerClassName="grow items-center justify-center gap-2 px-8 py-2"
+    >
+      {!isShort && (
         <View className="mb-2 h-24 w-24 items-center justify-center rounded-full bg-secondary-tint">
           <Icon
             name={problem === "waiting" ? "graphic-eq" : "videocam-off"}
@@ -51,6 +51,6 @@ export function CameraNotice({ problem, isCompact }: CameraNoticeProps): ReactEl
           className="mt-1"
         />
       )}
-    </View>
+    </ScrollView>
   );
 }

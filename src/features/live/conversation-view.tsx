@@ -9,13 +9,15 @@ import { useStore } from "zustand";
 import { CameraPreview } from "@/components/camera-preview";
 import { SourceCards } from "@/components/source-cards";
 import { SlideIn } from "@/components/ui/slide-in";
+import { Text } from "@/components/ui/text";
 import { useLevelHistory } from "@/components/waveform";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 import type { CameraFacing } from "@/platform/camera";
 import { showToast } from "@/stores/toast";
 import { getThread, useThread } from "@/stores/threads";
 
-import { CameraNotice, type CameraProblem } from "./camera-notice";
+import { CameraNotice } from "./camera-notice";
 import { LiveControls } from "./live-controls";
 import { LiveTopBar } from "./live-top-bar";
 import { Transcript } from "./transcript";
@@ -36,6 +38,7 @@ export function ConversationView({
   const { t } = useTranslation("voice");
   const navigation = useNavigation();
   const { openAiMode } = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
   const insets = useSafeAreaInsets();
   const levelHistory = useLevelHistory();
   const { conversation, setCamera } = useConversation(levelHistory.addLevel, waitsForStart);
@@ -45,12 +48,15 @@ export function ConversationView({
   const answerWithLinks = messages.at(-1)?.links.length ? messages.at(-1) : undefined;
   const [facing, setFacing] = useState<CameraFacing>("back");
   const [cameraState, setCameraState] = useState<"on" | "off" | "failed">("on");
-  const cameraProblem: CameraProblem | undefined = isCameraDenied
-    ? "denied"
-    : cameraState === "on"
-      ? undefined
-      : cameraState;
-  const showsCamera = !cameraProblem && turn.phase !== "ready" && turn.phase !== "ended";
+  const cameraStatus = isCameraDenied ? "denied" : cameraState;
+  const isCameraOn = cameraStatus === "on";
+  const showsCamera = isCameraOn && turn.phase !== "ready" && turn.phase !== "ended";
+  const notice = isCameraOn ? turn.phase === "ready" && "waiting" : cameraStatus;
+  const linkCards = answerWithLinks && (
+    <SlideIn key={answerWithLinks.id} distance={48} style={{ paddingVertical: 12 }}>
+      <SourceCards sources={answerWithLinks.links} />
+    </SlideIn>
+  );
 
   // The back button leaves without showing the thread, so a toast says where it is.
   useEffect(
@@ -79,30 +85,33 @@ export function ConversationView({
         isStarted={turn.phase !== "ready"}
         onFlip={showsCamera ? () => setFacing(facing === "back" ? "front" : "back") : undefined}
       />
-      <View className="min-h-4 flex-1 items-center justify-center overflow-hidden px-8">
+      {notice ? (
+        <CameraNotice problem={notice} isCompact={messages.length > 0} />
+      ) : (
         <Pressable
           accessible={false}
           focusable={false}
           onPress={conversation.interrupt}
-          className="absolute inset-0"
+          className="min-h-4 flex-1"
         />
-        {(cameraProblem || turn.phase === "ready") && (
-          <CameraNotice problem={cameraProblem ?? "waiting"} isCompact={messages.length > 0} />
-        )}
-      </View>
-      {answerWithLinks && (
-        <SlideIn key={answerWithLinks.id} distance={48} style={{ marginBottom: 12 }}>
-          <SourceCards sources={answerWithLinks.links} />
-        </SlideIn>
       )}
+      {/* Large text leaves no room above the panel, so the links then scroll with the transcript. */}
+      {!isTextLarge && linkCards}
       <View
         className="shrink gap-2 rounded-t-3xl border-t border-border bg-background/95 px-5 pt-5"
         style={{ paddingBottom: insets.bottom + 16 }}
       >
-        <Transcript messages={messages} hasCamera={!cameraProblem} />
+        {messages.length > 0 && (
+          <Transcript messages={messages} footer={isTextLarge && linkCards} />
+        )}
+        {messages.length === 0 && ["listening", "thinking", "muted"].includes(turn.phase) && (
+          <Text maxFontSizeMultiplier={1.5} className="text-center text-[18px] leading-[27px]">
+            {t(isCameraOn ? "live.promptWithCamera" : "live.prompt")}
+          </Text>
+        )}
         <TurnStatus turn={turn} conversation={conversation} levelHistory={levelHistory} />
         <LiveControls
-          isCameraOn={!cameraProblem}
+          isCameraOn={isCameraOn}
           isCameraDenied={isCameraDenied}
           isMuted={isMuted}
           onToggleCamera={() => setCameraState(cameraState === "on" ? "off" : "on")}

@@ -1,5 +1,4 @@
-import { useRef, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
@@ -7,29 +6,21 @@ import type { Message } from "@/stores/thread-model";
 
 import { convertToCaption } from "./spoken-text";
 
-/** The most of the window's height that the transcript covers. */
+/** The most of the window's height that the transcript covers, at the default font scale. */
 const MAX_HEIGHT_FRACTION = 0.24;
 
 interface TranscriptProps {
   messages: Message[];
-  hasCamera: boolean;
+  /** Follows the last message, across the panel's padding. */
+  footer?: ReactNode;
 }
 
 /** Everything said so far. Each new question scrolls to the top, and earlier turns stay above it. */
-export function Transcript({ messages, hasCamera }: TranscriptProps): ReactElement {
-  const { t } = useTranslation("voice");
-  const { height } = useWindowDimensions();
+export function Transcript({ messages, footer }: TranscriptProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const lastQuestionOffset = useRef(0);
   const lastQuestion = messages.findLast((message) => message.role === "user");
-
-  if (!lastQuestion) {
-    return (
-      <Text className="text-center text-[18px] leading-[27px]">
-        {t(hasCamera ? "live.promptWithCamera" : "live.prompt")}
-      </Text>
-    );
-  }
 
   function scrollToLastQuestion(): void {
     scrollRef.current?.scrollTo({ y: lastQuestionOffset.current });
@@ -40,8 +31,10 @@ export function Transcript({ messages, hasCamera }: TranscriptProps): ReactEleme
       ref={scrollRef}
       tabIndex={0}
       onContentSizeChange={scrollToLastQuestion}
-      className="grow-0"
-      style={{ maxHeight: height * MAX_HEIGHT_FRACTION }}
+      onLayout={scrollToLastQuestion}
+      className="-mx-5 grow-0"
+      contentContainerClassName="px-5"
+      style={{ maxHeight: height * MAX_HEIGHT_FRACTION * fontScale }}
     >
       {messages.map((message, index) =>
         message.role === "user" ? (
@@ -49,7 +42,7 @@ export function Transcript({ messages, hasCamera }: TranscriptProps): ReactEleme
             key={message.id}
             className={index > 0 ? "mt-4" : undefined}
             onLayout={({ nativeEvent }) => {
-              if (message.id !== lastQuestion.id) return;
+              if (message.id !== lastQuestion?.id) return;
               lastQuestionOffset.current = nativeEvent.layout.y;
               scrollToLastQuestion();
             }}
@@ -64,6 +57,7 @@ export function Transcript({ messages, hasCamera }: TranscriptProps): ReactEleme
           )
         ),
       )}
+      <View className="-mx-5">{footer}</View>
     </ScrollView>
   );
 }

@@ -45,12 +45,12 @@ export function TurnStatus({ turn, conversation, levelHistory }: TurnStatusProps
   switch (turn.phase) {
     case "ready":
       return (
-        <Button icon="mic" label={t("live.start")} onPress={conversation.listen} className="my-3" />
+        <Button icon="mic" label={t("live.start")} onPress={conversation.listen} className="mb-2" />
       );
     case "paused":
     case "microphoneBusy":
       return (
-        <View className="gap-3 py-2">
+        <View className="gap-3 pb-2">
           <Text role="status" color="muted" className="text-center">
             {t(`live.status.${turn.phase}`)}
           </Text>
@@ -59,23 +59,23 @@ export function TurnStatus({ turn, conversation, levelHistory }: TurnStatusProps
       );
     case "failed":
       return (
-        <View className="gap-3 py-2">
+        <View className="gap-3 pb-2">
           <Banner
             icon={turn.isOffline ? "cloud-off" : "error-outline"}
             message={t(turn.isOffline ? "live.status.offline" : "live.status.failed")}
           />
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-2">
             <Button
               icon="refresh"
               label={t("common:actions.retry")}
               onPress={turn.retry}
-              className="flex-1 px-3"
+              className="grow px-3"
             />
             <Button
               variant="outline"
               label={t("live.askAgain")}
               onPress={conversation.listen}
-              className="flex-1 px-3"
+              className="grow px-3"
             />
           </View>
         </View>
@@ -101,7 +101,7 @@ export function TurnStatus({ turn, conversation, levelHistory }: TurnStatusProps
         height={52}
         color={isAnswering ? "secondary" : turn.phase === "listening" ? "primary" : "muted"}
       />
-      <Text variant="meta" color="muted" className="text-center">
+      <Text variant="meta" color="muted" maxFontSizeMultiplier={1.5} className="text-center">
         {status}
       </Text>
     </Pressable>

@@ -8,11 +8,12 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { SlideIn } from "@/components/ui/slide-in";
 import { Text } from "@/components/ui/text";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { formatConfidence } from "@/lib/format-confidence";
 import { useAppNavigation } from "@/navigation/use-app-navigation";
 
 import { SongCover } from "./song-cover";
-import { SongLayout, useIsCompact } from "./song-layout";
+import { SongLayout } from "./song-layout";
 
 interface MatchProps {
   match: SongMatch;
@@ -22,7 +23,7 @@ interface MatchProps {
 function BestMatchCard({ match, onPress }: MatchProps): ReactElement {
   const { t, i18n } = useTranslation("song");
   const percent = formatConfidence(match.confidence, i18n.language);
-  const coverSize = useIsCompact() ? "h-24 w-24" : "h-40 w-40";
+  const coverSize = useWindowClass().isShort ? "h-24 w-24" : "h-40 w-40";
   return (
     <Card className="gap-4 rounded-2xl p-5">
       <Pressable
@@ -33,7 +34,13 @@ function BestMatchCard({ match, onPress }: MatchProps): ReactElement {
       >
         <SongCover song={match} className={`mb-2 rounded-2xl ${coverSize}`} />
         <Badge label={t("percentMatch", { percent })} className="mb-1 self-center" />
-        <Text role="heading" aria-live="polite" variant="headline" className="text-center">
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="headline"
+          maxFontSizeMultiplier={1.5}
+          className="self-stretch text-center"
+        >
           {match.title}
         </Text>
         {match.artist !== "" && (

@@ -16,8 +16,7 @@ import Svg, { Circle } from "react-native-svg";
 import { Icon } from "@/components/ui/icon";
 import { MOTION_DURATION_MS } from "@/constants/theme";
 import { useColors } from "@/hooks/use-colors";
-
-import { useIsCompact } from "./song-layout";
+import { useWindowClass } from "@/hooks/use-window-class";
 
 // The ring is drawn in a 100 by 100 view box.
 const RING = { cx: 50, cy: 50, r: 37.5, strokeWidth: 2.5, fill: "none" };
@@ -79,7 +78,7 @@ interface RecordDiscProps extends RingProps {
 /** The music note inside its countdown ring. */
 export function RecordDisc({ progress, levels }: RecordDiscProps): ReactElement {
   const colors = useColors();
-  const size = useIsCompact() ? 168 : 240;
+  const size = useWindowClass().isShort ? 168 : 240;
   const growth = useReducedMotion() ? 0 : MAX_HALO_GROWTH;
   const haloScale = useAnimatedStyle(() => ({
     transform: [

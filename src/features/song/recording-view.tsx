@@ -8,9 +8,10 @@ import { Button } from "@/components/ui/button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Text } from "@/components/ui/text";
 import { Waveform } from "@/components/waveform";
+import { useWindowClass } from "@/hooks/use-window-class";
 
 import { RecordDisc } from "./record-disc";
-import { SongLayout, useIsCompact } from "./song-layout";
+import { SongLayout } from "./song-layout";
 import { RECORDING_SECONDS } from "./song-search";
 
 const SOURCE_TYPES: SongSourceType[] = ["hum", "nearby"];
@@ -33,7 +34,7 @@ export function RecordingView({
   onCancel,
 }: RecordingViewProps): ReactElement {
   const { t } = useTranslation(["song", "common"]);
-  const isCompact = useIsCompact();
+  const { isShort } = useWindowClass();
   const isMatching = phase === "matching";
   const totalSeconds = RECORDING_SECONDS[sourceType];
   const progress = secondsLeft === undefined ? 0 : 1 - (secondsLeft - 1) / totalSeconds;
@@ -47,13 +48,19 @@ export function RecordingView({
         value={sourceType}
         onChange={(value) => value !== sourceType && onStart(value)}
       />
-      <View className={`grow items-center justify-center pt-4 ${isCompact ? "gap-3" : "gap-7"}`}>
+      <View className={`grow items-center justify-center pt-4 ${isShort ? "gap-3" : "gap-7"}`}>
         <RecordDisc
           progress={isMatching ? "spinning" : progress}
           levels={isMatching ? undefined : levels}
         />
         <View className="gap-2">
-          <Text role="heading" aria-live="polite" variant="headline" className="text-center">
+          <Text
+            role="heading"
+            aria-live="polite"
+            variant="headline"
+            maxFontSizeMultiplier={1.5}
+            className="text-center"
+          >
             {isMatching ? t("matching.title") : t(`recording.${sourceType}`)}
           </Text>
           <Text color="muted" className="text-center tabular-nums">
@@ -63,7 +70,7 @@ export function RecordingView({
           </Text>
         </View>
         <View className={isMatching ? "opacity-30" : "opacity-100"}>
-          <Waveform levels={levels} height={isCompact ? 44 : 60} />
+          <Waveform levels={levels} height={isShort ? 44 : 60} />
         </View>
       </View>
     </SongLayout>

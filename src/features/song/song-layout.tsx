@@ -1,12 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
-
-const COMPACT_HEIGHT = 700;
-
-/** True on a phone that is too short for the full-size artwork. */
-export function useIsCompact(): boolean {
-  return useWindowDimensions().height < COMPACT_HEIGHT;
-}
+import { ScrollView, View } from "react-native";
 
 interface SongLayoutProps {
   children: ReactNode;
@@ -17,7 +10,9 @@ interface SongLayoutProps {
 export function SongLayout({ children, footer }: SongLayoutProps): ReactElement {
   return (
     <>
-      <ScrollView contentContainerClassName="grow px-5 pb-2 pt-1">{children}</ScrollView>
+      <ScrollView tabIndex={0} contentContainerClassName="grow px-5 pb-2 pt-1">
+        {children}
+      </ScrollView>
       <View className="gap-3 px-5 pb-4 pt-2">{footer}</View>
     </>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import type { SongSourceType } from "@/api/song-api";
-import { ErrorView } from "@/components/error-view";
 import { MicrophoneDenied } from "@/components/microphone-denied";
+import { SearchFailure } from "@/components/search-failure";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { useLevelHistory } from "@/components/waveform";
@@ -18,6 +18,7 @@ import { createSongSearch } from "./song-search";
 import { FailureView, StartView } from "./start-view";
 
 function SongBody(): ReactElement {
+  const { t } = useTranslation("song");
   const { api, haptics, recorder } = useServices();
   const navigation = useNavigation();
   const permission = usePermission("microphone");
@@ -42,7 +43,16 @@ function SongBody(): ReactElement {
     case "failed":
       return <FailureView {...state} onStart={startSearch} />;
     case "requestFailed":
-      return <ErrorView error={state.error} onRetry={state.retry} />;
+      return (
+        <SearchFailure
+          error={state.error}
+          onRetry={state.retry}
+          secondaryAction={{
+            label: t("recordAgain"),
+            onPress: () => startSearch(state.sourceType),
+          }}
+        />
+      );
     case "matched":
       return <MatchList {...state} onTryAgain={() => startSearch(state.sourceType)} />;
     default:

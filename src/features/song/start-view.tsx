@@ -8,10 +8,11 @@ import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { StateView } from "@/components/ui/state-view";
 import { Text } from "@/components/ui/text";
+import { useWindowClass } from "@/hooks/use-window-class";
 import { useIsOnline } from "@/stores/connectivity";
 
 import { RecordDisc } from "./record-disc";
-import { SongLayout, useIsCompact } from "./song-layout";
+import { SongLayout } from "./song-layout";
 import type { SongFailure } from "./song-search";
 
 const SOURCE_ICONS = { hum: "mic", nearby: "hearing" } as const;
@@ -45,11 +46,11 @@ function SourceButtons({
 export function StartView({ onStart }: StartProps): ReactElement {
   const { t } = useTranslation("song");
   const isOnline = useIsOnline();
-  const isCompact = useIsCompact();
+  const { isShort } = useWindowClass();
   return (
     <SongLayout footer={<SourceButtons preferred="hum" onStart={onStart} />}>
       {!isOnline && <Banner icon="cloud-off" message={t("offline")} />}
-      <View className={`grow items-center justify-center pt-2 ${isCompact ? "gap-4" : "gap-7"}`}>
+      <View className={`grow items-center justify-center pt-2 ${isShort ? "gap-4" : "gap-7"}`}>
         {/* The disc is a shortcut for the Hum button, which screen readers already reach. */}
         <Pressable
           accessible={false}
@@ -60,7 +61,12 @@ export function StartView({ onStart }: StartProps): ReactElement {
           <RecordDisc progress={0} />
         </Pressable>
         <View className="max-w-xs gap-2">
-          <Text role="heading" variant="headline" className="text-center">
+          <Text
+            role="heading"
+            variant="headline"
+            maxFontSizeMultiplier={1.5}
+            className="text-center"
+          >
             {t("start.title")}
           </Text>
           <Text color="muted" className="text-center">

@@ -36,7 +36,7 @@ export function CorrectionSheet({
         value={text}
         onChangeText={setDraft}
         textAlignVertical="top"
-        style={{ height: 180 }}
+        style={{ height: 180, lineHeight: 24 }}
         error={isTooLong ? t("edit.tooLong", { limit: MAX_TEXT_LENGTH }) : undefined}
       />
       <Button

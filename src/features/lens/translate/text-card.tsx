@@ -23,7 +23,7 @@ function ListenButton({ text, language }: { text: string; language: string }): R
   return (
     <Button
       variant="outline"
-      className="flex-1"
+      className="grow"
       icon={isReading ? "stop" : "volume-up"}
       label={t(isReading ? "stopListening" : "listen")}
       onPress={() => toggleReading(text, language)}
@@ -66,10 +66,10 @@ export function TextCard({ text, language, onEdit }: TextCardProps): ReactElemen
           );
         })}
       </Card>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
-          className="flex-1"
+          className="grow"
           icon="content-copy"
           label={t("copy")}
           onPress={() => copyText(text)}

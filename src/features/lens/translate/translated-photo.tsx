@@ -8,9 +8,8 @@ import type { TextBlock } from "@/api/translation-api";
 import { focusOnText, type Size } from "./overlay-layout";
 import { TextOverlay } from "./text-overlay";
 
-const FRAME_ASPECT_RATIO = 1.12;
+const FRAME_ASPECT_RATIO = 1.2;
 const COMPACT_ASPECT_RATIO = 2.2;
-const BACKDROP_BLUR_RADIUS = 40;
 
 interface TranslatedPhotoProps {
   photoUri: string;
@@ -34,19 +33,13 @@ export function TranslatedPhoto({
   const photo = aspectRatio ? focusOnText(frame, aspectRatio, blocks) : undefined;
   return (
     <View
-      className="overflow-hidden rounded-2xl bg-surface"
+      className="overflow-hidden rounded-2xl bg-muted/10"
       style={{
         aspectRatio: isCompact ? COMPACT_ASPECT_RATIO : FRAME_ASPECT_RATIO,
         direction: "ltr",
       }}
       onLayout={(event) => setFrame(event.nativeEvent.layout)}
     >
-      <Image
-        source={photoUri}
-        accessibilityLabel=""
-        blurRadius={BACKDROP_BLUR_RADIUS}
-        style={StyleSheet.absoluteFill}
-      />
       <Image
         source={photoUri}
         accessibilityLabel={t("photo")}

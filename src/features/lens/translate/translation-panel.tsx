@@ -1,20 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
-import { ErrorView } from "@/components/error-view";
+import { SearchFailure } from "@/components/search-failure";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 
 import { CorrectionSheet } from "./correction-sheet";
 import { LanguageBar } from "./language-bar";
 import { LanguageSheet } from "./language-sheet";
 import type { LanguageSide } from "./language-store";
-import { describeStatus } from "./status-text";
+import { StatusNotice } from "./status-notice";
 import { TextCard } from "./text-card";
 import { TranslatedPhoto } from "./translated-photo";
 import { useTranslatedPhoto } from "./use-translated-photo";
@@ -23,59 +20,41 @@ const VIEWS = ["translation", "original"] as const;
 
 /** The Translation tab of Lens Results. */
 export function TranslationPanel({ photoUri }: { photoUri: string }): ReactElement {
-  const { t, i18n } = useTranslation("translate");
-  const navigation = useNavigation();
+  const { t } = useTranslation("translate");
   const { query, originalText, aspectRatio, blocks, correctText } = useTranslatedPhoto(photoUri);
   const [view, setView] = useState<(typeof VIEWS)[number]>("translation");
   const [pickerSide, setPickerSide] = useState<LanguageSide | null>(null);
   const [isEditing, setIsEditing] = useState(false);
   const translation = query.data?.translation;
-  const notice = translation && describeStatus(translation, t, i18n.language);
   const isTranslated = translation?.status === "translated";
   const showsTranslation = isTranslated && view === "translation";
 
   return (
     <ScrollView contentContainerClassName="gap-3 px-5 pb-6 pt-2">
       <LanguageBar detectedSource={translation?.sourceLanguage} onPress={setPickerSide} />
-      <TranslatedPhoto
-        photoUri={photoUri}
-        aspectRatio={aspectRatio}
-        blocks={blocks}
-        hasOverlay={showsTranslation}
-        isCompact={query.isError || notice !== undefined}
-      />
+      {query.isError ? (
+        <SearchFailure inline error={query.error} onRetry={query.refetch} />
+      ) : (
+        <TranslatedPhoto
+          photoUri={photoUri}
+          aspectRatio={aspectRatio}
+          blocks={blocks}
+          hasOverlay={showsTranslation}
+          isCompact={translation !== undefined && !isTranslated}
+        />
+      )}
       {query.isPending && (
         <SkeletonGroup className="gap-3">
           <Skeleton className="h-12 rounded-xl" />
           <Skeleton className="h-36 rounded-xl" />
         </SkeletonGroup>
       )}
-      {query.isError && (
-        <ErrorView inline error={query.error} onRetry={() => void query.refetch()} />
-      )}
-      {notice && (
-        <View className="gap-2 py-2">
-          <Text role="heading" variant="section" className="text-center">
-            {notice.title}
-          </Text>
-          <Text color="muted" className="mb-1 text-center">
-            {notice.message}
-          </Text>
-          {translation.status === "no_text" ? (
-            <>
-              <Button icon="photo-camera" label={t("retake")} onPress={navigation.goBack} />
-              <Button variant="outline" label={t("edit.type")} onPress={() => setIsEditing(true)} />
-            </>
-          ) : (
-            <Button
-              icon="translate"
-              label={t("pickLanguage")}
-              onPress={() =>
-                setPickerSide(translation.status === "same_language" ? "target" : "source")
-              }
-            />
-          )}
-        </View>
+      {translation && (
+        <StatusNotice
+          translation={translation}
+          onTypeText={() => setIsEditing(true)}
+          onPickLanguage={setPickerSide}
+        />
       )}
       {isTranslated && (
         <SegmentedControl
