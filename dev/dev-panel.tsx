@@ -21,7 +21,7 @@ export function DevPanel({ controls }: { controls: FakeControls }): ReactElement
         label="Open the dev panel"
         variant="surface"
         onPress={() => setIsOpen(true)}
-        className="absolute -end-2 top-1/2 border border-border opacity-80"
+        className="absolute end-0 top-1/2 border border-border opacity-80"
       />
       <Sheet visible={isOpen} title="Dev panel" onClose={() => setIsOpen(false)}>
         {CHOICES.map(({ key, label, values }) => (
@@ -34,7 +34,7 @@ export function DevPanel({ controls }: { controls: FakeControls }): ReactElement
             />
           </View>
         ))}
-        <ListSection>
+        <ListSection footer="As on a phone, an open screen notices a changed permission when the app returns to the foreground.">
           {TOGGLES.map(({ key, label }) => (
             <ListRow
               key={key}

@@ -1,7 +1,7 @@
 import { isThisYear } from "date-fns/isThisYear";
 import { isToday } from "date-fns/isToday";
 import { isYesterday } from "date-fns/isYesterday";
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, View } from "react-native";
 
@@ -52,7 +52,7 @@ export function HistoryScreen(): ReactElement {
   const saveHistory = useSettingsStore((settings) => settings.saveHistory);
   const [filter, setFilter] = useState("");
 
-  const foldedFilter = foldText(filter);
+  const foldedFilter = foldText(useDeferredValue(filter));
   const sections = groupByDay(
     foldedFilter
       ? entries.filter((entry) => getFoldedQuery(entry).includes(foldedFilter))
