@@ -108,7 +108,7 @@ export function MessageInput({
               isExpanded ? "w-full px-3.5" : "flex-1",
             )}
           />
-          {isExpanded && <View className="flex-1">{attachButton}</View>}
+          {isExpanded && <View className="grow">{attachButton}</View>}
           {hasImageCreation && !isImageCreation && (
             <IconButton
               icon="palette"

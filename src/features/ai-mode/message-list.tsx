@@ -27,8 +27,11 @@ export function MessageList({ threadId, onSend }: MessageListProps): ReactElemen
   const [requestedIndex, setRequestedIndex] = useState(lastPageIndex);
   // A deletion can shorten the thread while it is open.
   const firstIndex = Math.max(0, Math.min(requestedIndex, lastPageIndex));
-  const { listRef, listProps, onLastTurnLayout, isJumpVisible, jumpToLatest } =
-    useFollowScroll(lastTurnId);
+  // The list reaches its end only through turns that it has measured, so earlier pages are dropped.
+  const { listRef, listProps, onLastTurnLayout, isJumpVisible, jumpToLatest } = useFollowScroll(
+    lastTurnId,
+    () => setRequestedIndex(lastPageIndex),
+  );
 
   const earlierButton = (
     <View className="items-center px-5 pt-2">

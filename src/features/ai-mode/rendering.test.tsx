@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { AnswerListener } from "@/api/ai-mode-api";
 
@@ -64,4 +64,19 @@ test("earlier messages are shown on request", async () => {
 
   expect(screen.getByTestId("messages").props.data).toHaveLength(TURNS_PER_PAGE + 2);
   expect(screen.queryByRole("button", { name: "Show earlier messages" })).toBeNull();
+});
+
+test("a question that is sent from an earlier page returns to the last page", async () => {
+  await renderThread(100);
+  const sizes = { contentSize: { height: 2000 }, layoutMeasurement: { height: 500 } };
+  for (const y of [1500, 0]) {
+    const nativeEvent = { ...sizes, contentOffset: { y } };
+    fireEvent.scroll(screen.getByTestId("messages"), { nativeEvent });
+  }
+  await pressButton("Show earlier messages");
+
+  await sendMessage("fix zipper");
+
+  expect(screen.getByTestId("messages").props.data).toHaveLength(TURNS_PER_PAGE);
+  expect(screen.getByText("fix zipper")).toBeOnTheScreen();
 });

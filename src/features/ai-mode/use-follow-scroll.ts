@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, useState, type RefObject } from "react";
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from "react";
 import type { FlatList, FlatListProps, LayoutChangeEvent } from "react-native";
 
 /** How far above the end the user must be for the jump button to appear. */
@@ -16,19 +16,28 @@ interface FollowScroll {
 /**
  * Follows a growing answer until its question reaches the top of the list, so that a long answer
  * is read from its start. It stops following when the user scrolls up, until `lastTurnId` changes.
+ * `onReturn` is called when the list returns to its end from there.
  */
-export function useFollowScroll(lastTurnId: string | undefined): FollowScroll {
+export function useFollowScroll(
+  lastTurnId: string | undefined,
+  onReturn: () => void,
+): FollowScroll {
   const listRef = useRef<FlatList<string>>(null);
   const layout = useRef({ offset: 0, viewportHeight: 0, contentHeight: 0, turnHeight: 0 });
   const isFollowing = useRef(true);
   const [initialTurnId] = useState(lastTurnId);
   const [isJumpVisible, setIsJumpVisible] = useState(false);
 
-  useLayoutEffect(() => {
-    // Far from the end, the list would not mount the new turn and so never measure it.
-    if (!isFollowing.current) listRef.current?.scrollToEnd({ animated: false });
+  function returnToEnd(): void {
     isFollowing.current = true;
-  }, [lastTurnId]);
+    onReturn();
+    listRef.current?.scrollToEnd();
+  }
+
+  const onNewTurn = useEffectEvent(() => {
+    if (!isFollowing.current) returnToEnd();
+  });
+  useLayoutEffect(() => onNewTurn(), [lastTurnId]);
 
   function updateLayout(changes: Partial<typeof layout.current>): void {
     layout.current = { ...layout.current, ...changes };
@@ -57,6 +66,6 @@ export function useFollowScroll(lastTurnId: string | undefined): FollowScroll {
       },
     },
     onLastTurnLayout: ({ nativeEvent }) => updateLayout({ turnHeight: nativeEvent.layout.height }),
-    jumpToLatest: () => listRef.current?.scrollToEnd(),
+    jumpToLatest: returnToEnd,
   };
 }
