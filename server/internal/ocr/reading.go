@@ -1,26 +1,12 @@
 package ocr
 
 import (
-	"cmp"
 	"image"
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
 
 	"querent/internal/analysis"
-)
-
-const (
-	minLineConfidence     = 0.45
-	minMatchingConfidence = 0.15
-	minWeakLineConfidence = 0.65
-	minCleanQuality       = 0.8
-	// minLongLineLength is in letters and digits.
-	minLongLineLength = 4
-	// minPageLineCount settled lines make a photo a page, in which a doubtful line is text too.
-	minPageLineCount   = 8
-	minPageLineQuality = 0.6
 )
 
 // word is a word of a line. left and right are offsets from the center of the line, in pixels of the photo.
@@ -86,74 +72,6 @@ func (r reading) measureConfidence() float64 { return measureMeanConfidence([]re
 // isSettled reports whether reading the line again is unlikely to improve r.
 func (r reading) isSettled() bool {
 	return r.measureConfidence() >= minSettledConfidence && 2*countAlphanumerics(r.getText()) >= r.glyphCount
-}
-
-// isLegible asks more confidence of a short line, and of one that looks like texture.
-func (r reading) isLegible() bool {
-	length, confidence, isClean := countAlphanumerics(r.getText()), r.measureConfidence(), r.quality >= minCleanQuality
-	hasCharacterPerGlyph := 4*length >= 3*r.glyphCount && 4*length <= 5*r.glyphCount
-	switch {
-	case length < 3:
-		return length > 0 && isClean && confidence >= minSettledConfidence
-	case length < minLongLineLength && !isClean:
-		return confidence >= minSettledConfidence
-	case length < minLongLineLength || !isClean:
-		return confidence >= minWeakLineConfidence
-	// Tesseract's confidence is low for display type that it reads well.
-	case hasCharacterPerGlyph:
-		return confidence >= minMatchingConfidence
-	default:
-		return confidence >= minLineConfidence
-	}
-}
-
-// trimNoise removes the arrows, pictograms and frame edges that were read as words at the ends.
-func (r reading) trimNoise() reading {
-	isNoise := func(end word) bool {
-		length := countAlphanumerics(end.text)
-		return length <= 1 && end.confidence < 0.3 || length <= 1 && strings.ContainsAny(end.text, `|\_~[]{}<>`)
-	}
-	for len(r.words) > 1 && isNoise(r.words[0]) {
-		r.words = r.words[1:]
-	}
-	for len(r.words) > 1 && isNoise(r.words[len(r.words)-1]) {
-		r.words = r.words[:len(r.words)-1]
-	}
-	return r
-}
-
-// selectLegible returns the readings that are text, without overlaps.
-func selectLegible(readings []reading) []reading {
-	var legible, doubtful []reading
-	settledCount := 0
-	for _, read := range readings {
-		if read.isSettled() && countAlphanumerics(read.getText()) >= minLongLineLength {
-			settledCount++
-		}
-		if read = read.trimNoise().restoreSpaces(); read.isLegible() {
-			legible = append(legible, read)
-		} else if countAlphanumerics(read.getText()) > 0 && read.quality >= minPageLineQuality {
-			doubtful = append(doubtful, read)
-		}
-	}
-	if settledCount >= minPageLineCount {
-		legible = append(legible, doubtful...)
-	}
-	measureScore := func(read reading) float64 {
-		return read.measureConfidence() * float64(countAlphanumerics(read.getText()))
-	}
-	slices.SortStableFunc(legible, func(a, b reading) int { return cmp.Compare(measureScore(b), measureScore(a)) })
-	var kept []reading
-	for _, read := range legible {
-		if !slices.ContainsFunc(kept, func(better reading) bool { return better.box.measureOverlap(read.box) > maxOverlap }) {
-			kept = append(kept, read)
-		}
-	}
-	// Texture yields stray characters, but rarely a word.
-	if len(kept) > 0 && countAlphanumerics(kept[0].getText()) < 3 && kept[0].quality < 0.9 {
-		return nil
-	}
-	return kept
 }
 
 // toLines returns the lines of readings in reading order.

@@ -110,6 +110,9 @@ func (p pen) write(markup string, x, baseline, size float64) float64 {
 			if len(token) == 1 && unicode.IsLower(rune(token[0])) {
 				drawer.Face = variableFace
 			}
+			if _, hasMinusSign := face.GlyphAdvance('−'); token == "−" && !hasMinusSign {
+				token = "–" // Noto's text fonts have only the en dash.
+			}
 			drawer.DrawString(token)
 			x = float64(drawer.Dot.X) / 64
 		}
