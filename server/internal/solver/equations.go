@@ -23,8 +23,10 @@ var (
 		regexp.MustCompile(`(?i)[.,;]?\s+(?:(?:solve )?for|(?:then )?(?:what is|find|calculate|determine|give)(?: the value of)?|para|pour) (\pL)$`),
 	}
 	separatorPattern = regexp.MustCompile(`[;\n]|,\s|\s(?:and|et|و)\s`)
-	spanishAnd       = regexp.MustCompile(`(\d) y ([\d\pL])`)
-	functionCall     = regexp.MustCompile(`(?:^|[^\pL])[fgh]\(\pL\)`)
+	// doubleInequalityPattern captures "1 <", "2x + 3" and "< 9".
+	doubleInequalityPattern = regexp.MustCompile(`^([-\d./ ]+[<≤])([^=<>≤≥\n]+)([<≤][-\d./ ]+)$`)
+	spanishAnd              = regexp.MustCompile(`(\d) y ([\d\pL])`)
+	functionCall            = regexp.MustCompile(`(?:^|[^\pL])[fgh]\(\pL\)`)
 )
 
 // splitRelations splits a system into its equations. A comma between digits separates them only when
@@ -47,6 +49,9 @@ func readEquations(r request) (step.Work, error) {
 	if text = rewritePhrases(text); !strings.ContainsAny(text, relationOperators) || functionCall.MatchString(text) {
 		return step.Work{}, expr.ErrSyntax
 	}
+	if parts := doubleInequalityPattern.FindStringSubmatch(text); parts != nil {
+		return solveDoubleInequality(parts[1]+parts[2], parts[2]+parts[3])
+	}
 	var relations []expr.Relation
 	for _, part := range splitRelations(text) {
 		relation, err := expr.ParseRelation(part)
@@ -64,4 +69,31 @@ func readEquations(r request) (step.Work, error) {
 		return algebra.Verify(relation)
 	}
 	return algebra.Solve(relation, cmp.Or(target, chooseVariable(variables)))
+}
+
+// solveDoubleInequality solves the halves of "a < f(x) < b", which bound x on opposite sides.
+func solveDoubleInequality(lowerText, upperText string) (step.Work, error) {
+	lower, lowerErr := expr.ParseRelation(lowerText)
+	upper, upperErr := expr.ParseRelation(upperText)
+	if err := cmp.Or(lowerErr, upperErr); err != nil {
+		return step.Work{}, err
+	}
+	variable := chooseVariable(expr.ListVariables(lower.Right))
+	first, lowerErr := algebra.Solve(lower, variable)
+	second, upperErr := algebra.Solve(upper, variable)
+	if err := cmp.Or(lowerErr, upperErr); err != nil {
+		return step.Work{}, err
+	}
+	if first.Verdict != "" || second.Verdict != "" || !(expr.Relation{Left: lower.Left, Operator: "<", Right: upper.Right}).Holds() {
+		return step.Work{}, expr.ErrUnsupported
+	}
+	work := step.Work{
+		Topic: step.Inequalities, Problem: lower.String() + " " + upper.Operator + " " + upper.Right.String(),
+		Answer: first.Answer + step.AndSeparator + second.Answer,
+	}
+	for _, half := range []step.Work{first, second} {
+		work.AddStep(half.Problem, step.SolveFor, variable)
+		work.Steps = append(work.Steps, half.Steps...)
+	}
+	return work, nil
 }

@@ -1,7 +1,6 @@
 package solver
 
 import (
-	"cmp"
 	"regexp"
 	"slices"
 	"strings"
@@ -15,15 +14,10 @@ import (
 var (
 	simplifyPattern = regexp.MustCompile(`(?i)^(?:(?:simplify|expand|multiply out|reduce|(?:collect|combine)(?: the| like)? terms(?: in)?|simplifica|simplificar|desarrollar?|` +
 		`simplifie[rz]?|développe[rz]?|rédui(?:re|sez)|بسّ?ط|فكّ?|and|the (?:expression|fraction))[:\s]+)+|\s*を(?:簡単に|展開)(?:しなさい|せよ|して)?$`)
-	assumptionPattern = regexp.MustCompile(`(?i),? (?:assuming|where|for|if) \pL (?:is positive|> ?0)$`)
-	factorPattern     = regexp.MustCompile(`(?is)^(?:factor(?:i[sz]e)?(?: completely| fully)?|factorizar?|factorise[rz]?|حلّ?ل)[:\s]+(.+)$|^(.+?)\s*を因数分解(?:しなさい|せよ|して)?$`)
-	derivativePattern = regexp.MustCompile(`(?is)^(?:(?:(\w+) )?derivative of|differentiate|derive|derivar?|derivada de|dérive[rz]?|dérivée de|مشتقة|اشتقّ?)[:\s]+(.+?)` +
-		`(?:,? (?:with respect to|wrt|w\.r\.t\.?|respecto (?:a|de)|par rapport à) (\pL))?$`)
-	leibnizPattern       = regexp.MustCompile(`^(?:\(d\)/\(d(\pL)\)|d/d(\pL))\s*(?:of )?(.+)$`)
-	primePattern         = regexp.MustCompile(`^(\(.+\))'$|^(.+?)\s*を微分(?:しなさい|せよ|して)?$`)
-	functionLabelPattern = regexp.MustCompile(`^(?:\pL\((\pL)\)|y) ?= ?`)
-	definitionPattern    = regexp.MustCompile(`(?is)^(?:(?:let|if|given|si|soit) )?(\pL)\((\pL)\) ?= ?(.+?)(?:[.,;] |\n)\s*(.*?)(\pL)\((.+)\)$`)
-	assignmentsPattern   = regexp.MustCompile(`(?is)^([^=]+?),? (?:when|for|at|if|where|with|given|para|cuando|pour|si) (\pL ?=.+)$`)
+	assumptionPattern  = regexp.MustCompile(`(?i),? (?:assuming|where|for|if) \pL (?:is positive|> ?0)$`)
+	factorPattern      = regexp.MustCompile(`(?is)^(?:factor(?:i[sz]e)?(?: completely| fully)?|factorizar?|factorise[rz]?|حلّ?ل)[:\s]+(.+)$|^(.+?)\s*を因数分解(?:しなさい|せよ|して)?$`)
+	definitionPattern  = regexp.MustCompile(`(?is)^(?:(?:let|if|given|si|soit) )?(\pL)\((\pL)\) ?= ?(.+?)(?:[.,;] |\n)\s*(.*?)(\pL)\((.+)\)$`)
+	assignmentsPattern = regexp.MustCompile(`(?is)^([^=]+?),? (?:when|for|at|if|where|with|given|para|cuando|pour|si) (\pL ?=.+)$`)
 )
 
 func readExpression(r request) (step.Work, error) {
@@ -31,7 +25,8 @@ func readExpression(r request) (step.Work, error) {
 	if err != nil {
 		return step.Work{}, err
 	}
-	if len(problem.Operands) == 0 {
+	// An expression in i alone is about complex numbers.
+	if len(problem.Operands) == 0 || slices.Equal(expr.ListVariables(problem), []string{"i"}) {
 		return step.Work{}, expr.ErrUnsupported
 	}
 	if changed := applyPercentChange(problem); changed != nil {
@@ -62,29 +57,6 @@ func readFactoring(r request) (step.Work, error) {
 		return numbers.FindPrimeFactors(problem.Value.Num())
 	}
 	return algebra.Factor(problem)
-}
-
-func readDerivative(r request) (step.Work, error) {
-	var body, variable string
-	order := 1
-	if match := derivativePattern.FindStringSubmatch(r.task); match != nil {
-		order, body, variable = numbers.ParseOrdinal(cmp.Or(match[1], "first")), match[2], match[3]
-	} else if match := leibnizPattern.FindStringSubmatch(r.task); match != nil {
-		body, variable = match[3], match[1]+match[2]
-	} else if match := primePattern.FindStringSubmatch(r.task); match != nil {
-		body = match[1] + match[2]
-	}
-	if label := functionLabelPattern.FindStringSubmatch(body); label != nil {
-		body, variable = body[len(label[0]):], cmp.Or(variable, label[1])
-	}
-	problem, err := parseExpression(body)
-	if err != nil {
-		return step.Work{}, err
-	}
-	if variable = cmp.Or(variable, chooseVariable(expr.ListVariables(problem))); variable == "" {
-		return step.Work{}, expr.ErrUnsupported
-	}
-	return algebra.Differentiate(problem, variable, order)
 }
 
 // chooseVariable returns the only variable, or x among several, or "".

@@ -30,30 +30,34 @@ var percentForms = []rewrite{
 
 func readPercentTask(r request) (step.Work, error) {
 	for _, form := range percentForms {
-		if !form.pattern.MatchString(r.task) {
-			continue
+		if form.pattern.MatchString(r.task) {
+			return solvePercentTask(form.pattern.ReplaceAllString(r.task, form.replacement))
 		}
-		notation, isPercentage := strings.CutSuffix(form.pattern.ReplaceAllString(r.task, form.replacement), "%")
-		problem, err := expr.Parse(notation)
-		if err != nil {
-			return step.Work{}, err
-		}
-		work, result, err := algebra.Simplify(problem)
-		if err != nil {
-			return step.Work{}, err
-		}
-		work.PrependStep(work.Problem, step.ReadAsMath)
-		work.Topic, work.Problem = step.Percentages, ""
-		if isPercentage {
-			result = expr.NewDecimal(result.Value)
-			work.Answer = expr.New(expr.Percent, result).String()
-			if work.Approximation = expr.FormatApproximation(result); work.Approximation != "" {
-				work.Approximation += "%"
-			}
-		}
-		return work, nil
 	}
 	return step.Work{}, expr.ErrSyntax
+}
+
+// solvePercentTask calculates notation. The answer is a percentage when notation ends in %.
+func solvePercentTask(notation string) (step.Work, error) {
+	notation, isPercentage := strings.CutSuffix(notation, "%")
+	problem, err := expr.Parse(notation)
+	if err != nil {
+		return step.Work{}, err
+	}
+	work, result, err := algebra.Simplify(problem)
+	if err != nil {
+		return step.Work{}, err
+	}
+	work.PrependStep(work.Problem, step.ReadAsMath)
+	work.Topic, work.Problem = step.Percentages, ""
+	if isPercentage {
+		result = expr.NewDecimal(result.Value)
+		work.Answer = expr.New(expr.Percent, result).String()
+		if work.Approximation = expr.FormatApproximation(result); work.Approximation != "" {
+			work.Approximation += "%"
+		}
+	}
+	return work, nil
 }
 
 // applyPercentChange reads "200 + 10%" as calculators do, as 200 × (1 + 10%). It returns nil for

@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"strconv"
 	"strings"
+	"unicode"
 
 	"querent/internal/solver/expr"
 	"querent/internal/solver/numbers"
@@ -17,6 +18,13 @@ type rewrite struct {
 
 func newRewrite(pattern, replacement string) rewrite {
 	return rewrite{regexp.MustCompile("(?i)" + pattern), replacement}
+}
+
+func applyRewrites(rewrites []rewrite, text string) string {
+	for _, current := range rewrites {
+		text = current.pattern.ReplaceAllString(text, current.replacement)
+	}
+	return text
 }
 
 // phraseRewrites turn arithmetic in words into notation, whole sentences first.
@@ -47,19 +55,31 @@ var phraseRewrites = []rewrite{
 
 var (
 	ordinalRootPattern = regexp.MustCompile(`(?i)^(\w+) root of (.+)$`)
+	proportionPattern  = regexp.MustCompile(`^\w+ ?: \w+ ?= ?\w+ ?: \w+$`)
+	blankPattern       = regexp.MustCompile(`\B[?□]\B|\b_+\b`)
 	wordPattern        = regexp.MustCompile(`\pL{2}|[$€£の]`)
 )
 
 // rewritePhrases returns text in notation as far as its phrases are known.
 func rewritePhrases(text string) string {
 	if !wordPattern.MatchString(text) {
-		return text
+		return rewriteSchoolNotation(text)
 	}
 	if match := ordinalRootPattern.FindStringSubmatch(text); match != nil && numbers.ParseOrdinal(match[1]) > 1 {
 		text = "(" + match[2] + ")^(1/" + strconv.Itoa(numbers.ParseOrdinal(match[1])) + ")"
 	}
-	for _, current := range phraseRewrites {
-		text = current.pattern.ReplaceAllString(text, current.replacement)
+	return applyRewrites(phraseRewrites, text)
+}
+
+// rewriteSchoolNotation reads the colon of "12 : 4" and "3 : 4 = x : 12" as a division, and the blank
+// of "□ + 4 = 10" as x. Without a space, 12:30 is a time.
+func rewriteSchoolNotation(text string) string {
+	hasLetter := strings.ContainsFunc(text, unicode.IsLetter)
+	if !hasLetter || proportionPattern.MatchString(text) {
+		text = strings.ReplaceAll(text, ": ", " ÷ ")
+	}
+	if !hasLetter && strings.Contains(text, "=") && len(blankPattern.FindAllString(text, 2)) == 1 {
+		text = blankPattern.ReplaceAllString(text, "(x)")
 	}
 	return text
 }

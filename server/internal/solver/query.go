@@ -19,7 +19,7 @@ var (
 	// is notation alone or names a unit.
 	taskWords = strings.Fields(`solve simplify expand factor factorise factorize factors factorization factorisation collect combine reduce
 		calculate compute evaluate work find what whats much value add sum total together subtract multiply divide product quotient difference
-		distance plus minus times over divided than away power squared cubed root sqrt cbrt percent percentage off increase decrease half
+		distance plus minus times over divided than away power squared cubed root sqrt cbrt percent percentage fraction decimal off increase decrease half
 		round rounded remainder average mean mod modulo common gcd gcf hcf lcm derivative differentiate derive when where log abs equals
 		resuelve resolver simplifica simplificar desarrolla desarrollar factoriza factorizar calcula calcular cuánto cuanto derivada deriva
 		más menos por entre dividido raíz común mcd mcm résoudre résous résolvez simplifier simplifiez développer développez factoriser
@@ -27,7 +27,7 @@ var (
 	// identifierPattern matches dates, ranges, scores, phone numbers, sizes and product names, which
 	// parse as arithmetic and are not meant as such: 9/11, 2023-2024, (555) 123-4567, 1920x1080, 3d.
 	identifierPattern = regexp.MustCompile(`^(?i:the |el |l[ae] )?(?:\d{1,2}/[1-9]\d?|\d{1,4}/\d{1,2}/\d{1,4}|\d+/(?:19|20)\d\d|(?:19|20)\d\d(?:/| ?[-–] ?)\d+|` +
-		`\d+(?:x\d+)+|\d+ ?%|\+[\d\s().-]+|\(\d+\)[\d\s.-]+|[\d.]+(?:[- ][\d.]+)+|\pL+[-/]?\d+\pL?|\d+[-/ ]?\pL+)$`)
+		`\d+ ?: ?\d+|\d+(?:x\d+)+|\d+ ?%|\+[\d\s().-]+|\(\d+\)[\d\s.-]+|[\d.]+(?:[- ][\d.]+)+|\pL+[-/]?\d+\pL?|\d+[-/ ]?\pL+)$`)
 	// notationPattern is what makes an expression with variables worth simplifying unasked.
 	notationPattern = regexp.MustCompile(`[\^√]|\d\pL? ?[+*]|[+*] ?\d|\d\pL - |\) ?\(|\d\(`)
 )

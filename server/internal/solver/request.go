@@ -25,7 +25,7 @@ type request struct {
 
 // readers are tried in order. Each returns expr.ErrSyntax for a problem that is not of its kind.
 var readers = []func(request) (step.Work, error){
-	readWholeNumberTask, readConversion, readPercentTask, readDerivative, readEvaluation, readFactoring,
+	readWholeNumberTask, readMixedConversion, readConversion, readPercentTask, readNumberForm, readDerivative, readEvaluation, readFactoring,
 	readEquations, readExpression, readPhysics, readWordProblem,
 }
 
@@ -41,7 +41,7 @@ func newRequest(text string, locale step.Locale) request {
 	normalized := spacesPattern.ReplaceAllString(expr.Normalize(text), " ")
 	normalized = exerciseLabelPattern.ReplaceAllString(normalized, "")
 	result := request{prose: strings.Join(strings.Fields(expr.RemoveDigitGrouping(normalized, locale.UsesDecimalComma)), " ")}
-	result.listTask = closingPattern.ReplaceAllString(openingPattern.ReplaceAllString(normalized, ""), "")
+	result.listTask = closingPattern.ReplaceAllString(openingPattern.ReplaceAllString(simplifyInstruction(normalized), ""), "")
 	result.listTask = numbers.ReplaceFractions(numbers.ReplaceCardinals(result.listTask))
 	result.task = expr.RemoveDigitGrouping(result.listTask, locale.UsesDecimalComma)
 	return result

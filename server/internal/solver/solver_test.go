@@ -43,6 +43,7 @@ func TestSolveArithmetic(t *testing.T) {
 		{"prime factors", "prime factorization of 360", "2³ × 3² × 5"},
 		{"remainder", "17 mod 5", "2"},
 		{"rounding", "round 2.345 to 2 decimal places", "2.35"},
+		{"colon as division", "12 : 4 + 1", "4"},
 		{"comparison", "1/3 > 0.3", "Yes"},
 	})
 }
@@ -60,6 +61,8 @@ func TestSolveAlgebra(t *testing.T) {
 		{"evaluation", "2x + 1 when x = 3", "7"},
 		{"function value", "f(x) = x^2 + 1. What is f(-2)?", "5"},
 		{"linear equation", "3(x - 2) = x/2 + 4", "x = 4"},
+		{"proportion", "3 : 4 = x : 12", "x = 9"},
+		{"blank as the unknown", "□ + 4 = 10", "x = 6"},
 		{"named unknown", "solve for y: 2x + y = 6", "y = −2x + 6"},
 		{"inequality reversed by a negative factor", "-2x + 5 > 11", "x < −3"},
 		{"quadratic", "x² − 5x = 6", "x = 6 or x = −1"},
@@ -68,9 +71,36 @@ func TestSolveAlgebra(t *testing.T) {
 		{"system of three", "x+y+z=6, x-y=-1, 2z=6", "x = 1 and y = 2 and z = 3"},
 		{"derivative", "d/dx (x^3 - 4x)", "3x² − 4"},
 		{"chain rule", "derivative of sin(2x)", "2cos(2x)"},
+		{"dy/dx before the function", "Find dy/dx if y = 3x^2 + 2x", "6x + 2"},
+		{"f' after the function", "If f(x) = x^3, find f'(x)", "3x²"},
+		{"double inequality", "1 < 2x + 3 ≤ 9", "x > −1 and x ≤ 3"},
 		{"second derivative", "second derivative of x^4", "12x²"},
 		{"recognized fraction", "(2x)/(3) = 4", "x = 6"},
 		{"exercise number", "3. 2x = 4", "x = 2"},
+	})
+}
+
+func TestSolveReadsTextbookInstructions(t *testing.T) {
+	requireAnswers(t, "en", []answerCase{
+		{"instruction on its own line", "Solve each equation.\n2x + 5 = 11", "x = 3"},
+		{"verb with a full stop", "Factorise.\nx^2 - 9", "(x − 3)(x + 3)"},
+		{"named method", "Solve by factoring: x^2 - 5x + 6 = 0", "x = 3 or x = 2"},
+		{"leading decimal point", "Solve .5x = 2", "x = 4"},
+		{"closing remark", "Work out 3/4 + 1/6. Give your answer in its simplest form.", "11/12"},
+		{"subject of a formula", "Make x the subject of y = 2x + 6", "x = y/2 − 3"},
+		{"French", "Résoudre les équations suivantes :\n2x + 3 = 9", "x = 3"},
+		{"Spanish", "Simplifica la fracción 18/24", "3/4"},
+		{"Japanese", "次の方程式を解きなさい。\n2x + 3 = 9", "x = 3"},
+	})
+}
+
+func TestSolveRewritesANumber(t *testing.T) {
+	requireAnswers(t, "en", []answerCase{
+		{"decimal as a fraction", "write 0.75 as a fraction", "3/4"},
+		{"percentage as a fraction", "12.5% as a fraction", "1/8"},
+		{"fraction as a decimal", "convert 3/8 to a decimal", "0.375"},
+		{"recurring decimal", "2/3 as a decimal", "≈ 0.6666667"},
+		{"decimal as a percentage", "0.45 as a percentage", "45%"},
 	})
 }
 
@@ -102,6 +132,8 @@ func TestSolveConvertsUnits(t *testing.T) {
 		{"rounded", "5 km to miles", "≈ 3.106856 mi"},
 		{"compound unit", "5 m/s in km/h", "18 km/h"},
 		{"area", "2 square meters to cm²", "20000 cm²"},
+		{"amount in two units", "5 ft 10 in to cm", "177.8 cm"},
+		{"amount in two units to the smaller", "2 hours 30 minutes in minutes", "150 min"},
 		{"temperature", "212 f to c", "100 °C"},
 		{"question", "how many days in three quarters of a week", "5.25 days"},
 	})
@@ -147,6 +179,10 @@ func TestSolveRefusesWithAnExplanation(t *testing.T) {
 		{"absolute value equation", "|x| = 3", StatusOutOfReach},
 		{"root of the unknown", "sqrt(x^2) = 3", StatusOutOfReach},
 		{"quadratic inequality", "x^2 > 4", StatusOutOfReach},
+		{"differential equation", "dy/dx = 2x", StatusOutOfReach},
+		{"empty double inequality", "9 < x + 1 < 2", StatusOutOfReach},
+		{"integral", "int x^2 dx", StatusOutOfReach},
+		{"complex numbers", "(1 + i)^2", StatusOutOfReach},
 		{"irreducible cubic", "x^3 + x + 1 = 0", StatusOutOfReach},
 		{"incompatible units", "5 km to kg", StatusOutOfReach},
 		{"prose", "Explain photosynthesis", StatusOutOfReach},
@@ -176,7 +212,7 @@ func TestSolveQueryIgnoresOrdinaryQueries(t *testing.T) {
 	for _, query := range []string{
 		"C++", "C++20", "9/11 memorial", "9/11", "what is 9/11", "2024", "24/7", "7-11", "2023-2024", "the 2023-2024", "12/25/2024", "555-123-4567",
 		"(555) 123-4567", "+1 202 555 0188", "192.168.1.1", "1920x1080", "4x4", "50%", "covid-19", "f-16", "401(k)", "what is 5g", "3d", "x=5",
-		"e=mc2", "E=mc^2", "2 in 1", "s23+", "a+b", "ac/dc", "half life 2", "1 in a million", "mp3 to wav", "5 star hotels in paris", "4k 60",
+		"e=mc2", "E=mc^2", "2 in 1", "s23+", "a+b", "ac/dc", "half life 2", "1 in a million", "mp3 to wav", "5 star hotels in paris", "4k 60", "12:30", "3 : 1",
 	} {
 		if solution, isProblem := SolveQuery(query, "en"); isProblem {
 			t.Errorf("SolveQuery(%q) = %+v, expected no problem", query, solution)

@@ -33,7 +33,7 @@ var (
 	// functionNames is ordered so that no name is preceded by its own prefix.
 	functionNames = []string{"nthroot", "root", "sqrt", "cbrt", "abs", "sin", "cos", "tan", "exp", "ln", "log"}
 	// shortWords are words and unit symbols that would otherwise read as a product of variables.
-	shortWords = strings.Fields("am an as at be cm de do en et ft go hr if in is it kg km la lb le me mg ml mm my no of on or ou oz pm so to un up us vs we mph")
+	shortWords = strings.Fields("am an as at be cm de do en et ft go hr if in int is it kg km la lb le me mg ml mm my no of on or ou oz pm so to un up us vs we mph")
 	symbols    = map[rune]string{
 		'+': "+", '-': "-", '*': "*", '×': "*", '·': "*", '/': "/", '÷': "÷", '^': "^", '%': "%", '|': "|", ',': ",", ';': ",",
 		'(': "(", '[': "(", '{': "(", ')': ")", ']': ")", '}': ")", '√': "√", '∛': "∛", '∜': "∜",

@@ -16,7 +16,9 @@ type plan struct {
 }
 
 var (
-	standardGravity = given{big.NewRat(98, 10), getQuantity("g").unit, "g"}
+	standardGravity   = given{big.NewRat(98, 10), getQuantity("g").unit, "g"}
+	waterSpecificHeat = given{big.NewRat(4186, 1), getQuantity("c").unit, "c"}
+	waterCue          = regexp.MustCompile(`of water|de agua|d'eau`)
 	// An average speed differs from the speed v of every formula but the first.
 	averageSpeedCue = regexp.MustCompile(`average (?:speed|velocity)|(?:velocidad|rapidez) media|vitesse moyenne`)
 	// A deceleration of 2 m/s² is an acceleration of −2 m/s².
@@ -62,6 +64,9 @@ func assignGivens(letters []string, problem statement) ([]given, bool) {
 	}
 	if slices.Contains(letters, "g") && !hasLetter("g") {
 		givens = append(givens, standardGravity)
+	}
+	if slices.Contains(letters, "c") && len(givens) == len(letters)-1 && waterCue.MatchString(problem.prose) {
+		givens = append(givens, waterSpecificHeat)
 	}
 	if len(givens) != len(letters) {
 		return nil, false

@@ -78,7 +78,7 @@ func newFormula(equation, requires, excludes string) formula {
 }
 
 const (
-	changingSpeed = `a[cç]+[eé]l[eé]r|\brest\b|repos|\bstop|brak|slow|\bfall|\bfell|drop|throw|thrown|echo|reflect|sonar|radar|round trip|\bback\b|circ|orbit|bullet|around|\blaps?\b`
+	changingSpeed = `a[cç]+[eé]l[eé]r|\brest\b|repos|\bstop|brak|slow|\bfall|\bfell|drop|throw|thrown|echo|reflect|sonar|radar|round trip|return|\bback\b|circ|orbit|bullet|around|\blaps?\b`
 	verticalMove  = `lift|rais|climb|height|high|above|stairs|altura|hauteur|eleva|soul[eè]v`
 	freeFall      = `drop|\bfall|\bfell|\bcae|tombe|chute`
 	launch        = `throw|thrown|launch|shot|fired|bounce|lanza|lanc[eé]`

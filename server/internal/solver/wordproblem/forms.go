@@ -38,6 +38,7 @@ var stockForms = []stockForm{
 	newStockForm(discount, "$1 * (1 - $2$3$4%)", ""),
 	newStockForm(`W(?:invests?|deposits?|borrows?|saves?) \$N at (?:a rate of )?N% (?:per year|a year|per annum)\. how much simple interest W(?:in|after|over) N years?`, "$1 * $2% * $3", ""),
 	newStockForm(`(?:if )?N ([a-z]+) cost \$N[.,] how much (?:do|will|would) N ([a-z]+) cost`, "$3/$1 * $4", ""),
+	newStockForm(`(?:if )?(?:an?|1) ([a-z]+) costs \$N[.,] how much (?:do|will|would) N ([a-z]+) cost`, "$3 * $2", ""),
 	newStockForm(`the sum of 2 numbers is N(?: and|\.) (?:their|the) difference is N\. (?:find|what are) the (?:2 )?numbers`, "x + y = $1; x - y = $2", ""),
 }
 

@@ -78,6 +78,10 @@ func readSharing(p problem) *Interpretation {
 	}
 	group := q.words[eachIndex+1:].readNoun()
 	isItem := func(current fact) bool { return current.noun.matches(q.noun) }
+	// "How many does each friend get?" leaves the noun out.
+	if q.noun.head == "" && group.head != "" && len(p.facts) == 2 && q.words.getToken(1).word == "many" {
+		isItem = func(current fact) bool { return current.noun.head != group.head }
+	}
 	items := filterFacts(p.facts, isItem)
 	groups := filterFacts(p.facts, func(current fact) bool { return !isItem(current) })
 	// Sharing "with 3 friends" may or may not count the one who shares.
