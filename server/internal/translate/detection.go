@@ -15,6 +15,8 @@ const (
 	// language has scores 1.
 	minScore = 1
 	minLead  = 0.7
+	// minOverridingShare is the score per word from which the glossary overrides the general detector.
+	minOverridingShare = 0.55
 	// maxDetectionWords bounds the sample.
 	maxDetectionWords = 200
 )
@@ -38,15 +40,30 @@ var getVocabulary = sync.OnceValue(func() map[string][]string {
 // DetectLanguage returns the language of text, or "" when text does not show it. It knows the
 // languages of analysis.DetectLanguage in sentences, and the glossary's in a few words.
 func DetectLanguage(text string) string {
-	if language := analysis.DetectLanguage(strings.ReplaceAll(text, "’", "'")); language != "" && !slices.Contains(glossaryLanguages, language) {
-		return language
-	}
-	scores := map[string]float64{}
 	words := listWords(text)
-	for _, word := range words[:min(len(words), maxDetectionWords)] {
+	words = words[:min(len(words), maxDetectionWords)]
+	best, score, lead := rankGlossaryLanguages(text, words)
+	general := analysis.DetectLanguage(strings.ReplaceAll(text, "’", "'"))
+	switch {
+	// A few words of a menu can resemble any language.
+	case general != "" && !slices.Contains(glossaryLanguages, general) && score < minOverridingShare*float64(len(words)):
+		return general
+	case score >= minScore && lead >= minLead:
+		return best
+	}
+	return ""
+}
+
+// rankGlossaryLanguages returns the language with the highest score, and its lead over the next.
+func rankGlossaryLanguages(text string, words []string) (best string, score, lead float64) {
+	scores := map[string]float64{}
+	for _, word := range words {
 		languages := slices.DeleteFunc(slices.Clone(glossaryLanguages), func(language string) bool {
 			return len(word) < 2 || !slices.Contains(getVocabulary()[word], language) && !isStopWord(language, word)
 		})
+		if len(languages) == 0 && translateCompoundNoun(word) != nil {
+			languages = []string{"de"}
+		}
 		for _, language := range languages {
 			scores[language] += 1 / float64(len(languages))
 		}
@@ -58,10 +75,7 @@ func DetectLanguage(text string) string {
 	}
 	ranked := slices.Clone(glossaryLanguages)
 	slices.SortStableFunc(ranked, func(a, b string) int { return cmp.Compare(scores[b], scores[a]) })
-	if scores[ranked[0]] >= minScore && scores[ranked[0]]-scores[ranked[1]] >= minLead {
-		return ranked[0]
-	}
-	return ""
+	return ranked[0], scores[ranked[0]], scores[ranked[0]] - scores[ranked[1]]
 }
 
 func isStopWord(language, word string) bool {

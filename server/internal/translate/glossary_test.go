@@ -16,7 +16,7 @@ func TestEveryEntryHasAllLanguagesWithTheSameNumbers(t *testing.T) {
 }
 
 func FuzzPlanSegmentKeepsNumbers(f *testing.F) {
-	for _, seed := range []string{"Ouvert de 9h à 18h", "2 œufs et frites, 8,50 €", "tarte aux 3 pommes", "et et", "de # à #"} {
+	for _, seed := range []string{"Ouvert de 9h à 18h", "2 œufs et frites, 8,50 €", "tarte aux 3 pommes", "et et", "de # à #", "fermé le lundi et de 9h à 12h"} {
 		f.Add(seed)
 	}
 	f.Fuzz(func(t *testing.T, segment string) {
@@ -28,4 +28,12 @@ func FuzzPlanSegmentKeepsNumbers(f *testing.F) {
 			t.Errorf("%q became %q", segment, translation.String())
 		}
 	})
+}
+
+func TestEveryCategoryHasRows(t *testing.T) {
+	for _, name := range categories {
+		if len(readRows(name)) == 0 {
+			t.Errorf("phrases/%s.tsv is missing or empty", name)
+		}
+	}
 }

@@ -10,7 +10,7 @@ import (
 const capitalizedWord = `\p{Lu}\p{Ll}[\pL-]*`
 
 var (
-	addressPattern = regexp.MustCompile(`^(\d+\w?,? )?(?i:rue|avenue|boulevard|impasse|allée|calle|avenida|paseo|viale|via|piazza|chez) `)
+	addressPattern = regexp.MustCompile(`^(\d+\w?,? )?(?i:rue|avenue|boulevard|impasse|allée|calle|avenida|paseo|viale|via|piazza|chez) |^(?:Place|Plaza|Quai) (?:de |du |des |del |la |[dl]')*\p{Lu}`)
 	// namePattern matches, in one of its groups, a web or mail address, the name after a title, or
 	// capitalized words in a row.
 	namePattern = regexp.MustCompile(`(https?://\S+|www\.\S+\w|[\w.+-]+@[\w.-]+\w)` +

@@ -14,9 +14,6 @@ var (
 	// edgePattern splits off the punctuation around a phrase, and numberEdgePattern its numbers too.
 	edgePattern       = regexp.MustCompile(`^([^\pL\d€$£¥]*)(.*?)([^\pL\d€$£¥%]*)$`)
 	numberEdgePattern = regexp.MustCompile(`^((?:` + numberPattern.String() + `|\PL)*)(?P<phrase>.*?)((?:` + numberPattern.String() + `|\PL)*)$`)
-	// compoundPattern matches "tarte aux pommes", "zumo de naranja" and "risotto ai funghi".
-	compoundPattern = regexp.MustCompile(`(?i)^(.+?) (?:[àa] l'|d'|all'|(?:[àa] la|aux?|des?|du|del|di|al|ai|alla|alle) )(.+)$`)
-	singularEndings = strings.NewReplacer("oes$", "o", "ies$", "y", "ss$", "ss", "us$", "us", "s$", "", "$", "")
 )
 
 // piece is a part of a translated segment. While isPending, its text is in the source language.
@@ -64,6 +61,9 @@ func (b phrasebook) translateClause(clause string) []piece {
 	if translation, isPresent := b.findTranslation(edges[2]); isPresent {
 		return []piece{{text: edges[1] + translation + edges[3]}}
 	}
+	if translation, isSchedule := b.translateSchedule(edges[2]); isSchedule {
+		return []piece{{text: edges[1] + translation + edges[3]}}
+	}
 	bounds := numberEdgePattern.FindStringSubmatchIndex(clause)[2*numberEdgePattern.SubexpIndex("phrase"):]
 	if pieces := b.translatePhrase(clause[bounds[0]:bounds[1]]); pieces != nil {
 		return slices.Concat([]piece{{text: clause[:bounds[0]]}}, pieces, []piece{{text: clause[bounds[1]:]}})
@@ -88,6 +88,9 @@ func (b phrasebook) translatePhrase(phrase string) []piece {
 	if separatorPattern.MatchString(phrase) {
 		return nil
 	}
+	if translation, isSchedule := b.translateSchedule(phrase); isSchedule {
+		return []piece{{text: translation}}
+	}
 	words := strings.Fields(phrase)
 	for start := range words {
 		for end := min(start+2, len(words)-1); end > start; end-- {
@@ -99,10 +102,17 @@ func (b phrasebook) translatePhrase(phrase string) []piece {
 			if start == 0 && right != nil {
 				return append([]piece{{text: link.translations[b.target] + " "}}, right...)
 			}
-			if left := b.translatePhrase(strings.Join(words[:start], " ")); left != nil && right != nil {
-				return slices.Concat(left, []piece{{text: " " + link.translations[b.target] + " "}}, right)
+			left := b.translatePhrase(strings.Join(words[:start], " "))
+			// One unknown word, such as the name of a dish, does not hide the rest.
+			if left == nil && right != nil && start == 1 {
+				left = []piece{{text: words[0], isPending: true}}
+			} else if right == nil && left != nil && end == len(words)-1 {
+				right = []piece{{text: words[end], isPending: true}}
 			}
-			return nil
+			if left == nil || right == nil {
+				return nil
+			}
+			return slices.Concat(left, []piece{{text: " " + link.translations[b.target] + " "}}, right)
 		}
 	}
 	if b.target == "en" {
@@ -111,31 +121,28 @@ func (b phrasebook) translatePhrase(phrase string) []piece {
 	return nil
 }
 
-// translateDish puts the adjective or the ingredient of a dish first, as English does.
-func (b phrasebook) translateDish(words []string) []piece {
-	for index := 1; index < len(words); index++ {
-		before, after := strings.Join(words[:index], " "), strings.Join(words[index:], " ")
-		for _, parts := range [][2]string{{before, after}, {after, before}} {
-			dish, _ := findEntry(b.source, parts[0])
-			if modifier, _ := findEntry(b.source, parts[1]); modifier.category == adjective && dish.category == menuPhrase {
-				return []piece{{text: modifier.translations["en"] + " " + dish.translations["en"]}}
-			}
+// translateSchedule translates opening times in a row, such as "ouvert", "du mardi au samedi" and
+// "de 9h à 19h". It takes the longest entry at each position.
+func (b phrasebook) translateSchedule(phrase string) (translation string, isSchedule bool) {
+	if separatorPattern.MatchString(phrase) {
+		return "", false
+	}
+	var parts []string
+	for words := strings.Fields(phrase); len(words) > 0; {
+		length := len(words)
+		for length > 0 && !b.isSchedulePart(strings.Join(words[:length], " "), len(parts) > 0 && length < len(words)) {
+			length--
 		}
+		if length == 0 {
+			return "", false
+		}
+		part, _ := b.findTranslation(strings.Join(words[:length], " "))
+		parts, words = append(parts, part), words[length:]
 	}
-	parts := compoundPattern.FindStringSubmatch(strings.Join(words, " "))
-	if parts == nil {
-		return nil
-	}
-	dish, _ := findEntry(b.source, parts[1])
-	if dish.category != menuPhrase {
-		return nil
-	}
-	head := piece{text: " " + dish.translations["en"]}
-	if ingredient := b.translatePhrase(parts[2]); len(ingredient) == 1 {
-		return []piece{{text: singularEndings.Replace(ingredient[0].text + "$")}, head}
-	}
-	if !strings.Contains(parts[2], " ") {
-		return []piece{{text: parts[2], isPending: true}, head}
-	}
-	return nil
+	return strings.Join(parts, " "), len(parts) > 0
+}
+
+func (b phrasebook) isSchedulePart(phrase string, isInMiddle bool) bool {
+	found, _ := findEntry(b.source, phrase)
+	return found.category == weekday || found.category == openingTime || isInMiddle && found.category == conjunction
 }

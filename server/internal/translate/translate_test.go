@@ -23,19 +23,24 @@ func mustTranslate(t *testing.T, service *translate.Service, request translate.R
 
 func TestGlossaryTranslatesPhrases(t *testing.T) {
 	for name, test := range map[string]struct{ source, target, text, expected string }{
-		"sign":                {"fr", "en", "Sortie de secours", "Emergency exit"},
-		"upper case":          {"fr", "en", "DEFENSE DE FUMER", "NO SMOKING"},
-		"curly apostrophe":    {"fr", "en", "Soupe à l’oignon", "Onion soup"},
-		"trailing price":      {"fr", "en", "Tarte aux pommes 7,50 €", "Apple tart 7,50 €"},
-		"times":               {"fr", "en", "OUVERT DE 9h À 18h30", "OPEN FROM 9h TO 18h30"},
-		"conjunction":         {"fr", "en", "Poulet rôti avec frites", "Roast chicken with fries"},
-		"clauses":             {"es", "en", "Peligro: alta tensión", "Danger: high voltage"},
-		"ingredient":          {"it", "en", "Risotto ai funghi", "Mushroom risotto"},
-		"adjective":           {"de", "en", "Gegrillter Lachs mit Reis", "Grilled salmon with rice"},
-		"address":             {"fr", "en", "12 rue du Marché", "12 rue du Marché"},
-		"price alone":         {"fr", "en", "8 €", "8 €"},
-		"between two others":  {"de", "es", "Notausgang", "Salida de emergencia"},
-		"regional target tag": {"it", "en-GB", "Vietato fumare!", "No smoking!"},
+		"sign":                     {"fr", "en", "Sortie de secours", "Emergency exit"},
+		"upper case":               {"fr", "en", "DEFENSE DE FUMER", "NO SMOKING"},
+		"curly apostrophe":         {"fr", "en", "Soupe à l’oignon", "Onion soup"},
+		"trailing price":           {"fr", "en", "Tarte aux pommes 7,50 €", "Apple tart 7,50 €"},
+		"times":                    {"fr", "en", "OUVERT DE 9h À 18h30", "OPEN FROM 9h TO 18h30"},
+		"conjunction":              {"fr", "en", "Poulet rôti avec frites", "Roast chicken with fries"},
+		"clauses":                  {"es", "en", "Peligro: alta tensión", "Danger: high voltage"},
+		"ingredient":               {"it", "en", "Risotto ai funghi", "Mushroom risotto"},
+		"adjective":                {"de", "en", "Gegrillter Lachs mit Reis", "Grilled salmon with rice"},
+		"template":                 {"it", "en", "Si prega di non sedersi", "Please do not sit"},
+		"opening times in a row":   {"fr", "en", "Ouvert du mardi au samedi de 9h à 19h", "Open Tuesday to Saturday from 9h to 19h"},
+		"compound noun":            {"de", "en", "Erdbeerkuchen mit Vanilleeis", "Strawberry cake with vanilla ice cream"},
+		"ingredient and adjective": {"it", "en", "Petto di pollo alla griglia", "Grilled chicken breast"},
+		"square":                   {"fr", "en", "Place de la République", "Place de la République"},
+		"address":                  {"fr", "en", "12 rue du Marché", "12 rue du Marché"},
+		"price alone":              {"fr", "en", "8 €", "8 €"},
+		"between two others":       {"de", "es", "Notausgang", "Salida de emergencia"},
+		"regional target tag":      {"it", "en-GB", "Vietato fumare!", "No smoking!"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			result := mustTranslate(t, ruleService, translate.Request{Segments: []string{test.text}, Source: test.source, Target: test.target})
@@ -117,6 +122,7 @@ func TestSupportListsOnlyPairsThatWork(t *testing.T) {
 func TestDetectLanguage(t *testing.T) {
 	for text, expected := range map[string]string{
 		"SORTIE DE SECOURS": "fr", "Prohibido aparcar": "es", "Notausgang": "de", "Vietato fumare": "it", "Keep off the grass": "en",
+		"Filet de bar rôti, purée de carottes": "fr", "Putenschnitzel": "de",
 		"Het is niet de bedoeling dat je hier een fiets zet": "nl", "ここは出口です": "ja", "Pizza": "", "12,50": "",
 	} {
 		if language := translate.DetectLanguage(text); language != expected {
