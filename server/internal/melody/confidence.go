@@ -12,10 +12,12 @@ const (
 	maxRivalDistance = 0.95
 	// distanceFloor keeps the logarithm of a perfect match finite.
 	distanceFloor = 0.1
+	// sufficientVoicedSeconds is the duration from which a longer hum is no more likely to be right.
+	sufficientVoicedSeconds = 4
 
 	// The weights of the logistic function. The bias is set so that 0.5 accepts under 5% of the
 	// hums of songs that are not in the catalogue.
-	bias, marginWeight, distanceWeight, spreadWeight, durationWeight = -6, 9, 1.7, 0.8, 0.65
+	bias, marginWeight, distanceWeight, spreadWeight, durationWeight = -5.6, 9, 1.7, 0.8, 0.65
 )
 
 // estimateConfidence returns the probability that current was hummed. It grows with the margin to
@@ -28,7 +30,7 @@ func estimateConfidence(hum query, current candidate, candidates []candidate) fl
 	}
 	logDistance := math.Log(float64(current.distance) + distanceFloor)
 	margin := math.Log(float64(rivalDistance)+distanceFloor) - logDistance
-	logit := bias + marginWeight*margin - distanceWeight*logDistance + spreadWeight*math.Log(hum.spreadKeys) + durationWeight*math.Log(hum.voicedSeconds)
+	logit := bias + marginWeight*margin - distanceWeight*logDistance + spreadWeight*math.Log(hum.spreadKeys) + durationWeight*math.Log(min(hum.voicedSeconds, sufficientVoicedSeconds))
 	return 1 / (1 + math.Exp(-logit))
 }
 
