@@ -8,6 +8,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"querent/internal/ocr"
+	"querent/internal/solver"
 )
 
 // DescribePhoto returns the subject of file, when it is probable, and the text in it.
@@ -60,23 +61,19 @@ func (s *Service) readIncidentalText(ctx context.Context, picture *image.NRGBA, 
 }
 
 // readTextOrFormula reads a photo of maths as Homework mode does, so that x² is not solved as x2.
-// A short formula has no line that readIncidentalText accepts. A doubtful formula yields no text,
-// because the caller would solve it and the user cannot correct it.
+// A short formula has no line that readIncidentalText accepts.
 func (s *Service) readTextOrFormula(ctx context.Context, picture *image.NRGBA, language string) (string, error) {
 	text, err := s.readIncidentalText(ctx, picture, language)
 	if err != nil || s.TextRecognizer == nil || text != "" && !ocr.HasFormula(text) {
 		return text, err
 	}
 	problem, err := s.TextRecognizer.ReadProblem(ctx, picture, language)
-	if problem.IsDoubtful || text == "" && !ocr.HasFormula(problem.Text) {
+	if !problem.IsDoubtful && (text != "" || ocr.HasFormula(problem.Text)) {
+		return problem.Text, err
+	}
+	// The caller would solve a misread formula, and the user could not correct it.
+	if _, isProblem := solver.SolveQuery(text, language); isProblem {
 		return "", err
 	}
-	return problem.Text, err
-}
-
-// listLeadingWords returns as many words of a photo's text as suit a query.
-func listLeadingWords(text string) []string {
-	const maxTextWords = 12
-	words := strings.Fields(text)
-	return words[:min(len(words), maxTextWords)]
+	return text, err
 }

@@ -3,7 +3,6 @@ package lens
 import (
 	"context"
 	"math/rand/v2"
-	"strings"
 
 	"querent/internal/ocr/formula"
 	"querent/internal/search"
@@ -42,8 +41,7 @@ func (s *Service) solveHomework(ctx context.Context, request Request) (Result, e
 	solution := s.Solver.Solve(ctx, problem, request.Language)
 	homework := HomeworkResult{Solution: &solution, Quiz: solution.CreateQuiz(rand.New(rand.NewPCG(rand.Uint64(), rand.Uint64())))}
 	if solution.Status == solver.StatusOutOfReach {
-		characters := []rune(strings.Join(strings.Fields(problem), " "))
-		homework.WebQuery = string(characters[:min(len(characters), maxWebQueryLength)])
+		homework.WebQuery = truncateQuery(problem, maxWebQueryLength)
 		found, err := s.WebSearch.Search(ctx, search.Request{Query: homework.WebQuery, Language: request.Language})
 		if err != nil {
 			return Result{}, err

@@ -20,8 +20,6 @@ const (
 	barcodeEdge = 1280
 	// prominentTextEdge is the long edge at which titles and signs are legible, and small print is not.
 	prominentTextEdge = 640
-	// minSubjectConfidence is the confidence from which a label becomes part of a web query.
-	minSubjectConfidence = 0.3
 )
 
 // VisualResult is the result of the Search, Shop and Identify modes.
@@ -125,25 +123,4 @@ func ListNames(predictions []vision.Prediction) []string {
 		names[index] = prediction.Name
 	}
 	return names
-}
-
-// nameSubject returns a probable label, else the title of the oldest page with the same image, else "".
-func nameSubject(predictions []vision.Prediction, matches []Match) string {
-	if len(predictions) > 0 && predictions[0].Confidence >= minSubjectConfidence {
-		return predictions[0].Name
-	}
-	for _, match := range matches {
-		if match.Type == SourceMatch {
-			return match.Title
-		}
-	}
-	return ""
-}
-
-// combineQuery appends subject to words, within the length limit of a query.
-func combineQuery(words, subject string) string {
-	// Quotes and minus signs in a page title are not search operators.
-	subject = strings.NewReplacer(`"`, "", " -", " ").Replace(strings.ToLower(subject))
-	combined := []rune(strings.TrimSpace(words + " " + subject))
-	return string(combined[:min(len(combined), search.MaxQueryLength)])
 }

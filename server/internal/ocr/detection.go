@@ -12,6 +12,8 @@ const (
 	maxLineAngle  = 40 * math.Pi / 180
 	minAlignment  = 0.4
 	minLineHeight = 5
+	// maxLineToGlyphRatio admits small letters between a superscript and a descender.
+	maxLineToGlyphRatio = 2.9
 	// minQuality rejects foliage, bricks and the other textures that form chains.
 	minQuality = 0.35
 	// minLoneGlyphQuality is stricter, because one component is little evidence.
@@ -118,7 +120,7 @@ func evaluateChain(levels pyramid, level int, glyphs chain, pageAngle float64) (
 			box, alignment, angle = pageBox, pageAlignment, pageAngle
 		}
 	}
-	if math.Abs(angle) > maxLineAngle || box.Height < minLineHeight || box.Height > 2.4*glyphs.measureGlyphHeight() || alignment < minAlignment {
+	if math.Abs(angle) > maxLineAngle || box.Height < minLineHeight || box.Height > maxLineToGlyphRatio*glyphs.measureGlyphHeight() || alignment < minAlignment {
 		return candidate{}, false
 	}
 	factor := float64(int(1) << level)

@@ -21,7 +21,7 @@ func flattenLighting(gray *image.Gray, lineHeight int) {
 	invertImage(background)
 	for y := range gray.Rect.Dy() {
 		for x, value := range gray.Pix[y*gray.Stride : (y+1)*gray.Stride] {
-			brightness := interpolate(background, (float64(x)+0.5)/reduction, (float64(y)+0.5)/reduction)
+			brightness := interpolatePixel(background, (float64(x)+0.5)/reduction, (float64(y)+0.5)/reduction)
 			gray.Pix[y*gray.Stride+x] = uint8(255 - 255*max(0, int(brightness)-int(value))/max(minDivisor, int(brightness)))
 		}
 	}

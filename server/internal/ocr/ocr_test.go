@@ -27,7 +27,7 @@ func newRecognizer(t *testing.T) *ocr.Recognizer {
 	return ocr.New(runner.New(2))
 }
 
-func recognize(t *testing.T, picture *image.NRGBA, options ocr.Options) []ocr.Line {
+func recognizeLines(t *testing.T, picture *image.NRGBA, options ocr.Options) []ocr.Line {
 	t.Helper()
 	lines, err := newRecognizer(t).Recognize(t.Context(), picture, options)
 	if err != nil {
@@ -50,7 +50,7 @@ func TestRecognizeReadsText(t *testing.T) {
 		"rotated by 180°":  imaging.Rotate180(ocrtest.Render(ocrtest.Style{}, sign...)),
 	} {
 		t.Run(name, func(t *testing.T) {
-			if text := ocr.JoinLines(recognize(t, picture, ocr.Options{})); text != "Emergency exit\nKeep clear" {
+			if text := ocr.JoinLines(recognizeLines(t, picture, ocr.Options{})); text != "Emergency exit\nKeep clear" {
 				t.Errorf("text = %q", text)
 			}
 		})
@@ -66,7 +66,7 @@ func TestRecognizeOrdersLines(t *testing.T) {
 		"table of prices":  {[]string{"Onion soup\t8.50", "Apple tart\t7.20"}, "Onion soup 8.50\nApple tart 7.20"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			if text := ocr.JoinLines(recognize(t, ocrtest.Render(ocrtest.Style{Size: 24}, test.lines...), ocr.Options{})); text != test.expected {
+			if text := ocr.JoinLines(recognizeLines(t, ocrtest.Render(ocrtest.Style{Size: 24}, test.lines...), ocr.Options{})); text != test.expected {
 				t.Errorf("text = %q, expected %q", text, test.expected)
 			}
 		})
@@ -76,7 +76,7 @@ func TestRecognizeOrdersLines(t *testing.T) {
 func TestRecognizeReturnsTheBoxOfATiltedLine(t *testing.T) {
 	picture := ocrtest.Render(ocrtest.Style{Degrees: -10}, "Emergency exit")
 
-	box := recognize(t, picture, ocr.Options{})[0].Box
+	box := recognizeLines(t, picture, ocr.Options{})[0].Box
 
 	if math.Abs(box.Angle*180/math.Pi-10) > 1.5 || math.Abs(box.CenterX-float64(picture.Rect.Dx())/2) > 10 || box.Height > 45 {
 		t.Errorf("box = %+v, expected a centered line at 10 degrees", box)
@@ -84,7 +84,7 @@ func TestRecognizeReturnsTheBoxOfATiltedLine(t *testing.T) {
 }
 
 func TestRecognizeReturnsColors(t *testing.T) {
-	line := recognize(t, ocrtest.Render(ocrtest.Style{Ink: yellow, Paper: navy}, "Emergency exit"), ocr.Options{})[0]
+	line := recognizeLines(t, ocrtest.Render(ocrtest.Style{Ink: yellow, Paper: navy}, "Emergency exit"), ocr.Options{})[0]
 
 	if line.TextColor.R < 200 || line.TextColor.B > 90 || line.BackgroundColor.R > 40 || line.BackgroundColor.B < 80 {
 		t.Errorf("colors = %v on %v, expected yellow on navy", line.TextColor, line.BackgroundColor)
@@ -94,13 +94,13 @@ func TestRecognizeReturnsColors(t *testing.T) {
 func TestRecognizeRereadsInTheDetectedLanguage(t *testing.T) {
 	options := ocr.Options{DetectLanguage: func(string) string { return "fr" }}
 
-	if text := ocr.JoinLines(recognize(t, ocrtest.Render(ocrtest.Style{}, "Poulet rôti à la crème"), options)); text != "Poulet rôti à la crème" {
+	if text := ocr.JoinLines(recognizeLines(t, ocrtest.Render(ocrtest.Style{}, "Poulet rôti à la crème"), options)); text != "Poulet rôti à la crème" {
 		t.Errorf("text = %q", text)
 	}
 }
 
 func TestRecognizeFindsAnotherInstalledScript(t *testing.T) {
-	if text := ocr.JoinLines(recognize(t, ocrtest.Render(ocrtest.Style{}, "Выход из здания"), ocr.Options{})); text != "Выход из здания" {
+	if text := ocr.JoinLines(recognizeLines(t, ocrtest.Render(ocrtest.Style{}, "Выход из здания"), ocr.Options{})); text != "Выход из здания" {
 		t.Errorf("text = %q", text)
 	}
 }
@@ -113,7 +113,7 @@ func TestRecognizeFindsNoTextInAPictureWithout(t *testing.T) {
 		"one row":   imaging.New(2000, 1, color.Black),
 	} {
 		t.Run(name, func(t *testing.T) {
-			if lines := recognize(t, picture, ocr.Options{}); len(lines) > 0 {
+			if lines := recognizeLines(t, picture, ocr.Options{}); len(lines) > 0 {
 				t.Errorf("lines = %+v", lines)
 			}
 		})

@@ -7,6 +7,7 @@ import (
 	"slices"
 
 	"querent/internal/ocr/formula"
+	"querent/internal/ocr/glyph"
 )
 
 const (
@@ -24,7 +25,7 @@ type page struct {
 
 // extractPage returns the surroundings of the best candidate and of those in the same style.
 func extractPage(candidates []candidate) page {
-	const minGlyphsForAngle, minCorrection = 16, 0.015
+	const minGlyphsForScale, minGlyphsForAngle, minCorrection = 3, 16, 0.015
 	// The score of a candidate favors large shapes, such as the edge of a shadow.
 	measureRating := func(line candidate) float64 {
 		return line.quality * line.quality * float64(line.glyphCount) * math.Sqrt(line.box.Height)
@@ -37,7 +38,11 @@ func extractPage(candidates []candidate) page {
 		}
 	}
 	box.Width, box.Height = box.Width+10*best.box.Height, box.Height+4*best.box.Height
-	zoom := min(pageLineHeight/best.box.Height, maxPageEdge/max(box.Width, box.Height))
+	lineHeight := float64(pageLineHeight)
+	if best.glyphCount < minGlyphsForScale {
+		lineHeight *= 1.5 // The line may be the tall brackets around a fraction.
+	}
+	zoom := min(lineHeight/best.box.Height, maxPageEdge/max(box.Width, box.Height))
 	sheet := binarizePage(box, zoom, best)
 	// The baseline of a short formula says little about its tilt. Its bars say more.
 	if correction := formula.MeasureBarAngle(sheet.Shapes); best.glyphCount < minGlyphsForAngle && math.Abs(correction) > minCorrection {
@@ -51,19 +56,23 @@ func extractPage(candidates []candidate) page {
 func binarizePage(box Box, zoom float64, sample candidate) page {
 	const minPixelCount, maxShapeHeight = 5, 4 * pageLineHeight
 	gray := sample.extractDarkOnLight(box, zoom)
-	flattenLighting(gray, pageLineHeight)
+	flattenLighting(gray, max(pageLineHeight, int(zoom*sample.box.Height)))
 	split := splitTones(gray.Pix)
 	// A threshold above the midpoint keeps hairlines connected.
 	threshold := uint8(split.dark + 0.58*(split.light-split.dark))
 	sheet := page{box: box, zoom: zoom}
 	photoSize := sample.levels[0].Rect.Size()
 	sheet.LineHeight, sheet.Focus = zoom*sample.box.Height, sheet.toPage(float64(photoSize.X)/2, float64(photoSize.Y)/2)
+	isOutsidePhoto := func(point image.Point) bool {
+		x, y := box.toPicture(float64(point.X)/zoom-box.Width/2, float64(point.Y)/zoom-box.Height/2)
+		return !image.Pt(int(math.Floor(x)), int(math.Floor(y))).In(image.Rectangle{Max: photoSize})
+	}
 	for _, ink := range findDarkComponents(gray, threshold, minPixelCount) {
 		// Outside the photo its edge pixels repeat, so a glyph that the edge cuts reaches the edge of the page.
-		if !ink.bounds.In(gray.Rect.Inset(1)) {
-			sheet.ClippedShapes = append(sheet.ClippedShapes, ink.bounds)
+		if points := ink.listPoints(gray.Stride); !ink.bounds.In(gray.Rect.Inset(1)) {
+			sheet.ClippedShapes = append(sheet.ClippedShapes, glyph.GetBounds(slices.DeleteFunc(points, isOutsidePhoto)))
 		} else if ink.bounds.Dy() < maxShapeHeight {
-			sheet.Shapes = append(sheet.Shapes, ink.listPoints(gray.Stride))
+			sheet.Shapes = append(sheet.Shapes, points)
 		}
 	}
 	return sheet

@@ -5,12 +5,14 @@ import (
 	"image"
 	"regexp"
 	"slices"
+	"strings"
 
 	"querent/internal/ocr/formula"
 )
 
 const (
 	minProblemQuality = 0.6
+	minProseWordCount = 6
 	// maxFormulaShapeCount bounds the work on a photo that is a whole page or mostly texture.
 	maxFormulaShapeCount = 1500
 )
@@ -23,8 +25,22 @@ func HasFormula(text string) bool {
 }
 
 // ReadProblem returns the printed maths or physics problem in picture. Formulas are read glyph by
-// glyph, and words by Tesseract.
+// glyph, and words by Tesseract. A photo that reads badly is tried sideways and upside down.
 func (r *Recognizer) ReadProblem(ctx context.Context, picture *image.NRGBA, language string) (formula.Reading, error) {
+	upright, err := r.readUprightProblem(ctx, picture, language)
+	if err != nil || upright.Text != "" && !upright.IsDoubtful {
+		return upright, err
+	}
+	for _, rotation := range rotations {
+		rotated, err := r.readUprightProblem(ctx, rotation.rotate(picture), language)
+		if err != nil || !rotated.IsDoubtful && (HasFormula(rotated.Text) || len(strings.Fields(rotated.Text)) >= minProseWordCount) {
+			return rotated, err
+		}
+	}
+	return upright, nil
+}
+
+func (r *Recognizer) readUprightProblem(ctx context.Context, picture *image.NRGBA, language string) (formula.Reading, error) {
 	candidates := slices.DeleteFunc(selectBest(findCandidates(buildPyramid(picture, luminance), 0)), func(line candidate) bool { return line.quality < minProblemQuality })
 	if len(candidates) == 0 {
 		return formula.Reading{}, nil

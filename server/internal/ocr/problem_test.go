@@ -41,6 +41,8 @@ func TestReadProblem(t *testing.T) {
 		"fraction after words":          {markup: "Work out [3|4] + [1|6]", expected: "Work out 3/4 + 1/6"},
 		"mixed number":                  {markup: "2[1|2] + 3", expected: "(2 + 1/2) + 3"},
 		"arithmetic signs":              {markup: "1.5 × 8 ÷ 4", expected: "1.5 × 8 ÷ 4"},
+		"product with a bracket":        {markup: "2 × ( 7 − 3 )", expected: "2 × (7 - 3)"},
+		"unit with an exponent":         {markup: "A cart accelerates at 3 m/s^2 along the road", expected: "A cart accelerates at 3 m/s^2 along the road"},
 		"system":                        {markup: "2x + y = 7\n3x − y = 8\n4x + y = 13", expected: "2x + y = 7\n3x - y = 8\n4x + y = 13"},
 		"words and formula":             {markup: "Solve x^2 + 4x = 12 for x", expected: "Solve x^2 + 4x = 12 for x"},
 		"wrapped sentence":              {markup: "Tom has 12 apples and eats\nfive. How many are left?", expected: "Tom has 12 apples and eats five. How many are left?"},
@@ -68,13 +70,25 @@ func TestReadProblemReadsAPageInPerspectiveAndShadow(t *testing.T) {
 	}
 }
 
+func TestReadProblemReadsARotatedPhoto(t *testing.T) {
+	upright := ocrtest.Render(ocrtest.Style{}, "3x^2 + 7 = 55")
+	for name, picture := range map[string]*image.NRGBA{"sideways": imaging.Rotate90(upright), "upside down": imaging.Rotate180(upright)} {
+		t.Run(name, func(t *testing.T) {
+			if problem := readProblem(t, picture); problem != (formula.Reading{Text: "3x^2 + 7 = 55"}) {
+				t.Errorf("problem = %+v", problem)
+			}
+		})
+	}
+}
+
 func TestReadProblemIsDoubtful(t *testing.T) {
 	whole := ocrtest.Render(ocrtest.Style{}, "2x + 3 = 148")
 	for name, picture := range map[string]*image.NRGBA{
-		"unknown symbol":        ocrtest.Render(ocrtest.Style{}, "2x + 3 ≠ 11"),
-		"digit after a letter":  ocrtest.Render(ocrtest.Style{}, "x2 + 3 = 12"),
-		"digit cut by the edge": imaging.Crop(whole, image.Rect(0, 0, whole.Rect.Dx()-92, whole.Rect.Dy())),
-		"stain on a digit":      imaging.Paste(whole, imaging.New(20, 22, navy), image.Pt(whole.Rect.Dx()-124, 84)),
+		"unknown symbol":              ocrtest.Render(ocrtest.Style{}, "2x + 3 ≠ 11"),
+		"digit after a letter":        ocrtest.Render(ocrtest.Style{}, "x2 + 3 = 12"),
+		"digit cut by the edge":       imaging.Crop(whole, image.Rect(0, 0, whole.Rect.Dx()-92, whole.Rect.Dy())),
+		"superscript cut by the edge": imaging.Crop(ocrtest.Render(ocrtest.Style{}, "x^2 + 3 = 12"), image.Rect(0, 81, 400, 200)),
+		"stain on a digit":            imaging.Paste(whole, imaging.New(20, 22, navy), image.Pt(whole.Rect.Dx()-124, 84)),
 	} {
 		t.Run(name, func(t *testing.T) {
 			if problem := readProblem(t, picture); !problem.IsDoubtful {

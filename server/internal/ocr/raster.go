@@ -64,14 +64,14 @@ func (p pyramid) extract(box Box, zoom float64) *image.Gray {
 		startX, startY := box.toPicture(0.5/zoom-box.Width/2, (float64(y)+0.5)/zoom-box.Height/2)
 		for x := range crop.Stride {
 			distance := float64(x) / zoom
-			crop.Pix[y*crop.Stride+x] = interpolate(source, (startX+distance*cosine)/reduction, (startY+distance*sine)/reduction)
+			crop.Pix[y*crop.Stride+x] = interpolatePixel(source, (startX+distance*cosine)/reduction, (startY+distance*sine)/reduction)
 		}
 	}
 	return crop
 }
 
-// interpolate samples source bilinearly. Positions outside it take the nearest pixel.
-func interpolate(source *image.Gray, x, y float64) uint8 {
+// interpolatePixel samples source bilinearly. Positions outside it take the nearest pixel.
+func interpolatePixel(source *image.Gray, x, y float64) uint8 {
 	lastX, lastY := source.Rect.Dx()-1, source.Rect.Dy()-1
 	x, y = max(0, min(float64(lastX), x-0.5)), max(0, min(float64(lastY), y-0.5))
 	left, top := int(x), int(y)

@@ -81,7 +81,7 @@ func (c candidate) covers(other candidate) bool {
 // extends reports whether c continues line to the left or to the right, in the same style.
 func (c candidate) extends(line candidate) bool {
 	const maxAngleDifference, minJoinedQuality = 0.1, 0.6
-	const maxGap, minOverhang, maxReach, minHeight = 1.5, 0.3, 0.8, 0.55 // In heights of line.
+	const maxGap, minOverhang, maxReach, minHeight = 1.5, 0.3, 0.8, 0.45 // In heights of line.
 	if !c.isInChannelOf(line) || c.polarity != line.polarity || min(c.quality, line.quality) < minJoinedQuality ||
 		math.Abs(c.box.Angle-line.box.Angle) > maxAngleDifference {
 		return false

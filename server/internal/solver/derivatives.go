@@ -19,7 +19,7 @@ const (
 var (
 	derivativePattern = regexp.MustCompile(`(?is)^(?:(?:(\w+) )?derivative of|differentiate|derive|derivar?|derivada de|dérive[rz]?|dérivée de|مشتقة|اشتقّ?)[:\s]+(.+?)` +
 		`(?:,? (?:with respect to|wrt|w\.r\.t\.?|respecto (?:a|de)|par rapport à) (\pL))?$`)
-	leibnizPattern         = regexp.MustCompile(`^(?:\(d\)/\(d(\pL)\)|d/d(\pL))\s*(?:of )?(.+)$`)
+	leibnizPattern         = regexp.MustCompile(`^(?:\(d\)/\(d(\pL)\)|d/d(\pL)|\(d/\(d(\pL)\)\))\s*(?:of )?(.+)$`)
 	primePattern           = regexp.MustCompile(`^(\(.+\))'$|^(.+?)\s*を微分(?:しなさい|せよ|して)?$`)
 	functionLabelPattern   = regexp.MustCompile(`^(?:\pL\((\pL)\)|y) ?= ?`)
 	askedDerivativePattern = regexp.MustCompile(`(?i)^` + askedDerivative + `[,:]?\s+(?:(?:if|when|for|where|given|of|si)\s+)?` + functionDefinition + `$|` +
@@ -33,7 +33,7 @@ func readDerivative(r request) (step.Work, error) {
 	if match := derivativePattern.FindStringSubmatch(r.task); match != nil {
 		order, body, variable = numbers.ParseOrdinal(cmp.Or(match[1], "first")), match[2], match[3]
 	} else if match := leibnizPattern.FindStringSubmatch(r.task); match != nil {
-		body, variable = match[3], match[1]+match[2]
+		body, variable = match[4], match[1]+match[2]+match[3]
 	} else if match := primePattern.FindStringSubmatch(r.task); match != nil {
 		body = match[1] + match[2]
 	} else if match := askedDerivativePattern.FindStringSubmatch(r.task); match != nil {

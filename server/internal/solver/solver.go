@@ -109,13 +109,7 @@ func explainFailure(err error) (Status, step.Text) {
 }
 
 // FormatSteps returns each step as one line of text.
-func (s Solution) FormatSteps() []string {
-	lines := make([]string, len(s.work.Steps))
-	for index, current := range s.work.Steps {
-		lines[index] = s.locale.FormatStep(current)
-	}
-	return lines
-}
+func (s Solution) FormatSteps() []string { return s.locale.FormatSteps(s.work) }
 
 // CreateQuiz returns new problems of the same kind, or nil when s has no answer.
 func (s Solution) CreateQuiz(random *rand.Rand) []quiz.Item {

@@ -76,6 +76,7 @@ func TestSolveAlgebra(t *testing.T) {
 		{"double inequality", "1 < 2x + 3 ≤ 9", "x > −1 and x ≤ 3"},
 		{"second derivative", "second derivative of x^4", "12x²"},
 		{"recognized fraction", "(2x)/(3) = 4", "x = 6"},
+		{"recognized derivative", "(d/(dx))(x^3 + 2x)", "3x² + 2"},
 		{"exercise number", "3. 2x = 4", "x = 2"},
 	})
 }

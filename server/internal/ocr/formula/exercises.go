@@ -8,6 +8,7 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 )
 
 var (
@@ -26,11 +27,16 @@ func (r reader) cutLabel(symbols []symbol) (label string, body []symbol) {
 			continue
 		}
 		if labelPattern.MatchString(label) && r.needsSpace(last, symbol{text: next.text, bounds: next.bounds}, symbols[:length]) ||
-			bareLabelPattern.MatchString(label) && r.measureGap(last, next) > minBareLabelGap && !next.isOperator() && !next.isWord() {
+			bareLabelPattern.MatchString(label) && r.measureGap(last, next) > minBareLabelGap && !next.isOperator() && !continuesSentence(next) {
 			return label, symbols[length:]
 		}
 	}
 	return "", symbols
+}
+
+func continuesSentence(next symbol) bool {
+	first, _ := utf8.DecodeRuneInString(next.text)
+	return next.isWord() && !unicode.IsUpper(first)
 }
 
 // selectExercise returns, of a page with several labeled exercises, the one nearest to focus,

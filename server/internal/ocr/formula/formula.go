@@ -85,7 +85,7 @@ func Read(page Page) (reading Reading, mayHaveWords bool) {
 // mayBelongTo reports whether one of shapes has the size and position of a glyph of read.
 func (r reader) mayBelongTo(read line, shapes []image.Rectangle) bool {
 	height := int(r.digitHeight)
-	margin := image.Pt(height, height/4)
+	margin := image.Pt(2*height, height/4)
 	surroundings := image.Rectangle{Min: read.bounds.Min.Sub(margin), Max: read.bounds.Max.Add(margin)}
 	return slices.ContainsFunc(shapes, func(shape image.Rectangle) bool {
 		return shape.Dy() > height/3 && shape.Dy() < 2*height && shape.Overlaps(surroundings)
@@ -98,7 +98,7 @@ func estimateDigitHeight(symbols []symbol, lineHeight float64) float64 {
 	glyphs := selectSymbols(symbols, func(s symbol) bool { return s.getHeight() >= lineHeight/4 })
 	var heights []float64
 	for index := 0; index < len(glyphs); index += 1 + len(glyphs)/maxSampleCount {
-		if sample := classifyShape(glyphs[index]); !sample.isOperator() {
+		if sample := classifyShape(glyphs[index]); !sample.isOperator() && !sample.isGlyphOf(brackets+"|") {
 			heights = append(heights, sample.estimateFontHeight())
 		}
 	}

@@ -56,12 +56,22 @@ func (r reader) findNearestRow(rows [][]symbol, s symbol) (nearestIndex int, off
 	for index, row := range rows {
 		end, _ := slices.BinarySearchFunc(row, s.bounds.Min.X+1, func(other symbol, x int) int { return cmp.Compare(other.bounds.Min.X, x) })
 		for _, neighbor := range row[max(0, end-neighborCount):max(1, end)] {
-			if distance := math.Abs(neighbor.getCenterY()-s.getCenterY()) / r.digitHeight; distance < offset {
+			if distance := r.measureRowOffset(neighbor, s); distance < offset {
 				nearestIndex, offset = index, distance
 			}
 		}
 	}
 	return nearestIndex, offset
+}
+
+// measureRowOffset returns the vertical distance of s from its left neighbor, in digit heights. The
+// exponent of a tall bracket is at its top.
+func (r reader) measureRowOffset(neighbor, s symbol) float64 {
+	offset := math.Abs(neighbor.getCenterY() - s.getCenterY())
+	if neighbor.kind == unreadSymbol && neighbor.getHeight() > 1.8*r.digitHeight && r.measureGap(neighbor, s) < 1 && classifyShape(neighbor).isGlyphOf(")]") {
+		offset = min(offset, math.Abs(float64(neighbor.bounds.Min.Y)-s.getCenterY()))
+	}
+	return offset / r.digitHeight
 }
 
 func (r reader) isNextToRow(dot symbol, row []symbol) bool {

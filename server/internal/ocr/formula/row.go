@@ -44,7 +44,7 @@ func (r reader) formatRow(row []symbol) rowText {
 		}
 		if exponentLength > 0 {
 			exponent := r.formatRow(row[index+1 : index+1+exponentLength])
-			text.WriteString("^" + parenthesize(strings.ReplaceAll(exponent.text, " ", "")))
+			text.WriteString("^" + addParentheses(strings.ReplaceAll(exponent.text, " ", "")))
 			confidence, index = min(confidence, exponent.confidence), index+exponentLength
 		}
 		previous = current
@@ -76,7 +76,7 @@ func (r reader) resolveInContext(previous, current, next symbol, hasExponent boo
 	return current
 }
 
-// readCross tells the letter x from the multiplication sign, which has equal space on both sides.
+// readCross tells the letter x from the multiplication sign, which has space on both sides.
 func (r reader) readCross(previous, cross, next symbol, isBetweenOperands bool) symbol {
 	gapBefore, gapAfter := r.measureGap(previous, cross), r.measureGap(cross, next)
 	switch {
@@ -84,10 +84,12 @@ func (r reader) readCross(previous, cross, next symbol, isBetweenOperands bool) 
 		cross.text = "x"
 	case next.isDigit() || next.isWord() || next.kind == fractionSymbol:
 		cross.text = "×"
-	case gapAfter > gapBefore+0.15:
+	case min(gapBefore, gapAfter) > 0.3 && cross.timesShare > 0.5:
+		cross.text = "×"
+	case gapAfter > gapBefore+0.15 && gapBefore < 0.25:
 		cross.text = "x"
 	case min(gapBefore, gapAfter) > 0.3:
-		cross.text = "×"
+		cross.text, cross.confidence = "×", doubtfulConfidence
 	default:
 		cross.confidence *= max(cross.timesShare, 1-cross.timesShare)
 	}

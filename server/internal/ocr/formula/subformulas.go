@@ -26,7 +26,12 @@ func (r reader) groupSubformulas(symbols []symbol) []symbol {
 		}
 	}
 	// The remaining long bars are underlines and the rules of the paper.
-	return slices.DeleteFunc(symbols, func(s symbol) bool { return r.isBar(s) && s.getWidth() > 2.5*r.digitHeight })
+	return selectSymbols(symbols, func(s symbol) bool { return s.getWidth() < 2.5*r.digitHeight || !r.isBar(s) && !s.isFrameIn(symbols) })
+}
+
+// isFrameIn reports whether s is drawn around other symbols.
+func (s symbol) isFrameIn(symbols []symbol) bool {
+	return s.kind == unreadSymbol && len(selectSymbols(symbols, func(other symbol) bool { return other.bounds.In(s.bounds.Inset(2)) })) >= 2
 }
 
 func (r reader) readFraction(bar symbol, symbols []symbol) (fraction symbol, parts []symbol) {
@@ -43,7 +48,7 @@ func (r reader) readFraction(bar symbol, symbols []symbol) (fraction symbol, par
 		return symbol{}, nil
 	}
 	above, below := r.formatRow(r.readGlyphs(numerator)), r.formatRow(r.readGlyphs(denominator))
-	return symbol{kind: fractionSymbol, text: parenthesize(above.text) + "/" + parenthesize(below.text), confidence: min(above.confidence, below.confidence)}, parts
+	return symbol{kind: fractionSymbol, text: addParentheses(above.text) + "/" + addParentheses(below.text), confidence: min(above.confidence, below.confidence)}, parts
 }
 
 // findOperand returns the nearest row on the side of bar where measureGap is positive.
@@ -95,7 +100,7 @@ func (r reader) readRoot(sign symbol, symbols []symbol) (root symbol, parts []sy
 	return root, parts
 }
 
-func parenthesize(text string) string {
+func addParentheses(text string) string {
 	if atomPattern.MatchString(text) {
 		return text
 	}

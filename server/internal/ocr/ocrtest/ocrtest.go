@@ -72,7 +72,7 @@ func mustParseFont(file []byte) *opentype.Font {
 
 // ToPlainText returns what ReadProblem should read in the rendering of line.
 func ToPlainText(line string) string {
-	parenthesize := func(text string) string {
+	addParentheses := func(text string) string {
 		if atomPattern.MatchString(text) {
 			return text
 		}
@@ -80,7 +80,7 @@ func ToPlainText(line string) string {
 	}
 	line = fractionPattern.ReplaceAllStringFunc(line, func(fraction string) string {
 		parts := fractionPattern.FindStringSubmatch(fraction)
-		return parenthesize(parts[1]) + "/" + parenthesize(parts[2])
+		return addParentheses(parts[1]) + "/" + addParentheses(parts[2])
 	})
 	return strings.NewReplacer("−", "-", "²", "^2", "³", "^3").Replace(line)
 }

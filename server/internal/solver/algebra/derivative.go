@@ -61,7 +61,7 @@ func simplifyDerivative(node *expr.Node, variable string) (*expr.Node, error) {
 	if _, err := symbolic.Convert(node); err != nil {
 		return nil, err
 	}
-	canonical, err := symbolic.Convert(derive(node, variable))
+	canonical, err := symbolic.Convert(computeDerivative(node, variable))
 	if err != nil {
 		return nil, err
 	}
@@ -115,8 +115,8 @@ func chooseDerivativeRule(node *expr.Node, variable string) step.Message {
 	return step.StandardDerivative
 }
 
-// derive returns the derivative of node without simplifying it.
-func derive(node *expr.Node, variable string) *expr.Node {
+// computeDerivative returns the derivative of node without simplifying it.
+func computeDerivative(node *expr.Node, variable string) *expr.Node {
 	if !node.HasVariable(variable) {
 		return expr.NewInteger(0)
 	}
@@ -124,9 +124,9 @@ func derive(node *expr.Node, variable string) *expr.Node {
 	for index, operand := range node.Operands {
 		if node.Kind == expr.Root {
 			exponent := expr.New(expr.Quotient, expr.NewInteger(1), node.Operands[1])
-			return derive(expr.New(expr.Power, operand, exponent), variable)
+			return computeDerivative(expr.New(expr.Power, operand, exponent), variable)
 		}
-		derivatives[index] = derive(operand, variable)
+		derivatives[index] = computeDerivative(operand, variable)
 	}
 	switch node.Kind {
 	case expr.Variable:

@@ -32,9 +32,9 @@ func findIntermediate(node *expr.Node, useDecimals bool) *intermediate {
 	case node.Kind == expr.Product && isNumeric && hasFraction:
 		return multiplyFractions(node.Operands)
 	case node.Kind == expr.Product && slices.ContainsFunc(node.Operands, isSum):
-		return distribute(node.Operands, useDecimals)
+		return distributeFactors(node.Operands, useDecimals)
 	case node.Kind == expr.Power && isSum(first) && last.String() == "2":
-		return distribute([]*expr.Node{first, first}, useDecimals)
+		return distributeFactors([]*expr.Node{first, first}, useDecimals)
 	case node.Kind == expr.Quotient && last.Kind == expr.Number && last.IsFraction():
 		product := expr.New(expr.Product, first, expr.NewNumber(new(big.Rat).Inv(last.Value)))
 		return &intermediate{product, step.NewText(step.MultiplyByReciprocal), step.Multiply}
@@ -93,7 +93,7 @@ func removeBrackets(operands []*expr.Node, useDecimals bool) *intermediate {
 	return &intermediate{terms.ToNode(useDecimals), step.NewText(step.ApplySigns), step.CombineLikeTerms}
 }
 
-func distribute(factors []*expr.Node, useDecimals bool) *intermediate {
+func distributeFactors(factors []*expr.Node, useDecimals bool) *intermediate {
 	terms := symbolic.NewConstant(big.NewRat(1, 1))
 	for _, factor := range factors {
 		polynomial, err := symbolic.ConvertPolynomial(factor)

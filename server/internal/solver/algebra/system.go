@@ -29,7 +29,7 @@ func SolveSystem(problem []expr.Relation, target string) (step.Work, error) {
 	if len(variables) == 0 || max(len(variables), len(problem)) > maxUnknownCount || (target != "" && !slices.Contains(variables, target)) {
 		return step.Work{}, expr.ErrUnsupported
 	}
-	isolated, isConsistent, err := eliminate(&work, problem)
+	isolated, isConsistent, err := eliminateVariables(&work, problem)
 	if err != nil || !isConsistent {
 		work.Verdict = step.NoSolution
 		return work, err
@@ -88,8 +88,8 @@ func toLinearForm(relation expr.Relation) (linearForm, error) {
 	return form, nil
 }
 
-// eliminate isolates one unknown at a time and substitutes it into the remaining equations.
-func eliminate(work *step.Work, remaining []expr.Relation) (isolated []expr.Relation, isConsistent bool, err error) {
+// eliminateVariables isolates one unknown at a time and substitutes it into the remaining equations.
+func eliminateVariables(work *step.Work, remaining []expr.Relation) (isolated []expr.Relation, isConsistent bool, err error) {
 	remaining = slices.Clone(remaining)
 	for len(remaining) > 0 {
 		index, variable, form, err := choosePivot(remaining)

@@ -41,8 +41,8 @@ var (
 	}
 )
 
-// tokenize splits normalized text into tokens, followed by one endToken.
-func tokenize(text string) ([]token, error) {
+// tokenizeText splits normalized text into tokens, followed by one endToken.
+func tokenizeText(text string) ([]token, error) {
 	var tokens []token
 	// In nthRoot(8,3) the comma separates arguments and is not a decimal comma.
 	hasArgumentList := strings.Contains(strings.ToLower(text), "root(")

@@ -51,7 +51,7 @@ func newParser(text string) *parser {
 	if IsTooDeep(text) {
 		return &parser{err: ErrTooDeep}
 	}
-	tokens, err := tokenize(Normalize(text))
+	tokens, err := tokenizeText(Normalize(text))
 	return &parser{tokens: tokens, err: err}
 }
 

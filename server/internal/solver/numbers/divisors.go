@@ -29,7 +29,7 @@ func (e exponents) toNode() *expr.Node {
 	return expr.New(expr.Product, factors...)
 }
 
-func factorize(number *big.Int) (exponents, error) {
+func factorizeInteger(number *big.Int) (exponents, error) {
 	if number.Sign() <= 0 {
 		return nil, expr.ErrUnsupported
 	}
@@ -64,7 +64,7 @@ func combinePrimes(work step.Work, values []*big.Int, rule step.Message, choose 
 	chosen, expected := exponents{}, values[0]
 	for index, value := range values {
 		var err error
-		if factorizations[index], err = factorize(value); err != nil {
+		if factorizations[index], err = factorizeInteger(value); err != nil {
 			return step.Work{}, err
 		}
 		maps.Copy(chosen, factorizations[index])
@@ -91,7 +91,7 @@ func combinePrimes(work step.Work, values []*big.Int, rule step.Message, choose 
 
 // FindPrimeFactors writes an integer greater than 1 as a product of primes.
 func FindPrimeFactors(value *big.Int) (step.Work, error) {
-	factorization, err := factorize(value)
+	factorization, err := factorizeInteger(value)
 	if err != nil {
 		return step.Work{}, err
 	}

@@ -90,9 +90,9 @@ func assignGivens(letters []string, problem statement) ([]given, bool) {
 	return givens, true
 }
 
-// rearrange isolates a letter that occurs once, by inverting each operation around it. It takes the
+// isolateLetter isolates a letter that occurs once, by inverting each operation around it. It takes the
 // positive square root.
-func rearrange(equation expr.Relation, letter string) (*expr.Node, bool) {
+func isolateLetter(equation expr.Relation, letter string) (*expr.Node, bool) {
 	side, other := equation.Left, equation.Right
 	if other.HasVariable(letter) {
 		side, other = other, side

@@ -21,7 +21,7 @@ var signedLetters = []string{"a", "F"}
 
 // Solve solves a problem in normalized text, in prose or as "m = 4 kg, a = 3 m/s², F = ?".
 func Solve(text string) (step.Work, error) {
-	problem, isRead := read(text)
+	problem, isRead := readStatement(text)
 	if !isRead {
 		return step.Work{}, expr.ErrUnsupported
 	}
@@ -41,7 +41,7 @@ func Solve(text string) (step.Work, error) {
 
 func (p plan) execute(requestedUnit *units.Unit) (step.Work, error) {
 	unknown := getQuantity(p.unknown)
-	solution, isIsolated := rearrange(p.formula.equation, p.unknown)
+	solution, isIsolated := isolateLetter(p.formula.equation, p.unknown)
 	if !isIsolated {
 		return step.Work{}, expr.ErrUnsupported
 	}

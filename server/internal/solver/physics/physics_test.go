@@ -101,7 +101,7 @@ func TestEveryRearrangementYieldsPracticeProblems(t *testing.T) {
 	random := rand.New(rand.NewPCG(1, 1))
 	for _, current := range formulas {
 		for _, letter := range expr.ListVariables(current.equation.Left, current.equation.Right) {
-			_, isIsolated := rearrange(current.equation, letter)
+			_, isIsolated := isolateLetter(current.equation, letter)
 			successCount := 0
 			for attempt := 0; isIsolated && attempt < 60 && successCount < 3; attempt++ {
 				if _, err := CreatePractice([]string{current.equation.String(), letter}, random); err == nil {

@@ -40,7 +40,7 @@ func CreatePractice(variant []string, random *rand.Rand) (Practice, error) {
 	}
 	practice := Practice{Givens: strings.ReplaceAll(work.Steps[0].Math, "\n", "; "), Unknown: unknown.symbol, Work: work}
 	practice.Work.Steps = work.Steps[1:]
-	solution, _ := rearrange(practicePlan.formula.equation, practicePlan.unknown)
+	solution, _ := isolateLetter(practicePlan.formula.equation, practicePlan.unknown)
 	result := solution.Substitute(amounts)
 	first, last := amounts[practicePlan.givens[0].letter], amounts[practicePlan.givens[len(practicePlan.givens)-1].letter]
 	for _, mistake := range []*expr.Node{

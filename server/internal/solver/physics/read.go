@@ -47,8 +47,8 @@ var (
 	gravityCue      = regexp.MustCompile(`(?:\bg ?=|gravity(?: is| of| as)?) ?$`)
 )
 
-// read extracts the statement. It fails when any number has no unit, since it would go unused.
-func read(text string) (statement, bool) {
+// readStatement extracts the statement. It fails when any number has no unit, since it would go unused.
+func readStatement(text string) (statement, bool) {
 	var result statement
 	lowerCase := strings.ToLower(text)
 	if match := symbolPattern.FindStringSubmatch(text); match != nil {

@@ -119,10 +119,6 @@ func (d draft) toItem(locale step.Locale, random *rand.Rand) (item Item, isCompl
 		}
 	}
 	random.Shuffle(len(options), func(i, j int) { options[i], options[j] = options[j], options[i] })
-	lines := make([]string, len(d.work.Steps))
-	for index, current := range d.work.Steps {
-		lines[index] = locale.FormatStep(current)
-	}
-	item = Item{Question: locale.Translate(d.question), Options: options, CorrectIndex: slices.Index(options, answer), Explanation: strings.Join(lines, "\n")}
+	item = Item{Question: locale.Translate(d.question), Options: options, CorrectIndex: slices.Index(options, answer), Explanation: strings.Join(locale.FormatSteps(d.work), "\n")}
 	return item, len(options) == optionCount
 }

@@ -93,10 +93,14 @@ func (l Locale) FormatAnswer(work Work) string {
 	return l.messages[work.Verdict] + " (" + l.FormatInlineMath(work.Answer) + ")"
 }
 
-// FormatStep returns a step as one line of text.
-func (l Locale) FormatStep(step Step) string {
-	if step.Math == "" {
-		return l.Translate(step.Rule)
+// FormatSteps returns each step of work as one line of text.
+func (l Locale) FormatSteps(work Work) []string {
+	lines := make([]string, len(work.Steps))
+	for index, step := range work.Steps {
+		lines[index] = l.Translate(step.Rule)
+		if step.Math != "" {
+			lines[index] += ": " + l.FormatInlineMath(strings.ReplaceAll(step.Math, "\n", "; "))
+		}
 	}
-	return l.Translate(step.Rule) + ": " + l.FormatInlineMath(strings.ReplaceAll(step.Math, "\n", "; "))
+	return lines
 }

@@ -45,9 +45,9 @@ func applyOperation(node *expr.Node, operands []Fraction) (Fraction, error) {
 	case expr.Number:
 		return fromPolynomial(NewConstant(node.Value)), nil
 	case expr.Sum:
-		return fold(operands, Fraction.add)
+		return foldFractions(operands, Fraction.add)
 	case expr.Product:
-		return fold(operands, Fraction.Multiply)
+		return foldFractions(operands, Fraction.Multiply)
 	case expr.Quotient:
 		return operands[0].Divide(operands[1])
 	case expr.Negation:
@@ -73,7 +73,7 @@ func applyOperation(node *expr.Node, operands []Fraction) (Fraction, error) {
 
 func newOpaque(node *expr.Node) Fraction { return fromPolynomial(newAtom(node, big.NewRat(1, 1))) }
 
-func fold(operands []Fraction, combine func(Fraction, Fraction) (Fraction, error)) (Fraction, error) {
+func foldFractions(operands []Fraction, combine func(Fraction, Fraction) (Fraction, error)) (Fraction, error) {
 	result := operands[0]
 	for _, operand := range operands[1:] {
 		var err error

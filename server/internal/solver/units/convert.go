@@ -51,7 +51,7 @@ var plurals = map[string]string{
 	"millennium": "millennia", "acre": "acres", "cup": "cups", "bit": "bits",
 }
 
-func inflect(symbol, amount string) string {
+func inflectUnit(symbol, amount string) string {
 	if plural, isWord := plurals[symbol]; isWord && amount != "1" {
 		return plural
 	}
@@ -60,7 +60,7 @@ func inflect(symbol, amount string) string {
 
 func formatEquality(left string, value *big.Rat, symbol string) string {
 	text, isExact := FormatAmount(value)
-	symbol = inflect(symbol, text)
+	symbol = inflectUnit(symbol, text)
 	if isExact {
 		return left + " = " + text + " " + symbol
 	}
@@ -78,7 +78,7 @@ func Convert(amount *expr.Node, source, target Unit) (step.Work, error) {
 	}
 	work := step.Work{
 		Topic: step.Conversions, Variant: []string{source.Symbol, target.Symbol},
-		Problem: amount.String() + " " + inflect(source.Symbol, amount.String()) + " → " + inflect(target.Symbol, ""),
+		Problem: amount.String() + " " + inflectUnit(source.Symbol, amount.String()) + " → " + inflectUnit(target.Symbol, ""),
 	}
 	ratio := new(big.Rat).Quo(source.Factor, target.Factor)
 	inverse := new(big.Rat).Inv(ratio)

@@ -93,7 +93,7 @@ func hasOneNoun(groups []string) bool {
 	var nouns []string
 	for _, group := range groups {
 		if _, isNumber := new(big.Rat).SetString(group); !isNumber && group != "" {
-			nouns = append(nouns, stem(group))
+			nouns = append(nouns, getStem(group))
 		}
 	}
 	return len(slices.Compact(nouns)) <= 1

@@ -129,7 +129,7 @@ func (f fact) findSign(owner string) int {
 		return 0
 	case isLeaving && !f.clause.hasWord("of") || (isLeaving && (f.verb == "take" || lossVerbs[f.verb])):
 		return -1
-	case f.verb == stem("fly") || f.verb == "fall":
+	case f.verb == getStem("fly") || f.verb == "fall":
 		return 0
 	case lossVerbs[f.verb] && (isOwnAction || owner == "" || f.isPart):
 		return -1

@@ -13,7 +13,7 @@ type wordSet map[string]bool
 func newWordSet(words string) wordSet {
 	set := wordSet{}
 	for word := range strings.FieldsSeq(words) {
-		set[stem(word)] = true
+		set[getStem(word)] = true
 	}
 	return set
 }
@@ -35,7 +35,7 @@ var irregularForms = func() map[string]string {
 	return forms
 }()
 
-func stem(word string) string {
+func getStem(word string) string {
 	if base, isIrregular := irregularForms[word]; isIrregular {
 		word = base
 	}

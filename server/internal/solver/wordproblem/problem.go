@@ -48,7 +48,7 @@ func Interpret(text string) *Interpretation {
 	if interpretation := matchStockForm(text); interpretation != nil {
 		return interpretation
 	}
-	parsed, isParsed := parse(text)
+	parsed, isParsed := parseProblem(text)
 	if !isParsed || parsed.needsConversion() {
 		return nil
 	}
@@ -63,7 +63,7 @@ func Interpret(text string) *Interpretation {
 	return nil
 }
 
-func parse(text string) (problem, bool) {
+func parseProblem(text string) (problem, bool) {
 	sentences := splitSentences(text)
 	if len(sentences) == 0 {
 		return problem{}, false

@@ -43,7 +43,7 @@ func splitSentences(text string) []phrase {
 	sentences := []phrase{nil}
 	for _, word := range words {
 		current := token{word: strings.ToLower(word)}
-		current.stem, current.isName = stem(current.word), names[current.word]
+		current.stem, current.isName = getStem(current.word), names[current.word]
 		if sentenceEnds[current.stem] {
 			sentences = append(sentences, nil)
 			continue
@@ -68,7 +68,7 @@ func findNames(words []string) map[string]bool {
 	names := map[string]bool{}
 	for index, word := range words {
 		lowerCase := strings.ToLower(word)
-		wordStem := stem(lowerCase)
+		wordStem := getStem(lowerCase)
 		if word == lowerCase || functionWords[wordStem] || calendarNames[wordStem] || sentenceOpeners[wordStem] || index+1 == len(words) {
 			continue
 		}
@@ -77,7 +77,7 @@ func findNames(words []string) map[string]bool {
 		isAfterAmount := index > 0 && (unicode.IsDigit(rune(words[index-1][0])) || words[index-1] == "many")
 		if isAfterAmount {
 			names[lowerCase] = false
-		} else if _, isKnown := names[lowerCase]; !isKnown && (!isFirst || isVerb(next, stem(next)) || functionWords[stem(next)]) {
+		} else if _, isKnown := names[lowerCase]; !isKnown && (!isFirst || isVerb(next, getStem(next)) || functionWords[getStem(next)]) {
 			names[lowerCase] = true
 		}
 	}

@@ -44,7 +44,7 @@ func renderOutline(outline sfnt.Segments, size float64, random *rand.Rand) (poin
 	const margin = 8
 	bounds := outline.Bounds()
 	area := image.Rect(bounds.Min.X.Floor(), bounds.Min.Y.Floor(), bounds.Max.X.Ceil(), bounds.Max.Y.Ceil()).Inset(-margin)
-	coverage := rasterize(outline, newDistortion(size, random), area)
+	coverage := rasterizeOutline(outline, newDistortion(size, random), area)
 	// A pass adds 0.5 to the variance of the blur.
 	for range int(2*math.Pow(drawUniform(random, 0.01, 0.042)*size, 2) + 0.5) {
 		blurAlongAxis(coverage, 1)
@@ -59,8 +59,8 @@ func renderOutline(outline sfnt.Segments, size float64, random *rand.Rand) (poin
 	return points
 }
 
-// rasterize returns the ink of each pixel of area, from 0 to 1, row by row.
-func rasterize(outline sfnt.Segments, warp distortion, area image.Rectangle) []float64 {
+// rasterizeOutline returns the ink of each pixel of area, from 0 to 1, row by row.
+func rasterizeOutline(outline sfnt.Segments, warp distortion, area image.Rectangle) []float64 {
 	rasterizer := vector.NewRasterizer(area.Dx(), area.Dy())
 	for _, segment := range outline {
 		var xs, ys [3]float32
