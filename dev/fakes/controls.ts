@@ -66,6 +66,6 @@ export const TOGGLES = [
   { key: "isCameraDenied", label: "Camera denied" },
   { key: "isMicrophoneDenied", label: "Microphone denied" },
   { key: "isMicrophoneBusy", label: "Microphone busy" },
-  { key: "isMicrophoneSilent", label: "No speech for voice search" },
+  { key: "isMicrophoneSilent", label: "Microphone silent" },
   { key: "isSongUnknown", label: "Song at confidence 0.3" },
 ] as const;

@@ -41,7 +41,7 @@ export const UNVERIFIED_BUSINESS = createResultItem({
   business: { name: "Quick Stitch", category: "Tailor", hasPhone: true },
 });
 
-export const VERIFIED_BUSINESS = createResultItem({
+const VERIFIED_BUSINESS = createResultItem({
   title: "Alterations and zipper replacement",
   url: "http://stitchery.example/",
   source: "Stitchery",

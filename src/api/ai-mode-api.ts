@@ -4,12 +4,12 @@ import { postEventStream } from "./event-stream";
 import type { ResultItem, Schemas } from "./types";
 
 /** The one exception to the 30 s timeout: an image takes minutes on a server without a GPU. */
-export const IMAGE_TIMEOUT_MS = 180_000;
+const IMAGE_TIMEOUT_MS = 180_000;
 
 export type AnswerRequest = Schemas["AnswerRequest"];
 export type ServerMessage = Schemas["Message"];
-export type ServerThread = Schemas["Thread"];
-export type ImageProgress = Schemas["ProgressEvent"];
+type ServerThread = Schemas["Thread"];
+type ImageProgress = Schemas["ProgressEvent"];
 
 export interface AnswerListener {
   onLinks(links: ResultItem[]): void;

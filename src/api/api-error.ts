@@ -1,6 +1,6 @@
 import type { Problem } from "./types";
 
-export type ApiErrorKind = "unreachable" | "timeout" | "cancelled" | "http";
+type ApiErrorKind = "unreachable" | "timeout" | "cancelled" | "http";
 
 /** The only error with which a `SearchApi` method rejects. */
 export class ApiError extends Error {
@@ -20,8 +20,4 @@ export function getProblem(error: unknown): Problem | undefined {
 
 export function isUnreachable(error: unknown): boolean {
   return error instanceof ApiError && error.kind === "unreachable";
-}
-
-export function isCancelled(error: unknown): boolean {
-  return error instanceof ApiError && error.kind === "cancelled";
 }

@@ -6,7 +6,7 @@ export type FeedCard = Schemas["FeedCard"];
 export type FeedPage = Schemas["FeedPage"];
 export type Interest = Schemas["Interest"];
 
-export interface FeedRequest {
+interface FeedRequest {
   region: string;
   language: string;
   cursor?: string;

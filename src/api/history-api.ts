@@ -5,7 +5,7 @@ import type { Schemas } from "./types";
 export type SearchEntry = Schemas["SearchEntry"];
 
 /** Inclusive bounds as ISO 8601 times. Without `since`, the range starts with the history. */
-export interface HistoryRange {
+interface HistoryRange {
   since?: string;
   until: string;
 }

@@ -1,7 +1,7 @@
 import type { SearchApi } from "./search-api";
 
 type ApiMethod = (...parameters: unknown[]) => Promise<unknown>;
-export type Interceptor = (call: () => Promise<unknown>) => Promise<unknown>;
+type Interceptor = (call: () => Promise<unknown>) => Promise<unknown>;
 
 /** Returns a `SearchApi` that runs each call of `api` through `intercept`. */
 export function interceptCalls(api: SearchApi, intercept: Interceptor): SearchApi {

@@ -11,7 +11,7 @@ export type LensPrediction = Schemas["LensPrediction"];
 export type Barcode = Schemas["Barcode"];
 export type MatchType = Schemas["MatchType"];
 export type PhotoEffect = Schemas["PhotoEffect"];
-export type TransformRequest = Omit<Schemas["TransformRequest"], "image"> & { image: PhotoFile };
+type TransformRequest = Omit<Schemas["TransformRequest"], "image"> & { image: PhotoFile };
 
 export interface LensApi {
   analyzePhoto(request: LensRequest, signal?: AbortSignal): Promise<LensResult>;

@@ -7,7 +7,7 @@ import type { Schemas } from "./types";
 
 export type SongMatch = Schemas["SongMatch"];
 export type SongSourceType = Schemas["SongSourceType"];
-export type SongRequest = Omit<Schemas["SongRequest"], "audio"> & { audio: AudioClip };
+type SongRequest = Omit<Schemas["SongRequest"], "audio"> & { audio: AudioClip };
 
 export interface SongApi {
   /** Resolves to the closest songs, best first, whatever their confidence. */

@@ -5,7 +5,7 @@ import type { AudioClip } from "@/platform/recorder";
 import { postForm } from "./form-upload";
 import type { Schemas } from "./types";
 
-export type TranscriptionRequest = Omit<Schemas["TranscriptionRequest"], "audio"> & {
+type TranscriptionRequest = Omit<Schemas["TranscriptionRequest"], "audio"> & {
   audio: AudioClip;
 };
 

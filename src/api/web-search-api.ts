@@ -4,7 +4,7 @@ import type { Schemas } from "./types";
 
 export type SearchRequest = Schemas["SearchRequest"];
 export type SearchResponse = Schemas["SearchResponse"];
-export type SuggestionsRequest = Schemas["SuggestionsRequest"];
+type SuggestionsRequest = Schemas["SuggestionsRequest"];
 
 export interface WebSearchApi {
   checkHealth(): Promise<void>;

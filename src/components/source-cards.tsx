@@ -21,7 +21,7 @@ export function SourceCards({ sources }: { sources: ResultItem[] }): ReactElemen
       horizontal
       showsHorizontalScrollIndicator={false}
       className="grow-0"
-      contentContainerClassName={twMerge("min-w-full gap-2 px-4", sources.length === 1 && "w-full")}
+      contentContainerClassName={twMerge("grow gap-2 px-4", sources.length === 1 && "w-full")}
     >
       {sources.map((source, index) => (
         <Pressable

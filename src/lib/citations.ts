@@ -1,6 +1,6 @@
 import type { ResultItem } from "@/api/types";
 
-export type CitedSegment = { text: string } | { citationNumber: number };
+type CitedSegment = { text: string } | { citationNumber: number };
 
 const CITATION_PATTERN = / ?\[(\d+)\]/g;
 

@@ -11,7 +11,7 @@ export function removeUnverifiedPhone(text: string, item: ResultItem): string {
 }
 
 /** Removes an unverified number from every field of `item`, and records that it has one. */
-export function hideUnverifiedPhone<Item extends ResultItem>(item: Item): Item {
+function hideUnverifiedPhone<Item extends ResultItem>(item: Item): Item {
   if (!item.phone || item.isVerifiedBusiness) return item;
   const snippet = removeUnverifiedPhone(item.snippet, item);
   return {

@@ -12,7 +12,7 @@ export type ResultsParams = {
   query: string;
   inputType?: InputType;
   photoUri?: string;
-  /** Identifies one submission: its screen, its history entry and its place in the queue. */
+  /** Identifies one submission: its screen, its history entry and its position in the queue. */
   entryId?: string;
 };
 

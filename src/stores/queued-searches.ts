@@ -44,7 +44,7 @@ const queuedSearchSchema = z.object({
   response: responseSchema.optional(),
 });
 
-export type QueuedSearch = z.infer<typeof queuedSearchSchema>;
+type QueuedSearch = z.infer<typeof queuedSearchSchema>;
 
 /** The searches made offline, oldest first. Each stays until it is opened or cancelled. */
 export const useQueuedSearchStore = createPersistedStore({

@@ -3,6 +3,7 @@ import { ActivityIndicator, Pressable } from "react-native";
 import { twMerge } from "tailwind-merge";
 
 import { useColors } from "@/hooks/use-colors";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
@@ -35,6 +36,7 @@ export function Button({
   className,
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const { color, className: variantClassName } = VARIANTS[variant];
   return (
     <Pressable
@@ -51,7 +53,7 @@ export function Button({
       )}
     >
       {loading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
-      {icon && !loading && <Icon name={icon} size={18} color={color} />}
+      {icon && !loading && !isTextLarge && <Icon name={icon} size={18} color={color} />}
       <Text variant="button" color={color} className="shrink text-center">
         {label}
       </Text>

@@ -75,11 +75,13 @@ export function ListRow({
   onPress,
   className,
 }: ListRowProps): ReactElement {
-  const isValueStacked = useIsTextLarge();
+  const isTextLarge = useIsTextLarge();
+  // Between an icon and a control, a word in large text would not fit on one line.
+  const hasRoomForIcon = !isTextLarge || trailing === undefined;
   const contentClassName = "min-h-[52px] flex-1 flex-row items-center gap-3 px-4 py-2";
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && hasRoomForIcon && <Icon name={icon} color={iconColor} />}
       <View className="shrink grow items-start">
         <Text variant="answer" color={destructive ? "error" : "foreground"} numberOfLines={2}>
           {title}
@@ -89,9 +91,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
-        {value !== undefined && isValueStacked && <Text color="muted">{value}</Text>}
+        {value !== undefined && isTextLarge && <Text color="muted">{value}</Text>}
       </View>
-      {value !== undefined && !isValueStacked && (
+      {value !== undefined && !isTextLarge && (
         <Text color="muted" numberOfLines={1} className="max-w-[45%] shrink-0">
           {value}
         </Text>

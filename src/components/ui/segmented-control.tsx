@@ -6,7 +6,7 @@ import { useIsTextLarge } from "@/hooks/use-font-scale";
 
 import { Text } from "./text";
 
-export interface Option<Value extends string> {
+interface Option<Value extends string> {
   value: Value;
   label: string;
 }

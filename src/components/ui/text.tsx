@@ -33,7 +33,7 @@ const COLOR_CLASSES = {
 /** iOS aligns text by the system language, and mirrors only an explicit alignment for Arabic. */
 const ALIGNMENT_CLASS = Platform.OS === "ios" && "text-left";
 
-export type TextColor = keyof typeof COLOR_CLASSES;
+type TextColor = keyof typeof COLOR_CLASSES;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;

@@ -2,7 +2,7 @@ import { startOfDay } from "date-fns/startOfDay";
 
 import type { HistoryEntry } from "@/stores/history";
 
-export interface DaySection {
+interface DaySection {
   key: string;
   /** Local midnight, in milliseconds. */
   dayStart: number;

@@ -21,7 +21,7 @@ export function ProfileHeader({ onClose }: { onClose: () => void }): ReactElemen
       <View className="flex-row items-center gap-3">
         {!isTextLarge && <Avatar isLarge />}
         <View className="flex-1 items-start">
-          <Text role="heading" variant="section" numberOfLines={1} className="max-w-full">
+          <Text role="heading" variant="section" numberOfLines={2} className="max-w-full">
             {user?.displayName ?? t("profile.anonymous")}
           </Text>
           <Text variant="meta" color="muted" numberOfLines={2} className="max-w-full">
