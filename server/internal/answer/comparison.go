@@ -43,7 +43,7 @@ func (c *composer) selectSideQuotes(side, other finding) []passage.Quote {
 	}
 	for _, evidence := range ranked {
 		isQuoted := slices.ContainsFunc(quotes, func(quote passage.Quote) bool { return quote.Text == evidence.GetText() })
-		if isQuoted || !isProse(evidence) || !namesSide(evidence, evidence.GetText(), side, other) || passage.CountWords(evidence.GetText()) > remainingWords {
+		if isQuoted || !isInParagraph(evidence) || !namesSide(evidence, evidence.GetText(), side, other) || passage.CountWords(evidence.GetText()) > remainingWords {
 			continue
 		}
 		for _, quote := range c.selectLead([]passage.Evidence{evidence}, remainingWords) {

@@ -113,11 +113,11 @@ func (c *composer) selectSteps(part finding, ranked []passage.Evidence) (lead, s
 }
 
 func isIntroduction(evidence passage.Evidence) bool {
-	return isProse(evidence) && evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Block == 0
+	return isInParagraph(evidence) && evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Block == 0
 }
 
-func isProse(evidence passage.Evidence) bool {
-	return evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Kind == passage.Paragraph
+func isInParagraph(evidence passage.Evidence) bool {
+	return evidence.IsProse() && evidence.Match.Document.ListSentences()[evidence.SentenceIndex].Kind == passage.Paragraph
 }
 
 // selectLead returns the best sentence with as much of the rest of its paragraph as fits in maxWords.
@@ -162,7 +162,7 @@ func (c *composer) selectSupport(part finding, ranked []passage.Evidence, leadMa
 		isStrong := evidence.Score >= minSupportScore*ranked[0].Score && evidence.Coverage >= minSupportScore*ranked[0].Coverage &&
 			evidence.OwnCoverage >= minSupportOwnCoverage &&
 			passage.HasEnoughEvidence(part.retrieval.Query, []passage.Evidence{evidence})
-		if isStrong && isProse(evidence) && (isSpecific || !slices.Contains(usedMatches, evidence.Match)) && c.isNew(evidence.GetText()) &&
+		if isStrong && isInParagraph(evidence) && (isSpecific || !slices.Contains(usedMatches, evidence.Match)) && c.isNew(evidence.GetText()) &&
 			collectTerms(analyzer, evidence.GetText(), false).computeShareIn(leadTerms) < maxSharedTerms {
 			support, usedMatches = append(support, evidence), append(usedMatches, evidence.Match)
 		}

@@ -11,7 +11,7 @@ const (
 	maxIdeaSources    = 4
 	maxIdeasPerSource = 5
 	maxIdeaWords      = 45
-	minIdeaRelevance  = 0.6
+	minIdeaRelevance  = 0.3
 )
 
 // addIdeas writes a section per relevant page, with that page's main points as bullets.

@@ -38,7 +38,7 @@ func TestSplitQuestions(t *testing.T) {
 }
 
 func FuzzSplittingGivesNoBlankPart(f *testing.F) {
-	for _, seed := range []string{"the tea vs. a coffee?", "What is yeast and how does it work? Why is snow white?"} {
+	for _, seed := range []string{"the tea vs. a coffee?", "the  vs 00", "What is yeast and how does it work? Why is snow white?"} {
 		f.Add(seed)
 	}
 	f.Fuzz(func(t *testing.T, text string) {

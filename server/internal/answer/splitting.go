@@ -46,7 +46,7 @@ func compilePatterns(expressions ...string) []*regexp.Regexp {
 
 // splitComparison returns the two things that text compares, or nil.
 func splitComparison(text string) []string {
-	text = strings.TrimRight(text, "?？؟.!。 ")
+	text = strings.TrimRight(strings.Join(strings.Fields(text), " "), "?？؟.!。 ")
 	for _, pattern := range comparisonPatterns {
 		match := pattern.FindStringSubmatch(text)
 		if match == nil {

@@ -3,7 +3,6 @@ package index
 import (
 	"context"
 	"fmt"
-	"regexp"
 	"strings"
 	"unicode/utf8"
 
@@ -22,8 +21,6 @@ const (
 	maxCompletionRows = 200
 	headingMarker     = "## "
 )
-
-var titleSeparator = regexp.MustCompile(` [|–—·] | - |: `)
 
 // completion offers phrase to a query that is a prefix of key.
 type completion struct {
@@ -54,11 +51,7 @@ func ListCompletionKeys(text, language string, isPartial bool) (allWords string,
 }
 
 func listCompletions(page Page) []completion {
-	title := page.Title
-	if separator := titleSeparator.FindStringIndex(title); separator != nil {
-		title = title[:separator[0]]
-	}
-	completions := listPhraseCompletions(title, page.Language, maxTitleSuffixes)
+	completions := listPhraseCompletions(cutSubtitle(cutSiteName(page.Title)), page.Language, maxTitleSuffixes)
 	phraseCount := 1
 	for line := range strings.Lines(page.Text) {
 		phrase, isHeading := strings.CutPrefix(strings.TrimSpace(line), headingMarker)

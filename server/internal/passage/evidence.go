@@ -25,6 +25,7 @@ const (
 	openingBonus    = 0.5
 	// lengthPenalty is per token: of two equal matches, the shorter leaves room for more evidence.
 	lengthPenalty    = 0.002
+	fragmentPenalty  = 0.2
 	localWeightShare = 0.8
 )
 
@@ -54,6 +55,12 @@ type Evidence struct {
 // GetText returns the sentence.
 func (e Evidence) GetText() string {
 	return e.Match.Document.GetSentenceText(e.SentenceIndex)
+}
+
+// IsProse is false for a step, and for a fragment such as a caption, a price or a line of code.
+func (e Evidence) IsProse() bool {
+	sentence := e.Match.Document.ListSentences()[e.SentenceIndex]
+	return sentence.Kind != Step && !sentence.IsFragment
 }
 
 // RankEvidence returns the best declarative sentences of matches, best first.
@@ -154,7 +161,7 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 		if index > 0 && sentences[index-1].Block == sentence.Block {
 			context.previous = collectWords(groups[index-1])
 		}
-		opening := r.scoreOpening(match.Document, index, context, groups)
+		opening := r.scoreOpening(match, index, context, groups)
 		if (context.own|context.previous == 0 && opening == 0) || !isQuotable(match.Document, sentence) {
 			continue
 		}
@@ -169,11 +176,17 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 			contextWords:      context.own | context.heading | context.title | context.paragraph,
 			adjacentPairCount: countAdjacentPairs(groups[index]),
 		}
+		if index == 0 && evidence.isDirectAnswer {
+			evidence.adjacentPairCount = max(evidence.adjacentPairCount, countAdjacentPairs(match.TitleOccurrences))
+		}
 		evidence.Score = context.computeCoverage(r.weights) +
 			adjacencyBonus*float64(evidence.adjacentPairCount)/float64(max(1, len(r.weights)-1)) +
 			relevanceBonus*match.Relevance +
 			openingBonus*opening -
 			lengthPenalty*float64(sentence.EndToken-sentence.FirstToken)
+		if sentence.IsFragment {
+			evidence.Score -= fragmentPenalty
+		}
 		if r.answerType != anyAnswer && containsAnswerType(r.answerType, match.Document, index, groups[index]) {
 			evidence.Score += answerTypeBonus
 		}
@@ -182,27 +195,33 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 	return ranked
 }
 
-// scoreOpening is 1 for the first sentence of a page whose title has every query word, and of a
-// section whose heading has just those words. It is 0 for any sentence that opens neither.
-func (r evidenceRanker) scoreOpening(document *Document, sentenceIndex int, context sentenceContext, groups [][]Occurrence) float64 {
+// scoreOpening is 1 for the first sentence of a page or section whose title has just the query's
+// words, and less when words are missing or added. It is 0 for any sentence that opens neither.
+func (r evidenceRanker) scoreOpening(match *Match, sentenceIndex int, context sentenceContext, groups [][]Occurrence) float64 {
 	const strictness = 3
+	document := match.Document
 	heading := document.ListSentences()[sentenceIndex].Heading
 	switch {
 	case sentenceIndex == 0:
-		return math.Pow(context.title.sumWeights(r.globalWeights), strictness)
+		precision := min(1, float64(len(match.TitleOccurrences))/float64(max(1, countContentTokens(document.TitleTokens))))
+		return math.Pow(context.title.sumWeights(r.globalWeights), strictness) * (minDirectOpening + (1-minDirectOpening)*precision*precision)
 	case sentenceIndex == heading+1 && context.heading != 0:
-		contentCount := 0
-		for _, token := range document.getSentenceTokens(heading) {
-			if token.Kind != analysis.StopWord {
-				contentCount++
-			}
-		}
-		precision := min(1, float64(len(groups[heading]))/float64(contentCount))
+		precision := min(1, float64(len(groups[heading]))/float64(countContentTokens(document.getSentenceTokens(heading))))
 		recall := (context.heading | context.title).sumWeights(r.globalWeights)
 		return math.Pow(recall*precision, strictness)
 	default:
 		return 0
 	}
+}
+
+func countContentTokens(tokens []analysis.Token) int {
+	count := 0
+	for _, token := range tokens {
+		if token.Kind != analysis.StopWord {
+			count++
+		}
+	}
+	return count
 }
 
 // countAdjacentPairs counts the pairs of consecutive query words that are also neighbours in the sentence.

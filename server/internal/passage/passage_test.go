@@ -125,6 +125,11 @@ func TestSelectQuotes(t *testing.T) {
 			[]string{"Our shop does zipper repair daily."},
 		},
 		{
+			"a sentence goes before a line of code", "json dumps", "",
+			">>> print(json.dumps(data, indent=4))\nCall json.dumps to turn an object into text.", 80,
+			[]string{"Call json.dumps to turn an object into text."},
+		},
+		{
 			"a question about a quantity prefers a number", "how long to boil eggs", "",
 			"Boil eggs in a deep pan.\nBoil eggs for seven whole minutes.", 6,
 			[]string{"Boil eggs for seven whole minutes."},

@@ -3,8 +3,6 @@ package passage
 import (
 	"slices"
 	"strings"
-	"unicode"
-	"unicode/utf8"
 
 	"querent/internal/analysis"
 )
@@ -12,6 +10,8 @@ import (
 const (
 	// minRelativeScore is the fraction of the best sentence's score that a further sentence needs.
 	minRelativeScore = 0.35
+	// minPeerRelevance is the Match.Relevance from which a page answers as well as the best one.
+	minPeerRelevance = 0.85
 
 	// maxSharedTerms is the share of a sentence's terms above which it only repeats an earlier one.
 	maxSharedTerms = 0.7
@@ -59,7 +59,7 @@ func SelectQuotes(query Query, ranked []Evidence, maxWords int) []Quote {
 }
 
 // focusOnDirectAnswers keeps an answer on its subject. When the best sentence is a direct answer,
-// it returns that sentence's paragraph followed by the direct answers of other pages that name the subject.
+// it returns that sentence's paragraph followed by the direct answers of equally relevant pages that name the subject.
 func focusOnDirectAnswers(ranked []Evidence) []Evidence {
 	if len(ranked) == 0 || !ranked[0].isDirectAnswer {
 		return ranked
@@ -70,7 +70,7 @@ func focusOnDirectAnswers(ranked []Evidence) []Evidence {
 		focused = append(focused, next)
 	}
 	for _, evidence := range ranked {
-		if evidence.isDirectAnswer && evidence.words != 0 && !slices.ContainsFunc(focused, func(kept Evidence) bool { return kept.Match == evidence.Match }) {
+		if evidence.isDirectAnswer && evidence.words != 0 && evidence.Match.Relevance >= minPeerRelevance && !slices.ContainsFunc(focused, func(kept Evidence) bool { return kept.Match == evidence.Match }) {
 			focused = append(focused, evidence)
 		}
 	}
@@ -86,7 +86,8 @@ func SelectSentences(ranked []Evidence, maxWords int) []Quote {
 		if evidence.Score < minRelativeScore*ranked[0].Score || remainingWords < minSentenceTokens {
 			break
 		}
-		if (len(quotes) > 0 && needsItsList(evidence)) || slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {
+		// A step or a fragment reads wrongly among sentences, though it can be the answer itself.
+		if (len(quotes) > 0 && !evidence.IsProse()) || slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {
 			continue
 		}
 		additions, position := listAdditions(evidence, quotes)
@@ -95,14 +96,6 @@ func SelectSentences(ranked []Evidence, maxWords int) []Quote {
 		remainingWords -= countQuotedWords(additions)
 	}
 	return quotes
-}
-
-// needsItsList is true for a step, and for an item that is not a sentence. Either reads wrongly
-// among sentences, though it can be the answer itself.
-func needsItsList(evidence Evidence) bool {
-	sentence := evidence.Match.Document.ListSentences()[evidence.SentenceIndex]
-	last, _ := utf8.DecodeLastRuneInString(evidence.Match.Document.Text[:sentence.End])
-	return sentence.Kind == Step || (sentence.Kind == Item && !unicode.IsPunct(last))
 }
 
 // QuoteEvidence returns the evidence's sentence, preceded by those that it refers back to. It

@@ -30,6 +30,8 @@ type Sentence struct {
 	Start, End           int
 	FirstToken, EndToken int
 	Kind                 BlockKind
+	// IsFragment is true when the text lacks closing punctuation.
+	IsFragment bool
 	// Block is the index of the sentence's block, and Heading the index of the heading above it.
 	Block, Heading int
 }
@@ -61,6 +63,7 @@ func splitSentences(text string, tokens []analysis.Token) []Sentence {
 				continue
 			}
 			sentence := Sentence{Start: current.start + start, End: current.start + end, Kind: current.kind, Block: blockIndex, Heading: heading}
+			sentence.IsFragment = !endsWithTerminator(blockText[:end])
 			sentence.FirstToken = findTokenAt(tokens, tokenIndex, sentence.Start)
 			sentence.EndToken = findTokenAt(tokens, sentence.FirstToken, sentence.End)
 			start, tokenIndex = segments.End(), sentence.EndToken
@@ -111,6 +114,12 @@ func cutBlockMarker(line string) (content string, kind BlockKind) {
 	default:
 		return line, Paragraph
 	}
+}
+
+func endsWithTerminator(text string) bool {
+	last, _ := utf8.DecodeLastRuneInString(strings.TrimRight(text, `"'”’»)]」）`))
+	// Thai and Lao sentences end without punctuation.
+	return unicode.In(last, unicode.Sentence_Terminal, unicode.Thai, unicode.Lao)
 }
 
 // endsWithAbbreviation is true for "Dr.", for an initial such as "J." and for "U.S.".

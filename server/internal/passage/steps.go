@@ -42,7 +42,6 @@ func ListSteps(query Query, match *Match) []Quote {
 // that stops early would mislead. That page's direct answer goes before them, and another page's
 // after them, where they fit.
 func selectSteps(query Query, ranked []Evidence, maxWords int) []Quote {
-	const minRelevance = 0.85
 	if len(query.Words) < 2 || asksForFact(query.Text) {
 		return nil
 	}
@@ -50,7 +49,7 @@ func selectSteps(query Query, ranked []Evidence, maxWords int) []Quote {
 	var visited []*Match
 	for _, evidence := range ranked {
 		match := evidence.Match
-		if slices.Contains(visited, match) || match.Relevance < minRelevance || (steps != nil && match.Relevance <= steps[0].Match.Relevance) {
+		if slices.Contains(visited, match) || match.Relevance < minPeerRelevance || (steps != nil && match.Relevance <= steps[0].Match.Relevance) {
 			continue
 		}
 		visited = append(visited, match)

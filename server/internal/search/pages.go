@@ -23,6 +23,7 @@ type loadedPage struct {
 	getFrequentTerms func() []index.WeightedTerm
 	// phoneKeys identifies the numbers that the page lists or quotes.
 	phoneKeys []string
+	isListing bool
 }
 
 func newPageCache() *cache.Cache[int64, *loadedPage] {
@@ -37,7 +38,7 @@ func newPageCache() *cache.Cache[int64, *loadedPage] {
 func newLoadedPage(page index.Page) *loadedPage {
 	document := passage.NewDocument(page.Title, page.Text, page.Language)
 	getFrequentTerms := sync.OnceValue(func() []index.WeightedTerm { return listFrequentTerms(document) })
-	return &loadedPage{Page: page, document: document, getFrequentTerms: getFrequentTerms, phoneKeys: listPhoneKeys(page)}
+	return &loadedPage{Page: page, document: document, getFrequentTerms: getFrequentTerms, phoneKeys: listPhoneKeys(page), isListing: isListing(page.Text)}
 }
 
 // loadHits returns a Hit for each candidate, in order.

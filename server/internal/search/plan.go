@@ -23,6 +23,8 @@ type queryToken struct {
 	text  string
 	kind  analysis.Kind
 	terms []analysis.Term
+	// mainTerm is the word's term in the language of the query.
+	mainTerm analysis.Term
 	// isAlwaysIndexed is false when some analyzer drops the word as a stop word.
 	isAlwaysIndexed bool
 }
@@ -39,7 +41,8 @@ type queryPlan struct {
 func planQuery(ctx context.Context, snapshot *index.Snapshot, request Request) (*queryPlan, error) {
 	plan := &queryPlan{parsed: parseQuery(request.Query), lookup: index.Query{Language: request.Language, SpamLimit: SpamLimit, Limit: maxCandidates}}
 	analyzers := listQueryAnalyzers(snapshot, request.Language)
-	words, err := weighWords(ctx, snapshot, selectContentTokens(tokenizeQuery(plan.parsed.text, analyzers)))
+	tokens := tokenizeQuery(plan.parsed.text, analyzers)
+	words, err := weighWords(ctx, snapshot, selectContentTokens(tokens))
 	if err != nil {
 		return nil, err
 	}
@@ -49,6 +52,7 @@ func planQuery(ctx context.Context, snapshot *index.Snapshot, request Request) (
 			plan.lookup.Terms = append(plan.lookup.Terms, index.WeightedTerm{Term: term, Weight: word.Weight})
 		}
 	}
+	plan.lookup.Terms = append(plan.lookup.Terms, listTitleTerms(tokens, words)...)
 	plan.addOperators(analyzers)
 	return plan, nil
 }
@@ -112,7 +116,7 @@ func tokenizeQuery(text string, analyzers []analysis.Analyzer) []queryToken {
 		for tokenIndex, token := range analyzed {
 			current := &tokens[tokenIndex]
 			if score > bestScore {
-				current.text, current.kind = text[token.Start:token.End], token.Kind
+				current.text, current.kind, current.mainTerm = text[token.Start:token.End], token.Kind, token.Term
 			}
 			if !slices.Contains(current.terms, token.Term) {
 				current.terms = append(current.terms, token.Term)

@@ -19,6 +19,7 @@ const (
 	passageTokenCount = 50
 	// maxProximityDistance is in tokens.
 	maxProximityDistance = 5
+	listingFactor        = 0.6
 
 	// maxRecencyBoost is for a page published now. It halves every recencyHalfLife.
 	maxRecencyBoost = 0.6
@@ -30,14 +31,17 @@ var timeSensitiveWords = strings.Fields(`latest news today tonight tomorrow yest
 
 var unspacedTimeSensitiveWords = strings.Fields("最新 今日 今天 新闻 ニュース")
 
-// rerankHits reorders hits by what only their text shows: term proximity, the vocabulary that the
-// best pages share and, for a time-sensitive query, their age.
+// rerankHits reorders hits by what only their text shows: term proximity, being a mere listing, the
+// vocabulary that the best pages share and, for a time-sensitive query, their age.
 func rerankHits(snapshot *index.Snapshot, query passage.Query, hits []*Hit, now time.Time) {
 	if len(hits) == 0 {
 		return
 	}
 	for _, hit := range hits {
 		hit.score += hit.candidate.LanguageFactor * (proximityWeight*scoreProximity(query, hit) + passageWeight*scoreBestPassage(query, hit.Match))
+		if hit.page.isListing {
+			hit.score *= listingFactor
+		}
 	}
 	sortHits(hits)
 	addFeedbackScores(snapshot, query, hits)
@@ -102,6 +106,19 @@ func scoreBestPassage(query passage.Query, match *passage.Match) float64 {
 		bestScore = max(bestScore, score)
 	}
 	return bestScore
+}
+
+// isListing is true for a long page of short lines, such as an index or a table of contents, which
+// has the words of almost any query and answers none.
+func isListing(text string) bool {
+	const minLineCount, minProseLineBytes, maxProseShare = 200, 120, 0.1
+	lineCount, proseBytes := 0, 0
+	for line := range strings.Lines(text) {
+		if lineCount++; len(line) >= minProseLineBytes {
+			proseBytes += len(line)
+		}
+	}
+	return lineCount >= minLineCount && float64(proseBytes) < maxProseShare*float64(len(text))
 }
 
 func isTimeSensitive(text string, now time.Time) bool {

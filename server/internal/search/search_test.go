@@ -103,6 +103,32 @@ func TestAdjacentQueryWordsRankHigher(t *testing.T) {
 	expectRanking(t, service, Request{Query: "zipper slider"}, "adjacent", "apart")
 }
 
+func TestPageThatTheQueryNamesRanksFirst(t *testing.T) {
+	service := newTestService(t,
+		index.Page{URL: "https://a.example/parties", Title: "Parties to the Paris Agreement", Text: "The Paris Agreement has 195 parties, which signed it in 2016."},
+		index.Page{URL: "https://b.example/film", Title: "Paris Agreement (film)", Text: "A film about the Paris Agreement."},
+		index.Page{URL: "https://c.example/treaty", Title: "Paris Agreement - Wiki", Text: "A treaty on climate change that most countries signed in New York."},
+		index.Page{URL: "https://d.example/letter", Text: "A signed letter."},
+		index.Page{URL: "https://e.example/book", Text: "Signed copies of a book."},
+		index.Page{URL: "https://f.example/integer", Text: "The range of a signed integer."},
+	)
+	for _, query := range []string{"paris agreement", "what is the Paris Agreement?", "who signed the paris agreement"} {
+		t.Run(query, func(t *testing.T) {
+			if names := listNames(mustSearch(t, service, Request{Query: query})); names[0] != "treaty" {
+				t.Errorf("results = %v, expected treaty first", names)
+			}
+		})
+	}
+}
+
+func TestTableOfContentsRanksBelowProse(t *testing.T) {
+	service := newTestService(t,
+		index.Page{URL: "https://a.example/contents", Text: strings.Repeat("- Zipper slider\n", 300)},
+		index.Page{URL: "https://b.example/guide", Text: strings.Repeat("A worn zipper slider lets the teeth part. ", 20)},
+	)
+	expectRanking(t, service, Request{Query: "zipper slider"}, "guide", "contents")
+}
+
 func TestUserLanguageRanksHigher(t *testing.T) {
 	service := newTestService(t,
 		index.Page{URL: "https://a.example/english", Language: "en", Text: "Berlin capital city"},
