@@ -36,7 +36,7 @@ export function ScreenHeader({
     <View className="min-h-14 flex-row items-center gap-1 px-2">
       {leading}
       <View className="flex-1 items-start">
-        <Text role="heading" variant="cardTitle" numberOfLines={1}>
+        <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
       </View>

@@ -48,7 +48,12 @@ function SearchForm({
           />
         </View>
       </SlideIn>
-      <SuggestionList text={text} onSubmit={submitQuery} onInsert={setText} />
+      <SuggestionList
+        text={text}
+        hasAttachment={attachment !== undefined}
+        onSubmit={submitQuery}
+        onInsert={setText}
+      />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { useSuggestions } from "./use-suggestions";
 
 interface SuggestionListProps {
   text: string;
+  hasAttachment: boolean;
   onSubmit: (query: string) => void;
   onInsert: (text: string) => void;
 }
@@ -38,13 +39,18 @@ function SuggestionText({ query, typedText }: { query: string; typedText: string
   );
 }
 
-export function SuggestionList({ text, onSubmit, onInsert }: SuggestionListProps): ReactElement {
+export function SuggestionList({
+  text,
+  hasAttachment,
+  onSubmit,
+  onInsert,
+}: SuggestionListProps): ReactElement {
   const { t } = useTranslation("search");
   const suggestions = useSuggestions(text);
   const isBoxEmpty = text.trim() === "";
   return (
     <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-      {isBoxEmpty && <ShortcutChips />}
+      {isBoxEmpty && !hasAttachment && <ShortcutChips />}
       {isBoxEmpty && suggestions.length > 0 && (
         <View className="px-9 pb-1 pt-4">
           <SectionTitle title={t("suggestions.recent")} />
