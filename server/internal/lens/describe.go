@@ -67,7 +67,7 @@ func (s *Service) readTextOrFormula(ctx context.Context, picture *image.NRGBA, l
 	if err != nil || s.TextRecognizer == nil || text != "" && !ocr.HasFormula(text) {
 		return text, err
 	}
-	problem, err := s.TextRecognizer.ReadProblem(ctx, picture, language)
+	problem, err := s.TextRecognizer.ReadProblem(ctx, picture, ocr.Options{Language: language, IsIncidental: true})
 	if !problem.IsDoubtful && (text != "" || ocr.HasFormula(problem.Text)) {
 		return problem.Text, err
 	}

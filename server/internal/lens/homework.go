@@ -4,6 +4,7 @@ import (
 	"context"
 	"math/rand/v2"
 
+	"querent/internal/ocr"
 	"querent/internal/ocr/formula"
 	"querent/internal/search"
 	"querent/internal/solver"
@@ -59,5 +60,5 @@ func (s *Service) readProblem(ctx context.Context, request Request) (formula.Rea
 	if err != nil {
 		return formula.Reading{}, err
 	}
-	return s.TextRecognizer.ReadProblem(ctx, picture, request.Language)
+	return s.TextRecognizer.ReadProblem(ctx, picture, ocr.Options{Language: request.Language})
 }

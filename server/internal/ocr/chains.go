@@ -18,17 +18,19 @@ const (
 	maxGlyphAspect   = 14
 	minGlyphPixels   = 6
 
-	maxHeightRatio      = 2.3
-	maxGapInHeights     = 1.7
-	maxLuminanceGap     = 60
-	minVerticalOverlap  = 0.55
-	minWidthForOwnAngle = 3 // In line heights.
+	maxHeightRatio       = 2.3
+	maxGapInHeights      = 1.7
+	maxLuminanceGap      = 60
+	minVerticalOverlap   = 0.55
+	minTrimmedGlyphCount = 4
+	minWidthForOwnAngle  = 3 // In line heights.
 )
 
 // chain is a left-to-right sequence of components that may be the glyphs of a line.
 type chain []component
 
-// findChains returns the chains of one pyramid level. A lone glyph is a chain too.
+// findChains returns the chains of one pyramid level. A lone glyph is a chain too, and a chain
+// that may have a pictogram is returned with and without it.
 func findChains(gray *image.Gray, level int) []chain {
 	minHeight := minGlyphHeight
 	if level > 0 {
@@ -57,7 +59,34 @@ func findChains(gray *image.Gray, level int) []chain {
 		}
 		chains[bestIndex] = append(chains[bestIndex], glyph)
 	}
+	for _, glyphs := range slices.Clone(chains) {
+		if trimmed := glyphs.trimPictograms(); len(trimmed) < len(glyphs) && len(trimmed) >= minTrimmedGlyphCount {
+			chains = append(chains, trimmed)
+		}
+	}
 	return chains
+}
+
+// trimPictograms returns c without the arrows and pictograms that signs have next to their words:
+// the shapes at its ends that are taller than most of the others.
+func (c chain) trimPictograms() chain {
+	const minHeightRatio, minAspect, maxPartCount = 1.2, 0.55, 2
+	heights := c.listSortedHeights()
+	minHeight := minHeightRatio * heights[len(heights)*7/10]
+	isPictogram := func(glyph component) bool {
+		return float64(glyph.bounds.Dy()) > minHeight && float64(glyph.bounds.Dx()) > minAspect*float64(glyph.bounds.Dy())
+	}
+	// A pictogram is a figure and perhaps its frame, so the shape at the very end may be narrow.
+	start, end := 0, len(c)
+	for index := range min(maxPartCount, len(c)/2) {
+		if isPictogram(c[index]) {
+			start = index + 1
+		}
+		if isPictogram(c[len(c)-1-index]) {
+			end = len(c) - 1 - index
+		}
+	}
+	return c[start:end]
 }
 
 func (c chain) getLast() component { return c[len(c)-1] }
@@ -120,12 +149,15 @@ func (c chain) estimateAngle() (angle float64, isReliable bool) {
 	return math.Atan(slope), len(c) >= 5 && xs[len(c)-1]-xs[0] >= minWidthForOwnAngle*glyphHeight
 }
 
-func (c chain) measureGlyphHeight() float64 {
+func (c chain) measureGlyphHeight() float64 { return c.listSortedHeights()[len(c)/2] }
+
+func (c chain) listSortedHeights() []float64 {
 	heights := make([]float64, len(c))
 	for index, glyph := range c {
 		heights[index] = float64(glyph.bounds.Dy())
 	}
-	return computeMedian(heights)
+	slices.Sort(heights)
+	return heights
 }
 
 // measureBox returns the box of c at angle, and the share of its glyphs that stand on one baseline.

@@ -92,7 +92,8 @@ func (r reading) isLineOfPage(pageLineHeight float64) bool {
 // removeOverlaps returns readings, best first, without the lines and words that a better one covers.
 func removeOverlaps(readings []reading) (kept []reading) {
 	measureScore := func(read reading) float64 {
-		return read.measureConfidence() * float64(countAlphanumerics(read.getText()))
+		const baseScore = 0.25 // A whole line that reads doubtfully beats a confident fragment of it.
+		return (baseScore + read.measureConfidence()) * float64(countAlphanumerics(read.getText()))
 	}
 	slices.SortStableFunc(readings, func(a, b reading) int { return cmp.Compare(measureScore(b), measureScore(a)) })
 	isCovered := func(box Box) bool {

@@ -5,19 +5,21 @@ import (
 	"image"
 	"regexp"
 	"slices"
-	"strings"
 
 	"querent/internal/ocr/formula"
 )
 
 const (
 	minProblemQuality = 0.6
-	minProseWordCount = 6
 	// maxFormulaShapeCount bounds the work on a photo that is a whole page or mostly texture.
 	maxFormulaShapeCount = 1500
 )
 
-var formulaPattern = regexp.MustCompile(`\S ?= ?\S|\S [-+×÷—] [\d(]|\d ?[+×÷] ?\d`)
+var (
+	// problemPattern matches a power, a fraction, or three words in a row.
+	problemPattern = regexp.MustCompile(`[\da-z)]\^\d|\d\)?/\(?\d|\pL{2,} \pL{2,} \pL{2,}`)
+	formulaPattern = regexp.MustCompile(`\S ?= ?\S|\S [-+×÷—] [\d(]|\d ?[+×÷] ?\d`)
+)
 
 // HasFormula reports whether text from Recognize has maths, which only ReadProblem reads reliably.
 func HasFormula(text string) bool {
@@ -25,19 +27,27 @@ func HasFormula(text string) bool {
 }
 
 // ReadProblem returns the printed maths or physics problem in picture. Formulas are read glyph by
-// glyph, and words by Tesseract. A photo that reads badly is tried sideways and upside down.
-func (r *Recognizer) ReadProblem(ctx context.Context, picture *image.NRGBA, language string) (formula.Reading, error) {
-	upright, err := r.readUprightProblem(ctx, picture, language)
-	if err != nil || upright.Text != "" && !upright.IsDoubtful {
+// glyph, and words by Tesseract. Unless it is incidental, a photo that reads badly is tried sideways
+// and upside down.
+func (r *Recognizer) ReadProblem(ctx context.Context, picture *image.NRGBA, options Options) (formula.Reading, error) {
+	upright, err := r.readUprightProblem(ctx, picture, options.Language)
+	if err != nil || options.IsIncidental || !upright.IsDoubtful && resemblesProblem(upright.Text) {
 		return upright, err
 	}
 	for _, rotation := range rotations {
-		rotated, err := r.readUprightProblem(ctx, rotation.rotate(picture), language)
-		if err != nil || !rotated.IsDoubtful && (HasFormula(rotated.Text) || len(strings.Fields(rotated.Text)) >= minProseWordCount) {
+		rotated, err := r.readUprightProblem(ctx, rotation.rotate(picture), options.Language)
+		if err != nil || !rotated.IsDoubtful && resemblesProblem(rotated.Text) {
 			return rotated, err
 		}
 	}
+	if upright.IsDoubtful && !resemblesProblem(upright.Text) {
+		return formula.Reading{}, nil
+	}
 	return upright, nil
+}
+
+func resemblesProblem(text string) bool {
+	return HasFormula(text) || problemPattern.MatchString(text)
 }
 
 func (r *Recognizer) readUprightProblem(ctx context.Context, picture *image.NRGBA, language string) (formula.Reading, error) {

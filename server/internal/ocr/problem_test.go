@@ -8,6 +8,7 @@ import (
 	"github.com/disintegration/imaging"
 	"golang.org/x/image/font/gofont/goitalic"
 
+	"querent/internal/ocr"
 	"querent/internal/ocr/formula"
 	"querent/internal/ocr/ocrtest"
 	"querent/internal/photo/phototest"
@@ -15,7 +16,7 @@ import (
 
 func readProblem(t *testing.T, picture *image.NRGBA) formula.Reading {
 	t.Helper()
-	problem, err := newRecognizer(t).ReadProblem(t.Context(), picture, "en")
+	problem, err := newRecognizer(t).ReadProblem(t.Context(), picture, ocr.Options{})
 	if err != nil {
 		t.Fatal(err)
 	}

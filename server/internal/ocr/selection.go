@@ -1,6 +1,7 @@
 package ocr
 
 import (
+	"cmp"
 	"math"
 	"slices"
 )
@@ -13,36 +14,29 @@ const (
 )
 
 // selectBest keeps the best of the candidates that cover the same text, and joins the pieces of a line.
-func selectBest(candidates []candidate) []candidate {
-	var kept []candidate
+func selectBest(candidates []candidate) (lines []candidate) {
+	// The second pass joins two pieces whose gap a third has closed.
+	for _, line := range mergeCandidates(mergeCandidates(candidates)) {
+		lines = append(lines, line.splitTouchingLines()...)
+	}
+	return lines
+}
+
+// mergeCandidates joins each of candidates, which are sorted best first, to a better one that it
+// extends, and drops it if a better one covers it.
+func mergeCandidates(candidates []candidate) (kept []candidate) {
 	totalWidth := 0.0
 	for _, line := range candidates {
 		if index := slices.IndexFunc(kept, line.extends); index >= 0 {
 			kept[index] = kept[index].join(line)
-			continue
+		} else if !slices.ContainsFunc(kept, func(better candidate) bool { return better.covers(line) }) {
+			kept, totalWidth = append(kept, line), totalWidth+line.box.Width/line.box.Height
 		}
-		if slices.ContainsFunc(kept, func(better candidate) bool { return better.covers(line) }) {
-			continue
-		}
-		kept, totalWidth = append(kept, line), totalWidth+line.box.Width/line.box.Height
 		if len(kept) == maxCandidateCount || totalWidth > maxTotalWidth {
 			break
 		}
 	}
-	// A piece that came late may have closed the gap between two earlier ones.
-	var joined []candidate
-	for _, line := range kept {
-		if index := slices.IndexFunc(joined, line.extends); index >= 0 {
-			joined[index] = joined[index].join(line)
-		} else if !slices.ContainsFunc(joined, func(better candidate) bool { return better.covers(line) }) {
-			joined = append(joined, line)
-		}
-	}
-	var lines []candidate
-	for _, line := range joined {
-		lines = append(lines, line.splitTouchingLines()...)
-	}
-	return lines
+	return kept
 }
 
 // splitTouchingLines returns the two halves of c if it has a nearly blank row in the middle, and else c.
@@ -107,13 +101,25 @@ func (c candidate) join(other candidate) candidate {
 // enough from it to read better.
 func selectAlternatives(candidates []candidate, readings []reading) []candidate {
 	const maxAlternativeCount, minGlyphCount, minQuality = 12, 2, 0.45
-	alternatives := selectBest(slices.DeleteFunc(slices.Clone(candidates), func(line candidate) bool {
+	remaining := slices.DeleteFunc(slices.Clone(candidates), func(line candidate) bool {
 		return line.glyphCount < minGlyphCount || line.quality < minQuality || slices.ContainsFunc(readings, func(read reading) bool {
 			if read.isSettled() {
 				return read.box.measureOverlap(line.box) > maxOverlap
 			}
 			return read.isInChannelOf(line) && read.polarity == line.polarity && read.box.isSimilarTo(line.box)
 		})
-	}))
+	})
+	// The first choice was the largest box. This one is the tightest around the most glyphs.
+	measureDensity := func(line candidate) float64 {
+		return line.quality * line.quality * float64(line.glyphCount) / math.Sqrt(line.box.Height)
+	}
+	slices.SortStableFunc(remaining, func(a, b candidate) int { return cmp.Compare(measureDensity(b), measureDensity(a)) })
+	var alternatives []candidate
+	for _, line := range remaining {
+		if !slices.ContainsFunc(alternatives, func(better candidate) bool { return better.covers(line) }) {
+			alternatives = append(alternatives, line)
+		}
+	}
+	sortByScore(alternatives)
 	return alternatives[:min(len(alternatives), maxAlternativeCount)]
 }

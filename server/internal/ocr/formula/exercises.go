@@ -18,7 +18,7 @@ var (
 
 // cutLabel separates the number or letter of an exercise, such as "12." or "b)", from the rest of
 // symbols. body is not empty.
-func (r reader) cutLabel(symbols []symbol) (label string, body []symbol) {
+func (r *reader) cutLabel(symbols []symbol) (label string, body []symbol) {
 	const maxLabelLength, minBareLabelGap = 4, 0.9
 	for length := 1; length <= min(maxLabelLength, len(symbols)-1); length++ {
 		last, next := symbols[length-1], symbols[length]
@@ -41,7 +41,7 @@ func continuesSentence(next symbol) bool {
 
 // selectExercise returns, of a page with several labeled exercises, the one nearest to focus,
 // preceded by the instruction that they share. It returns all lines of any other page.
-func (r reader) selectExercise(lines []line, focus image.Point) []line {
+func (r *reader) selectExercise(lines []line, focus image.Point) []line {
 	var exercises [][]line
 	for index, first := range lines {
 		if first.label != "" && !first.isInstruction() {
@@ -66,7 +66,7 @@ func (l line) isInstruction() bool {
 }
 
 // followParagraph returns the first of lines and the unlabeled ones directly below it.
-func (r reader) followParagraph(lines []line) []line {
+func (r *reader) followParagraph(lines []line) []line {
 	const maxLineGap = 2 // In digit heights.
 	paragraph := []line{lines[0]}
 	for _, next := range lines[1:] {

@@ -53,13 +53,15 @@ type Reading struct {
 type reader struct {
 	// digitHeight is the typical height of a digit, in pixels.
 	digitHeight float64
+	// splitCount is how many shapes splitTouching has tried to cut.
+	splitCount int
 }
 
 // Read returns the problem on page. Its text is empty when there is none. mayHaveWords says whether
 // Page.TextLines could improve a reading that was made without them.
 func Read(page Page) (reading Reading, mayHaveWords bool) {
 	symbols := toSymbols(page.Shapes)
-	r := reader{digitHeight: estimateDigitHeight(symbols, page.LineHeight)}
+	r := &reader{digitHeight: estimateDigitHeight(symbols, page.LineHeight)}
 	if r.digitHeight == 0 {
 		return Reading{}, true
 	}
@@ -83,7 +85,7 @@ func Read(page Page) (reading Reading, mayHaveWords bool) {
 }
 
 // mayBelongTo reports whether one of shapes has the size and position of a glyph of read.
-func (r reader) mayBelongTo(read line, shapes []image.Rectangle) bool {
+func (r *reader) mayBelongTo(read line, shapes []image.Rectangle) bool {
 	height := int(r.digitHeight)
 	margin := image.Pt(2*height, height/4)
 	surroundings := image.Rectangle{Min: read.bounds.Min.Sub(margin), Max: read.bounds.Max.Add(margin)}

@@ -7,9 +7,15 @@ import (
 	"querent/internal/ocr/glyph"
 )
 
+const (
+	stripsPerDigitHeight = 12
+	// maxSplitCount bounds the work on texture, since one split classifies up to hundreds of parts.
+	maxSplitCount = 20
+)
+
 // readGlyphs classifies the unread symbols of one row, from left to right. It joins the parts of a
 // glyph, and splits glyphs that touch.
-func (r reader) readGlyphs(row []symbol) (read []symbol) {
+func (r *reader) readGlyphs(row []symbol) (read []symbol) {
 	sortByLeft(row)
 	for len(row) > 0 {
 		next, partCount := r.readNextGlyph(row)
@@ -19,7 +25,7 @@ func (r reader) readGlyphs(row []symbol) (read []symbol) {
 }
 
 // readNextGlyph returns the glyph that the first partCount symbols of row form.
-func (r reader) readNextGlyph(row []symbol) (next symbol, partCount int) {
+func (r *reader) readNextGlyph(row []symbol) (next symbol, partCount int) {
 	const maxPartCount = 4
 	if row[0].kind != unreadSymbol {
 		return row[0], 1
@@ -48,7 +54,7 @@ func (r reader) readNextGlyph(row []symbol) (next symbol, partCount int) {
 	return next, partCount
 }
 
-func (r reader) classify(s symbol) symbol {
+func (r *reader) classify(s symbol) symbol {
 	switch {
 	case r.isBar(s):
 		s.kind, s.text, s.confidence = glyphSymbol, "-", 1
@@ -77,10 +83,13 @@ func classifyShape(s symbol) symbol {
 
 // splitTouching cuts a badly classified symbol into the most probable sequence of glyphs, if that
 // is clearly more probable.
-func (r reader) splitTouching(s symbol) []symbol {
+func (r *reader) splitTouching(s symbol) []symbol {
 	const maxWidthInDigitHeights, minGain = 4, 1.5
 	best, bestConfidence := []symbol{s}, max(0.3, minGain*s.confidence)
 	if s.kind != glyphSymbol || s.text == "-" || bestConfidence >= 1 || s.getWidth() < 0.6*s.getHeight() || s.getWidth() > maxWidthInDigitHeights*r.digitHeight {
+		return best
+	}
+	if r.splitCount++; r.splitCount > maxSplitCount {
 		return best
 	}
 	// Italics need a slanted cut, and a superscript that overhangs its base one that leans left.
@@ -92,10 +101,8 @@ func (r reader) splitTouching(s symbol) []symbol {
 	return best
 }
 
-const stripsPerDigitHeight = 12
-
 // cutIntoStrips returns the points of s in narrow strips that lean right by slant.
-func (r reader) cutIntoStrips(s symbol, slant float64) [][]image.Point {
+func (r *reader) cutIntoStrips(s symbol, slant float64) [][]image.Point {
 	stripWidth := max(1, r.digitHeight/stripsPerDigitHeight)
 	strips := make([][]image.Point, int((s.getWidth()+s.getHeight())/stripWidth)+1)
 	for _, point := range s.points {
@@ -107,7 +114,7 @@ func (r reader) cutIntoStrips(s symbol, slant float64) [][]image.Point {
 
 // findBestCuts groups strips into the glyphs with the largest product of confidences, by dynamic
 // programming.
-func (r reader) findBestCuts(strips [][]image.Point) (parts []symbol, confidence float64) {
+func (r *reader) findBestCuts(strips [][]image.Point) (parts []symbol, confidence float64) {
 	const minStripCount, maxStripCount, minPrefixConfidence = 3, stripsPerDigitHeight * 3 / 2, 0.3
 	type path struct {
 		parts      []symbol

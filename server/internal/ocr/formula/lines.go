@@ -21,7 +21,7 @@ type line struct {
 
 // groupRows returns the rows from top to bottom. It follows each row from left to right, so that
 // the rows of a page in perspective stay apart. Superscripts belong to the row of their base.
-func (r reader) groupRows(symbols []symbol) (rows [][]symbol) {
+func (r *reader) groupRows(symbols []symbol) (rows [][]symbol) {
 	const maxOffset = 0.8 // In digit heights.
 	sortByLeft(symbols)
 	var dots []symbol
@@ -50,7 +50,7 @@ func (r reader) groupRows(symbols []symbol) (rows [][]symbol) {
 
 // findNearestRow returns the row whose symbols just left of s are vertically closest to it, with
 // the distance in digit heights. The symbols of each row are sorted from left to right.
-func (r reader) findNearestRow(rows [][]symbol, s symbol) (nearestIndex int, offset float64) {
+func (r *reader) findNearestRow(rows [][]symbol, s symbol) (nearestIndex int, offset float64) {
 	const neighborCount = 4
 	offset = math.Inf(1)
 	for index, row := range rows {
@@ -66,7 +66,7 @@ func (r reader) findNearestRow(rows [][]symbol, s symbol) (nearestIndex int, off
 
 // measureRowOffset returns the vertical distance of s from its left neighbor, in digit heights. The
 // exponent of a tall bracket is at its top.
-func (r reader) measureRowOffset(neighbor, s symbol) float64 {
+func (r *reader) measureRowOffset(neighbor, s symbol) float64 {
 	offset := math.Abs(neighbor.getCenterY() - s.getCenterY())
 	if neighbor.kind == unreadSymbol && neighbor.getHeight() > 1.8*r.digitHeight && r.measureGap(neighbor, s) < 1 && classifyShape(neighbor).isGlyphOf(")]") {
 		offset = min(offset, math.Abs(float64(neighbor.bounds.Min.Y)-s.getCenterY()))
@@ -74,13 +74,13 @@ func (r reader) measureRowOffset(neighbor, s symbol) float64 {
 	return offset / r.digitHeight
 }
 
-func (r reader) isNextToRow(dot symbol, row []symbol) bool {
+func (r *reader) isNextToRow(dot symbol, row []symbol) bool {
 	reach := dot.bounds.Inset(-int(0.7 * r.digitHeight))
 	return slices.ContainsFunc(row, func(s symbol) bool { return s.bounds.Overlaps(reach) })
 }
 
 // splitColumns splits a row at its wide gaps.
-func (r reader) splitColumns(row []symbol) (cells [][]symbol) {
+func (r *reader) splitColumns(row []symbol) (cells [][]symbol) {
 	const minColumnGap = 3 // In digit heights.
 	start := 0
 	for end := 1; end <= len(row); end++ {
@@ -91,7 +91,7 @@ func (r reader) splitColumns(row []symbol) (cells [][]symbol) {
 	return cells
 }
 
-func (r reader) readLine(symbols []symbol) line {
+func (r *reader) readLine(symbols []symbol) line {
 	label, body := r.cutLabel(symbols)
 	return line{
 		rowText: r.formatRow(body), label: label, bounds: joinSymbols(symbols...).bounds,
@@ -99,17 +99,19 @@ func (r reader) readLine(symbols []symbol) line {
 	}
 }
 
-// isLegible is false for a drawing or a stain.
+// isLegible is false for a drawing, a stain or texture. A badly read equation stays, and makes the
+// reading doubtful, since the rest of a system is another problem without it.
 func isLegible(symbols []symbol) bool {
-	const minMeanConfidence = 0.55
-	confidenceSum, operandCount := 0.0, 0
-	for _, s := range symbols {
-		if strings.ContainsFunc(s.text, func(character rune) bool { return unicode.In(character, unicode.Letter, unicode.Digit) }) {
-			confidenceSum, operandCount = confidenceSum+s.confidence, operandCount+1
-		}
+	const minSureShare, minOperandShare = 0.6, 0.3
+	sure := selectSymbols(symbols, func(s symbol) bool { return s.confidence >= minConfidence && s.kind != dotSymbol })
+	operands := selectSymbols(sure, func(s symbol) bool {
+		return strings.ContainsFunc(s.text, func(character rune) bool { return unicode.In(character, unicode.Letter, unicode.Digit) })
+	})
+	if len(operands) >= 2 && slices.ContainsFunc(sure, func(s symbol) bool { return s.text == "=" }) {
+		return true
 	}
-	hasEqualsSign := slices.ContainsFunc(symbols, func(s symbol) bool { return s.text == "=" && s.confidence == 1 })
-	return operandCount > 0 && (confidenceSum > minMeanConfidence*float64(operandCount) || hasEqualsSign) && (len(symbols) > 1 || symbols[0].kind != glyphSymbol)
+	count := float64(len(symbols))
+	return float64(len(sure)) >= minSureShare*count && float64(len(operands)) >= minOperandShare*count && (count > 1 || symbols[0].kind != glyphSymbol)
 }
 
 // joinLines joins wrapped prose into one line.

@@ -20,7 +20,7 @@ type rowText struct {
 }
 
 // formatRow returns the text of classified symbols, which are sorted from left to right.
-func (r reader) formatRow(row []symbol) rowText {
+func (r *reader) formatRow(row []symbol) rowText {
 	var text strings.Builder
 	var previous symbol
 	confidence := 1.0
@@ -53,7 +53,7 @@ func (r reader) formatRow(row []symbol) rowText {
 }
 
 // resolveInContext settles what the shape of current leaves open. A missing neighbor is the zero symbol.
-func (r reader) resolveInContext(previous, current, next symbol, hasExponent bool) symbol {
+func (r *reader) resolveInContext(previous, current, next symbol, hasExponent bool) symbol {
 	endsOperand := previous.text != "" && !previous.isOperator() && previous.text != "(" && !previous.isProse() && previous.kind != dotSymbol
 	startsOperand := next.text != "" && !next.isOperator() && next.text != ")" && !next.isProse() && !hasExponent
 	switch {
@@ -77,7 +77,7 @@ func (r reader) resolveInContext(previous, current, next symbol, hasExponent boo
 }
 
 // readCross tells the letter x from the multiplication sign, which has space on both sides.
-func (r reader) readCross(previous, cross, next symbol, isBetweenOperands bool) symbol {
+func (r *reader) readCross(previous, cross, next symbol, isBetweenOperands bool) symbol {
 	gapBefore, gapAfter := r.measureGap(previous, cross), r.measureGap(cross, next)
 	switch {
 	case !isBetweenOperands:
@@ -97,7 +97,7 @@ func (r reader) readCross(previous, cross, next symbol, isBetweenOperands bool) 
 }
 
 // readDot returns "" for a speck.
-func (r reader) readDot(previous, dot, next symbol) string {
+func (r *reader) readDot(previous, dot, next symbol) string {
 	const minDiameter = 0.085 // In digit heights.
 	neighbor := previous
 	if neighbor.text == "" || neighbor.isOperator() {
@@ -125,13 +125,13 @@ func (r reader) readDot(previous, dot, next symbol) string {
 }
 
 // measureGap returns the horizontal distance between two symbols, in digit heights.
-func (r reader) measureGap(left, right symbol) float64 {
+func (r *reader) measureGap(left, right symbol) float64 {
 	return float64(right.bounds.Min.X-left.bounds.Max.X) / r.digitHeight
 }
 
 // measureSpaceAfter returns how much wider the gap after dot is than that of a decimal point, as in
 // "3. 2x = 8". The digit 1 has blank space of its own.
-func (r reader) measureSpaceAfter(previous, dot, next symbol) float64 {
+func (r *reader) measureSpaceAfter(previous, dot, next symbol) float64 {
 	const usualGap, paddingOfOne = 0.12, 0.07
 	space := r.measureGap(dot, next) - max(usualGap, r.measureGap(previous, dot)-paddingOfOne)
 	if strings.HasPrefix(next.text, "1") {
@@ -141,7 +141,7 @@ func (r reader) measureSpaceAfter(previous, dot, next symbol) float64 {
 }
 
 // needsSpace reports whether a space precedes current. preceding ends with previous or its exponent.
-func (r reader) needsSpace(previous, current symbol, preceding []symbol) bool {
+func (r *reader) needsSpace(previous, current symbol, preceding []symbol) bool {
 	adjacent := preceding[len(preceding)-1]
 	gap := r.measureGap(adjacent, current)
 	switch {

@@ -10,7 +10,7 @@ import (
 var atomPattern = regexp.MustCompile(`^([\d.,]+|\pL)$`)
 
 // groupSubformulas replaces each fraction and root with one symbol, the innermost first.
-func (r reader) groupSubformulas(symbols []symbol) []symbol {
+func (r *reader) groupSubformulas(symbols []symbol) []symbol {
 	slices.SortStableFunc(symbols, func(a, b symbol) int { return cmp.Compare(a.bounds.Dx(), b.bounds.Dx()) })
 	for _, owner := range slices.Clone(symbols) {
 		grouped, parts := r.readFraction(owner, symbols)
@@ -34,7 +34,7 @@ func (s symbol) isFrameIn(symbols []symbol) bool {
 	return s.kind == unreadSymbol && len(selectSymbols(symbols, func(other symbol) bool { return other.bounds.In(s.bounds.Inset(2)) })) >= 2
 }
 
-func (r reader) readFraction(bar symbol, symbols []symbol) (fraction symbol, parts []symbol) {
+func (r *reader) readFraction(bar symbol, symbols []symbol) (fraction symbol, parts []symbol) {
 	// The gaps around a minus sign between two other lines add up to more than maxGapSum.
 	const maxGapSum, maxOverhang = 1.75, 2
 	if !r.isBar(bar) {
@@ -52,7 +52,7 @@ func (r reader) readFraction(bar symbol, symbols []symbol) (fraction symbol, par
 }
 
 // findOperand returns the nearest row on the side of bar where measureGap is positive.
-func (r reader) findOperand(bar symbol, symbols []symbol, measureGap func(symbol) float64) (operand []symbol, gap float64) {
+func (r *reader) findOperand(bar symbol, symbols []symbol, measureGap func(symbol) float64) (operand []symbol, gap float64) {
 	side := selectSymbols(symbols, func(s symbol) bool { return measureGap(s) >= 0 && bar.containsX(s.getCenterX()) })
 	slices.SortStableFunc(side, func(a, b symbol) int { return cmp.Compare(measureGap(a), measureGap(b)) })
 	if len(side) == 0 || r.isBar(side[0]) || r.isDot(side[0]) && len(side) == 1 {
@@ -72,7 +72,7 @@ func (r reader) findOperand(bar symbol, symbols []symbol, measureGap func(symbol
 }
 
 // readRoot recognizes a radical sign by the symbols under its bar.
-func (r reader) readRoot(sign symbol, symbols []symbol) (root symbol, parts []symbol) {
+func (r *reader) readRoot(sign symbol, symbols []symbol) (root symbol, parts []symbol) {
 	if sign.kind != unreadSymbol || sign.getHeight() < r.digitHeight || sign.getWidth() < r.digitHeight {
 		return symbol{}, nil
 	}

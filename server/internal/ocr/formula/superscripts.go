@@ -28,7 +28,7 @@ func (s symbol) estimateFontHeight() float64 {
 }
 
 // estimateMetrics returns the baseline on which s stands, and the height of a digit in the size of s.
-func (r reader) estimateMetrics(s symbol) (baseline, digitHeight float64) {
+func (r *reader) estimateMetrics(s symbol) (baseline, digitHeight float64) {
 	const axisHeight = 0.42 // Of a minus sign above the baseline, in digit heights.
 	switch {
 	case s.kind != glyphSymbol || s.isGlyphOf(operators+":"):
@@ -44,7 +44,7 @@ func (r reader) estimateMetrics(s symbol) (baseline, digitHeight float64) {
 }
 
 // measureRaise returns how far the baseline of s is above that of base, in digit heights of base.
-func (r reader) measureRaise(s, base symbol) float64 {
+func (r *reader) measureRaise(s, base symbol) float64 {
 	baseBaseline, digitHeight := r.estimateMetrics(base)
 	baseline, _ := r.estimateMetrics(s)
 	return (baseBaseline - baseline) / digitHeight
@@ -52,7 +52,7 @@ func (r reader) measureRaise(s, base symbol) float64 {
 
 // countSuperscripts returns how many of the symbols that follow base are its exponent. isClear is
 // false when one is halfway up, or below the baseline.
-func (r reader) countSuperscripts(base symbol, following []symbol) (count int, isClear bool) {
+func (r *reader) countSuperscripts(base symbol, following []symbol) (count int, isClear bool) {
 	if base.isOperator() || base.kind == dotSymbol || base.isWord() || base.isGlyphOf("([:") {
 		return 0, true
 	}
@@ -77,7 +77,7 @@ func (r reader) countSuperscripts(base symbol, following []symbol) (count int, i
 	return count, isClear
 }
 
-func (r reader) isSubscript(s, base symbol) bool {
+func (r *reader) isSubscript(s, base symbol) bool {
 	_, baseHeight := r.estimateMetrics(base)
 	return s.isDigit() && r.measureRaise(s, base) < -0.15 && s.getHeight() < 0.82*baseHeight
 }

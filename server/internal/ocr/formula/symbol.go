@@ -108,7 +108,7 @@ func (s symbol) measureMoments() (xx, xy, yy float64) {
 }
 
 // isBar reports whether s is a solid, nearly horizontal stroke.
-func (r reader) isBar(s symbol) bool {
+func (r *reader) isBar(s symbol) bool {
 	const maxSlope = 0.2
 	if s.kind != unreadSymbol || s.getWidth() < 1.6*s.getHeight() {
 		return false
@@ -120,7 +120,7 @@ func (r reader) isBar(s symbol) bool {
 	return math.Abs(xy) < maxSlope*xx && thickness < 0.3*r.digitHeight && spread < 1.3*thickness+0.5
 }
 
-func (r reader) isDot(s symbol) bool {
+func (r *reader) isDot(s symbol) bool {
 	return s.kind == unreadSymbol && !r.isBar(s) && s.getWidth() < 0.36*r.digitHeight && s.getHeight() < 0.45*r.digitHeight &&
 		float64(len(s.points)) > 0.4*s.getWidth()*s.getHeight() && s.getHeight() < 3.5*s.getWidth() ||
 		s.kind == unreadSymbol && max(s.getWidth(), s.getHeight()) < 0.2*r.digitHeight

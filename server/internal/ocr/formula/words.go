@@ -17,7 +17,7 @@ var (
 )
 
 // replaceWords replaces the glyphs of each word in a line of prose with Tesseract's reading of it.
-func (r reader) replaceWords(symbols []symbol, textLines [][]Word) []symbol {
+func (r *reader) replaceWords(symbols []symbol, textLines [][]Word) []symbol {
 	for _, words := range textLines {
 		if !slices.ContainsFunc(words, isProseWord) {
 			continue
@@ -43,7 +43,7 @@ func isProseWord(word Word) bool {
 
 // readWord compares word with the glyphs of parts where a mistake changes the answer. isWord is false
 // when the glyphs are the better reading.
-func (r reader) readWord(word Word, parts []symbol) (replacement symbol, isWord bool) {
+func (r *reader) readWord(word Word, parts []symbol) (replacement symbol, isWord bool) {
 	const minWordConfidence, minSureConfidence, maxTermLength = 0.3, 0.9, 4
 	replacement = symbol{kind: wordSymbol, text: word.Text, bounds: joinSymbols(parts...).bounds, confidence: 1}
 	if exponent, hasExponent := r.findSuperscript(parts); hasExponent {
@@ -76,7 +76,7 @@ func (r reader) readWord(word Word, parts []symbol) (replacement symbol, isWord 
 }
 
 // findSuperscript returns a digit among parts that stands well above the glyph before it.
-func (r reader) findSuperscript(parts []symbol) (digit symbol, isPresent bool) {
+func (r *reader) findSuperscript(parts []symbol) (digit symbol, isPresent bool) {
 	sortByLeft(parts)
 	for index, part := range parts[1:] {
 		base := parts[index]

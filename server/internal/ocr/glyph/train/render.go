@@ -97,3 +97,24 @@ func blurAlongAxis(values []float64, stride int) {
 		values[index] = (values[index] + values[index-stride]) / 2
 	}
 }
+
+// renderTexture returns irregular blots, like those that foliage or wood grain leaves after thresholding.
+func renderTexture(random *rand.Rand) (points []image.Point) {
+	width, height := 14+random.IntN(30), 14+random.IntN(30)
+	field := make([]float64, width*height)
+	for index := range field {
+		field[index] = random.NormFloat64()
+	}
+	for range 2 + random.IntN(14) {
+		blurAlongAxis(field, 1)
+		blurAlongAxis(field, width)
+	}
+	threshold := slices.Sorted(slices.Values(field))[int(drawUniform(random, 0.3, 0.8)*float64(len(field)))]
+	for index, value := range field {
+		x, y := index%width, index/width
+		if isInEllipse := math.Hypot(2*float64(x)/float64(width)-1, 2*float64(y)/float64(height)-1) < 1; isInEllipse && value > threshold {
+			points = append(points, image.Pt(x, y))
+		}
+	}
+	return points
+}

@@ -16,6 +16,7 @@ const (
 	pairShare          = 0.12
 	fragmentShare      = 0.08
 	unknownSymbolShare = 0.04
+	textureShare       = 0.08
 )
 
 var (
@@ -65,6 +66,8 @@ func (r renderer) renderSample() (points []image.Point, class int) {
 		return r.renderFragment(), glyph.OtherClass
 	case kind < pairShare+fragmentShare+unknownSymbolShare:
 		return r.renderCharacter(pickElement(r.random, unknownSymbols), 1), glyph.OtherClass
+	case kind < pairShare+fragmentShare+unknownSymbolShare+textureShare:
+		return renderTexture(r.random), glyph.OtherClass
 	}
 	character := pickElement(r.random, characters)
 	return r.renderCharacter(character, 1), slices.Index(glyph.Alphabet, character)
