@@ -14,7 +14,7 @@ const BUFFER_OPTIONS = {
 export interface LiveAudioSession {
   /** To be passed to the `Recorder`. */
   microphone: Microphone;
-  /** Gives the audio back to other apps. */
+  /** Deactivates the audio session, so that other apps can resume. */
   end(): Promise<void>;
 }
 

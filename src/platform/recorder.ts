@@ -9,7 +9,7 @@ const FULL_LEVEL_DECIBELS = -10;
 export type AudioClip = Blob | { uri: string; name: string; type: string };
 
 /** An open microphone. */
-export interface Capture {
+interface Capture {
   /** Returns the level in dBFS, or undefined when the system has taken the microphone away. */
   readDecibels(): number | undefined;
   /** Releases the microphone, and resolves to undefined when nothing was recorded. */

@@ -6,7 +6,7 @@ import { formatDeepLink, type DeepLinkPath } from "@/navigation/deep-links";
 /** The features that have a shortcut, in display order. */
 export const SHORTCUT_FEATURES = ["ai_mode", "lens", "song", "live"] as const;
 
-export type ShortcutFeature = (typeof SHORTCUT_FEATURES)[number];
+type ShortcutFeature = (typeof SHORTCUT_FEATURES)[number];
 export type LauncherName = "search" | ShortcutFeature;
 
 export const widgetSettingsSchema = z.object({

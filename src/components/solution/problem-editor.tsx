@@ -1,4 +1,3 @@
-import { Image } from "expo-image";
 import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, type TextInput } from "react-native";
@@ -7,10 +6,12 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useFontScale } from "@/hooks/use-font-scale";
 import { getQueryLength, isValidQuery, MAX_QUERY_LENGTH } from "@/lib/query";
 
+import { ActionBar } from "../ui/action-bar";
 import { Button } from "../ui/button";
 import { Chip } from "../ui/chip";
 import { Text } from "../ui/text";
 import { TextField } from "../ui/text-field";
+import { ProblemPhoto } from "./problem-photo";
 import { SymbolKeys } from "./symbol-keys";
 
 const EXAMPLES = [
@@ -39,7 +40,7 @@ export function ProblemEditor({
   onSubmit,
   onCancel,
 }: ProblemEditorProps): ReactElement {
-  const { t } = useTranslation(["homework", "lens", "common"]);
+  const { t } = useTranslation(["homework", "common"]);
   const fontScale = useFontScale();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialText);
@@ -60,16 +61,7 @@ export function ProblemEditor({
     <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 py-3">
         {notice}
-        {photoUri !== undefined && (
-          <View className="h-28 overflow-hidden rounded-xl bg-muted/10">
-            <Image
-              source={photoUri}
-              accessibilityLabel={t("lens:yourPhoto")}
-              contentFit="contain"
-              style={{ flex: 1 }}
-            />
-          </View>
-        )}
+        {photoUri !== undefined && <ProblemPhoto uri={photoUri} />}
         <TextField
           ref={inputRef}
           label={t("problem")}
@@ -88,22 +80,6 @@ export function ProblemEditor({
           style={{ minHeight: 72 * fontScale, maxHeight: 160 * fontScale }}
         />
         <SymbolKeys onInsert={insertSymbol} />
-        <View className="flex-row flex-wrap gap-2">
-          {onCancel && (
-            <Button
-              variant="outline"
-              label={t("common:actions.cancel")}
-              onPress={onCancel}
-              className="grow"
-            />
-          )}
-          <Button
-            label={t("editor.solve")}
-            disabled={!isValidQuery(text)}
-            onPress={() => onSubmit(text.trim())}
-            className="grow"
-          />
-        </View>
         {text === "" && (
           <View className="items-start gap-1 pt-3">
             <Text role="heading" variant="overline" color="muted">
@@ -122,6 +98,22 @@ export function ProblemEditor({
           </View>
         )}
       </ScrollView>
+      <ActionBar>
+        {onCancel && (
+          <Button
+            variant="outline"
+            label={t("common:actions.cancel")}
+            onPress={onCancel}
+            className="grow"
+          />
+        )}
+        <Button
+          label={t("editor.solve")}
+          disabled={!isValidQuery(text)}
+          onPress={() => onSubmit(text.trim())}
+          className="grow"
+        />
+      </ActionBar>
     </KeyboardAvoidingView>
   );
 }

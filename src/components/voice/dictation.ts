@@ -7,14 +7,14 @@ import type { Services } from "@/platform/services";
 import { isOnline } from "@/stores/connectivity";
 import { getRequestLocale } from "@/stores/settings";
 
-export type DictationState =
+type DictationState =
   | { phase: "opening" | "listening" | "transcribing" }
   | { phase: "done"; text: string }
   | { phase: "failed"; failure: UtteranceFailure }
   /** `retry` sends the same recording again. */
   | { phase: "requestFailed"; error: unknown; retry: () => void };
 
-export interface Dictation {
+interface Dictation {
   store: StoreApi<DictationState>;
   start(): void;
   /** Transcribes what has been said without waiting for silence. */

@@ -7,7 +7,7 @@ import { createRecorder } from "@/platform/recorder";
 
 const advanceTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-async function speak(buttonName = "Search by voice") {
+async function speakQuestion(buttonName = "Search by voice") {
   await pressButton(buttonName);
   await advanceTime(3000);
 }
@@ -15,7 +15,7 @@ async function speak(buttonName = "Search by voice") {
 test("a spoken question is searched with inputType voice after silence", async () => {
   const { services } = await renderApp();
 
-  await speak();
+  await speakQuestion();
 
   expect(services.api.search.mock.lastCall[0]).toMatchObject({
     query: "fix zipper",
@@ -28,7 +28,7 @@ test("dictation appends to the typed message without sending it", async () => {
   await screen.findByRole("button", { name: "Dictate" });
   fireEvent.changeText(screen.getByDisplayValue(""), "how to");
 
-  await speak("Dictate");
+  await speakQuestion("Dictate");
 
   expect(screen.getByDisplayValue("how to fix zipper")).toBeOnTheScreen();
 });
@@ -36,7 +36,7 @@ test("dictation appends to the typed message without sending it", async () => {
 test("dictation fills the words of Lens", async () => {
   await renderApp({ route: { name: "Lens" }, settings: { voiceTranscript: "blue" } });
 
-  await speak("Dictate");
+  await speakQuestion("Dictate");
 
   expect(screen.getByDisplayValue("blue")).toBeOnTheScreen();
 });
@@ -54,7 +54,7 @@ test("a tap on the microphone ends the utterance early", async () => {
 test("an empty transcript is not searched", async () => {
   await renderApp({ settings: { voiceTranscript: "" } });
 
-  await speak();
+  await speakQuestion();
 
   expect(screen.getByText("Didn’t catch that")).toBeOnTheScreen();
 });

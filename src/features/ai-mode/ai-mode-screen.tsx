@@ -43,7 +43,7 @@ export function AiModeScreen({ route }: ScreenProps<"AiMode">): ReactElement {
     }
   }, [navigation, services, seed, prompt, photoUri]);
 
-  function send(question: Question): void {
+  function submitQuestion(question: Question): void {
     const targetId = thread?.id ?? createId();
     Keyboard.dismiss();
     void sendQuestion(services, targetId, question);
@@ -71,11 +71,18 @@ export function AiModeScreen({ route }: ScreenProps<"AiMode">): ReactElement {
         )}
         <View className="flex-1">
           {thread ? (
-            <ThreadView key={thread.id} thread={thread} onSend={(text) => send({ text })} />
+            <ThreadView
+              key={thread.id}
+              thread={thread}
+              onSend={(text) => submitQuestion({ text })}
+            />
           ) : (
             !seed &&
             !prompt && (
-              <EmptyThread hasPhoto={photoUri !== undefined} onSend={(text) => send({ text })} />
+              <EmptyThread
+                hasPhoto={photoUri !== undefined}
+                onSend={(text) => submitQuestion({ text })}
+              />
             )
           )}
         </View>
@@ -85,7 +92,7 @@ export function AiModeScreen({ route }: ScreenProps<"AiMode">): ReactElement {
             isAnswering={thread?.isAnswering ?? false}
             photoUri={photoUri}
             onChangePhoto={(uri) => navigation.setParams({ photoUri: uri })}
-            onSend={send}
+            onSend={submitQuestion}
             onStop={() => thread && stopAnswer(thread.id)}
           />
         )}

@@ -3,7 +3,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SearchFailure } from "@/components/search-failure";
+import { ErrorView } from "@/components/error-view";
 import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
@@ -41,7 +41,7 @@ function QuizBody({ problem, items: firstItems }: RouteParams<"Quiz">): ReactEle
       <QuizRound key={roundIndex} items={items} onRestart={() => setRoundIndex(roundIndex + 1)} />
     );
   }
-  if (error) return <SearchFailure error={error} onRetry={refetch} />;
+  if (error) return <ErrorView error={error} onRetry={refetch} />;
   return (
     <SkeletonGroup className="gap-2 px-5 pt-1">
       <Skeleton className="h-1" />

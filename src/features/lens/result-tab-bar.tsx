@@ -5,7 +5,7 @@ import { Tabs } from "@/components/ui/tabs";
 
 import type { ListTab } from "./result-tabs";
 
-export type ResultTab = ListTab | "translation" | "solution";
+type ResultTab = ListTab | "translation" | "solution";
 
 interface ResultTabBarProps<Tab extends ResultTab> {
   tabs: Tab[];

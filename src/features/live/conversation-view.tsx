@@ -52,6 +52,8 @@ export function ConversationView({
   const isCameraOn = cameraStatus === "on";
   const showsCamera = isCameraOn && turn.phase !== "ready" && turn.phase !== "ended";
   const notice = isCameraOn ? turn.phase === "ready" && "waiting" : cameraStatus;
+  // Large text gives the whole screen to the transcript, with which the links then scroll.
+  const hasRoomAbovePanel = !isTextLarge || messages.length === 0;
   const linkCards = answerWithLinks && (
     <SlideIn key={answerWithLinks.id} distance={48} style={{ paddingVertical: 12 }}>
       <SourceCards sources={answerWithLinks.links} />
@@ -85,7 +87,7 @@ export function ConversationView({
         isStarted={turn.phase !== "ready"}
         onFlip={showsCamera ? () => setFacing(facing === "back" ? "front" : "back") : undefined}
       />
-      {notice ? (
+      {notice && hasRoomAbovePanel ? (
         <CameraNotice problem={notice} isCompact={messages.length > 0} />
       ) : (
         <Pressable
@@ -95,14 +97,13 @@ export function ConversationView({
           className="min-h-4 flex-1"
         />
       )}
-      {/* Large text leaves no room above the panel, so the links then scroll with the transcript. */}
-      {!isTextLarge && linkCards}
+      {hasRoomAbovePanel && linkCards}
       <View
         className="shrink gap-2 rounded-t-3xl border-t border-border bg-background/95 px-5 pt-5"
         style={{ paddingBottom: insets.bottom + 16 }}
       >
         {messages.length > 0 && (
-          <Transcript messages={messages} footer={isTextLarge && linkCards} />
+          <Transcript messages={messages} footer={!hasRoomAbovePanel && linkCards} />
         )}
         {messages.length === 0 && ["listening", "thinking", "muted"].includes(turn.phase) && (
           <Text maxFontSizeMultiplier={1.5} className="text-center text-[18px] leading-[27px]">

@@ -23,7 +23,7 @@ export type Turn =
   | { phase: "listening"; isRepeat?: boolean }
   | { phase: "failed"; isOffline: boolean; retry: () => void };
 
-export interface ConversationState {
+interface ConversationState {
   turn: Turn;
   isMuted: boolean;
 }
@@ -32,21 +32,18 @@ export interface Conversation {
   store: StoreApi<ConversationState>;
   /** The thread exists from the first question on. */
   threadId: string;
-  /** Starts, resumes, or moves on after a failure. */
+  /** Starts, resumes, or continues after a failure. */
   listen(): void;
   /** Stops the answer in progress and listens. */
   interrupt(): void;
   toggleMute(): void;
-  /** Gives up the audio until `listen`. An answer in progress still reaches the thread. */
+  /** Releases the audio session until `listen`. An answer in progress still reaches the thread. */
   pause(): void;
   /** Like `pause`, but final. */
   end(): void;
 }
 
-export type ConversationServices = Pick<
-  Services,
-  "api" | "liveAudio" | "photos" | "recorder" | "speech"
->;
+type ConversationServices = Pick<Services, "api" | "liveAudio" | "photos" | "recorder" | "speech">;
 
 interface ConversationInputs {
   onLevel: (level: number) => void;
@@ -54,7 +51,7 @@ interface ConversationInputs {
   captureFrame: () => Promise<string | undefined>;
 }
 
-function delay(durationMs: number): Promise<undefined> {
+function waitForDuration(durationMs: number): Promise<undefined> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -87,12 +84,12 @@ export function createConversation(
   }
 
   function releaseAudio(): void {
-    // A session that failed to start, or that a call has taken, has nothing to give back.
+    // A session that failed to start, or that a call has taken, has nothing to release.
     audioSession?.then((session) => session.end()).catch(() => undefined);
     audioSession = undefined;
   }
 
-  function suspend(phase: "paused" | "microphoneBusy" | "ended"): void {
+  function suspendTurn(phase: "paused" | "microphoneBusy" | "ended"): void {
     startStep({ phase });
     releaseAudio();
   }
@@ -100,7 +97,7 @@ export function createConversation(
   function pause(): void {
     // These phases record nothing, and a failed turn keeps its Retry.
     if (isInPhase("ready", "failed", "ended")) releaseAudio();
-    else suspend("paused");
+    else suspendTurn("paused");
   }
 
   async function listen(isRepeat = false): Promise<void> {
@@ -108,12 +105,12 @@ export function createConversation(
     if (isInPhase("ended")) return;
     if (store.getState().isMuted) return void startStep({ phase: "muted" });
     const signal = startStep({ phase: "listening", isRepeat });
-    if (wasSpeaking) await delay(ECHO_DECAY_MS);
+    if (wasSpeaking) await waitForDuration(ECHO_DECAY_MS);
     if (signal.aborted) return;
     audioSession ??= services.liveAudio.startSession(pause);
     const session = await audioSession.catch(() => undefined);
     if (signal.aborted) return;
-    if (!session) return suspend("microphoneBusy");
+    if (!session) return suspendTurn("microphoneBusy");
     recordUtterance(services.recorder, {
       signal,
       onLevel,
@@ -128,10 +125,10 @@ export function createConversation(
 
   function handleRecordingFailure(failure: UtteranceFailure): void {
     if (failure === "silent") void listen();
-    else suspend(failure === "interrupted" ? "paused" : "microphoneBusy");
+    else suspendTurn(failure === "interrupted" ? "paused" : "microphoneBusy");
   }
 
-  function fail(isOffline: boolean, repeatStep: () => Promise<void>): void {
+  function failTurn(isOffline: boolean, repeatStep: () => Promise<void>): void {
     function retry(): void {
       if (isInPhase("failed")) void repeatStep();
     }
@@ -142,12 +139,14 @@ export function createConversation(
     const signal = startStep({ phase: "thinking" });
     try {
       const text = await services.api.transcribeAudio({ audio, ...getRequestLocale() }, signal);
-      const imageUri = text ? await Promise.race([frame, delay(FRAME_TIMEOUT_MS)]) : undefined;
+      const imageUri = text
+        ? await Promise.race([frame, waitForDuration(FRAME_TIMEOUT_MS)])
+        : undefined;
       if (signal.aborted) return;
       if (!text) return void listen(true);
       await speakAnswer(() => sendQuestion(services, threadId, { text, imageUri, isBrief: true }));
     } catch (error) {
-      if (!signal.aborted) fail(isUnreachable(error), () => askQuestion(audio, frame));
+      if (!signal.aborted) failTurn(isUnreachable(error), () => askQuestion(audio, frame));
     }
   }
 
@@ -161,7 +160,7 @@ export function createConversation(
     if (signal.aborted) return;
     const answer = getThread(threadId)?.messages.at(-1);
     if (answer?.status !== "failed") return void listen();
-    fail(answer.failure === "offline", () =>
+    failTurn(answer.failure === "offline", () =>
       speakAnswer(() => retryAnswer(services, threadId, { isBrief: true })),
     );
   }
@@ -171,7 +170,7 @@ export function createConversation(
     threadId,
     pause,
     listen: () => void listen(),
-    end: () => suspend("ended"),
+    end: () => suspendTurn("ended"),
     interrupt() {
       if (!isInPhase("thinking", "speaking")) return;
       void listen();

@@ -7,7 +7,7 @@ import { useServices } from "@/platform/services";
 
 import { createConversation, type Conversation } from "./conversation";
 
-/** Ties a conversation to its screen: it pauses out of sight and ends on unmount. */
+/** Ties a conversation to its screen: it pauses on blur or in the background, and ends on unmount. */
 export function useConversation(
   onLevel: (level: number) => void,
   waitsForStart: boolean,

@@ -71,7 +71,7 @@ function Ring({ progress }: RingProps): ReactElement {
 }
 
 interface RecordDiscProps extends RingProps {
-  /** The halo swells with the newest level. */
+  /** The halo scales with the newest level. */
   levels?: SharedValue<number[]>;
 }
 

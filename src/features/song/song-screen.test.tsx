@@ -18,7 +18,7 @@ async function renderWithMicrophone() {
 
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 
-async function hum() {
+async function recordHum() {
   await pressButton("Hum");
   await advanceSeconds(10);
 }
@@ -26,7 +26,7 @@ async function hum() {
 test("acceptance check 8: a confidence of 0.3 shows the no-match message", async () => {
   await renderSong({ settings: { isSongUnknown: true } });
 
-  await hum();
+  await recordHum();
 
   expect(await screen.findByText("No match — try humming longer")).toBeOnTheScreen();
 });
@@ -34,7 +34,7 @@ test("acceptance check 8: a confidence of 0.3 shows the no-match message", async
 test("only candidates with a confidence of 0.5 or more are listed, with percentages", async () => {
   await renderSong();
 
-  await hum();
+  await recordHum();
 
   expect(await screen.findByText("92% match")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: /The Water Is Wide.*53%/ })).toBeOnTheScreen();
@@ -71,7 +71,7 @@ test("switching the source restarts the countdown", async () => {
 
 test("pressing a candidate searches its title", async () => {
   const { services } = await renderSong();
-  await hum();
+  await recordHum();
 
   await pressButton(/^Scarborough Fair/);
 
@@ -81,7 +81,7 @@ test("pressing a candidate searches its title", async () => {
 test("the best match enters the history", async () => {
   await renderSong();
 
-  await hum();
+  await recordHum();
 
   expect(useHistoryStore.getState().entries).toMatchObject([
     { query: "Greensleeves", inputType: "hum" },
@@ -102,7 +102,7 @@ test.each(["Cancel", "Back"])("%s releases the microphone and sends nothing", as
 
 test("a match that arrives after Cancel is dropped", async () => {
   await renderSong({ settings: { latencyMs: 3000 } });
-  await hum();
+  await recordHum();
 
   await pressButton("Cancel");
   await advanceSeconds(3);
@@ -124,7 +124,7 @@ test("an interruption ends the recording and says so", async () => {
 test("a silent recording points to the microphone", async () => {
   await renderSong({ settings: { isMicrophoneSilent: true, isSongUnknown: true } });
 
-  await hum();
+  await recordHum();
 
   expect(await screen.findByText("Couldn’t hear anything")).toBeOnTheScreen();
 });
@@ -132,7 +132,7 @@ test("a silent recording points to the microphone", async () => {
 test("Retry after a server error needs no new recording", async () => {
   const { changeSettings } = await renderSong();
   await changeSettings({ forcedErrorStatus: 500 });
-  await hum();
+  await recordHum();
   await changeSettings({ forcedErrorStatus: 0 });
 
   await pressButton("Retry");

@@ -21,9 +21,9 @@ type Attempt =
   /** `retry` sends the same recording again. */
   | { phase: "requestFailed"; error: unknown; retry: () => void };
 
-export type SongSearchState = { phase: "idle" } | (Attempt & { sourceType: SongSourceType });
+type SongSearchState = { phase: "idle" } | (Attempt & { sourceType: SongSourceType });
 
-export interface SongSearch {
+interface SongSearch {
   store: StoreApi<SongSearchState>;
   /** Replaces any attempt that is running. */
   start(sourceType: SongSourceType, onLevel: (level: number) => void): void;

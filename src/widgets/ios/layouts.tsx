@@ -35,13 +35,13 @@ import type { Launcher, LauncherName, WidgetContent } from "../content";
 export type SymbolName = ImageProps["systemName"];
 
 // WidgetKit renders its placeholder with empty props, so each one is optional.
-export interface SearchWidgetProps {
+interface SearchWidgetProps {
   content?: WidgetContent;
   symbols?: Record<LauncherName, SymbolName>;
   palette?: Record<ColorScheme, Colors>;
 }
 
-export interface LockScreenWidgetProps {
+interface LockScreenWidgetProps {
   launcher?: Launcher;
   symbol?: SymbolName;
 }

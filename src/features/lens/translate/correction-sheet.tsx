@@ -15,7 +15,7 @@ interface CorrectionSheetProps {
   onClose: () => void;
 }
 
-/** Keeps the draft when it is closed, so that a stray tap loses nothing. */
+/** Keeps the draft when it is closed, so that an accidental tap loses nothing. */
 export function CorrectionSheet({
   visible,
   initialText,

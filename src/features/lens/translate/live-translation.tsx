@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
 import { IconButton } from "@/components/ui/icon-button";
+import { useIsTextLarge } from "@/hooks/use-font-scale";
 import type { TabParamList } from "@/navigation/routes";
 import type { CameraHandle } from "@/platform/camera";
 import { useIsOnline } from "@/stores/connectivity";
@@ -36,6 +37,7 @@ export function LiveTranslation({
 }: LiveTranslationProps): ReactElement {
   const { t, i18n } = useTranslation("translate");
   const isOnline = useIsOnline();
+  const isTextLarge = useIsTextLarge();
   const languages = useLanguageStore();
   const { params } = useRoute<RouteProp<TabParamList, "Lens">>();
   const [size, setSize] = useState<Size>({ width: 1, height: 1 });
@@ -87,7 +89,7 @@ export function LiveTranslation({
           <Chip
             variant="filled"
             icon="translate"
-            label={notice}
+            label={isTextLarge ? t("pickLanguage") : notice}
             onPress={() => setPickerSide("source")}
           />
         )}

@@ -8,7 +8,7 @@ import { useLanguageStore } from "./language-store";
 
 const SUPPORT_STALE_TIME_MS = 10 * 60_000;
 
-export interface Languages {
+interface Languages {
   support: UseQueryResult<TranslationSupport>;
   /** Undefined to detect the language. */
   source: string | undefined;
