@@ -3,38 +3,42 @@ package passage
 import (
 	"cmp"
 	"slices"
-	"sort"
 
 	"querent/internal/analysis"
 )
 
-// position is a token's index with a term by which it is looked up.
-type position struct {
-	term  analysis.Term
-	token int32
+// tokenIndexBits is enough for the tokens of the longest page.
+const tokenIndexBits = 22
+
+// position is the index of a token below the high bits of its term. As one integer it sorts
+// several times faster than a struct, and each search sorts the pages that it loads.
+type position uint64
+
+func newPosition(term analysis.Term, tokenIndex int) position {
+	return position(term)>>tokenIndexBits<<tokenIndexBits | position(tokenIndex)
 }
 
-// positionIndex finds the tokens of a term without a scan of the text. It is sorted by term.
+func (p position) getTokenIndex() int32 {
+	return int32(p % (1 << tokenIndexBits))
+}
+
+// positionIndex finds the tokens of a term without a scan of the text. It is sorted.
 type positionIndex []position
 
-func newPositionIndex(positions []position) positionIndex {
-	slices.SortFunc(positions, func(a, b position) int { return cmp.Compare(a.term, b.term) })
+func indexTerms(tokens []analysis.Token) positionIndex {
+	positions := make(positionIndex, len(tokens))
+	for tokenIndex, token := range tokens {
+		positions[tokenIndex] = newPosition(token.Term, tokenIndex)
+	}
+	slices.Sort(positions)
 	return positions
 }
 
-func indexTerms(tokens []analysis.Token) positionIndex {
-	positions := make([]position, len(tokens))
-	for tokenIndex, token := range tokens {
-		positions[tokenIndex] = position{token.Term, int32(tokenIndex)}
-	}
-	return newPositionIndex(positions)
-}
-
-// findPositions returns the positions of term, in no particular order.
 func (p positionIndex) findPositions(term analysis.Term) []position {
-	first := sort.Search(len(p), func(index int) bool { return p[index].term >= term })
+	lowest := newPosition(term, 0)
+	first, _ := slices.BinarySearch(p, lowest)
 	end := first
-	for end < len(p) && p[end].term == term {
+	for end < len(p) && p[end]-lowest < 1<<tokenIndexBits {
 		end++
 	}
 	return p[first:end]
@@ -46,7 +50,7 @@ func (p positionIndex) findOccurrences(query Query) []Occurrence {
 	for wordIndex, word := range query.Words {
 		for _, term := range word.Terms {
 			for _, found := range p.findPositions(term) {
-				occurrences = append(occurrences, Occurrence{Token: found.token, Word: int32(wordIndex)})
+				occurrences = append(occurrences, Occurrence{Token: found.getTokenIndex(), Word: int32(wordIndex)})
 			}
 		}
 	}

@@ -21,13 +21,14 @@ func newPrefixTerm(word string) analysis.Term {
 }
 
 func indexPrefixes(text string, tokens []analysis.Token) positionIndex {
-	var positions []position
+	var positions positionIndex
 	for tokenIndex, token := range tokens {
 		if token.Kind == analysis.Word && token.End-token.Start >= minSharedBytes {
-			positions = append(positions, position{newPrefixTerm(text[token.Start:token.End]), int32(tokenIndex)})
+			positions = append(positions, newPosition(newPrefixTerm(text[token.Start:token.End]), tokenIndex))
 		}
 	}
-	return newPositionIndex(positions)
+	slices.Sort(positions)
+	return positions
 }
 
 // listRelatedOccurrences returns the match's occurrences together with the tokens that are related to a query word.
@@ -35,9 +36,9 @@ func (m *Match) listRelatedOccurrences(query Query) []Occurrence {
 	occurrences := slices.Clone(m.Occurrences)
 	for wordIndex, word := range query.Words {
 		for _, found := range m.Document.getPrefixPositions().findPositions(newPrefixTerm(word.Text)) {
-			token := m.Document.Tokens[found.token]
+			token := m.Document.Tokens[found.getTokenIndex()]
 			if !slices.Contains(word.Terms, token.Term) && areRelated(word.Text, m.Document.Text[token.Start:token.End]) {
-				occurrences = append(occurrences, Occurrence{Token: found.token, Word: int32(wordIndex)})
+				occurrences = append(occurrences, Occurrence{Token: found.getTokenIndex(), Word: int32(wordIndex)})
 			}
 		}
 	}

@@ -12,8 +12,10 @@ import (
 const (
 	pageCacheBytes = 96 << 20
 	// cachedBytesPerTextByte estimates the size of a page's text, tokens, positions and sentences.
-	cachedBytesPerTextByte = 10
+	cachedBytesPerTextByte = 9
 	cachedBytesPerPage     = 600
+	// minConcurrentTextBytes is the size from which analyzing a page costs more than starting a goroutine.
+	minConcurrentTextBytes = 2048
 )
 
 // loadedPage is an analyzed page. It is immutable, so requests share it.
@@ -59,11 +61,24 @@ func (s *Service) loadHits(ctx context.Context, snapshot *index.Snapshot, query 
 			return nil, err
 		}
 	}
+	var analyses sync.WaitGroup
 	for _, hit := range hits {
-		if hit.page == nil {
-			hit.page = newLoadedPage(missingPages[hit.candidate.PageID])
+		page, isMissing := missingPages[hit.candidate.PageID]
+		if !isMissing {
+			continue
+		}
+		analyzePage := func() {
+			hit.page = newLoadedPage(page)
 			s.pageCache.Set(hit.candidate.PageID, hit.page)
 		}
+		if len(page.Text) < minConcurrentTextBytes {
+			analyzePage()
+		} else {
+			analyses.Go(analyzePage)
+		}
+	}
+	analyses.Wait()
+	for _, hit := range hits {
 		hit.Match = passage.NewMatch(query, hit.page.document)
 	}
 	return hits, nil
