@@ -31,7 +31,8 @@ export function solveHomework(controls: FakeControls, { text }: LensRequest): Le
   const problem = text ?? PHOTOGRAPHED_PROBLEM;
   if (photoResult === "empty") return result;
   if (photoResult === "unclear") {
-    const explanation = "Part of the photo was hard to read. Check each digit and sign, then solve.";
+    const explanation =
+      "Part of the photo was hard to read. Check each digit and sign, then solve.";
     const solution: Solution = { status: "unclear", problem, steps: [], explanation };
     return { ...result, recognizedText: problem, solution };
   }
