@@ -13,6 +13,7 @@ var (
 	plainWordPattern = regexp.MustCompile(`^[($€£"“¿]?([\pL'’/-]{2,}|[A-Zaà]|\d[\d.,]*(\pL{2,})?)[.,:;?!%)"”]*$`)
 	// raisedUnitPattern matches a unit, the character that Tesseract reads for its exponent, and punctuation.
 	raisedUnitPattern = regexp.MustCompile(`^(m?/s|[cdkm]m|k?g/c?m|N/m|ft)[^\pL.,]?([.,?]?)$`)
+	fiveTermPattern   = regexp.MustCompile(`^\(?5[abcmntxyz][).]?$`)
 	nonDigitPattern   = regexp.MustCompile(`\D`)
 )
 
@@ -67,7 +68,7 @@ func (r *reader) readWord(word Word, parts []symbol) (replacement symbol, isWord
 	case isNumber && nonDigitPattern.ReplaceAllString(read.text, "") == nonDigitPattern.ReplaceAllString(word.Text, "") && !slices.ContainsFunc(glyphs, symbol.isOperator):
 		return replacement, true
 	// Tesseract reads terms such as 5x and 9y as words. A word's o, l and S look like 0, 1 and 5.
-	case read.confidence >= minConfidence && (isNumber || strings.ContainsAny(read.text, "2346789+=") || strings.HasPrefix(read.text, "5") && word.Confidence < minSureConfidence):
+	case read.confidence >= minConfidence && (isNumber || strings.ContainsAny(read.text, "2346789+=") || fiveTermPattern.MatchString(read.text)):
 		return symbol{}, false
 	case isNumber && word.Confidence < minSureConfidence:
 		replacement.confidence = doubtfulConfidence
