@@ -9,16 +9,16 @@ import (
 	"time"
 
 	"querent/internal/chat"
+	"querent/internal/photo"
 	"querent/internal/search"
 )
 
 // modelTimeout ends the model's work in time for the answer to reach a client that waits 30 s.
 const modelTimeout = 25 * time.Second
 
-// PhotoDescriber turns a photo into words. labels name what it shows, best first, and are empty
-// when nothing is recognized with confidence; text is what is written in it.
+// PhotoDescriber turns a photo into words.
 type PhotoDescriber interface {
-	DescribePhoto(ctx context.Context, photo []byte, language string) (labels []string, text string, err error)
+	DescribePhoto(ctx context.Context, file []byte, language string) (photo.Description, error)
 }
 
 // ProblemSolver solves a typed maths or physics problem. Its results are plain text.

@@ -37,8 +37,12 @@ func composeQuotedAnswer(q *question, found *findings) Answer {
 	default:
 		kind, c.blocks = None, []string{notices.nothingIndexed}
 	}
-	if q.photo != nil && q.photo.label != "" {
-		c.blocks = slices.Insert(c.blocks, 0, fmt.Sprintf(notices.photoLabel, escapeMarkdown(q.photo.label)))
+	if q.photo != nil && q.photo.Subject != "" {
+		format := notices.photoLabel
+		if q.photo.IsPageTitle {
+			format = notices.photoSource
+		}
+		c.blocks = slices.Insert(c.blocks, 0, fmt.Sprintf(format, escapeMarkdown(q.photo.Subject)))
 	}
 	text := strings.Join(c.blocks, "\n\n")
 	return Answer{Kind: kind, Text: text, Links: c.sources.listLinks(found), Subject: found.subject, RelatedQuestions: listRelatedQuestions(q, found, text)}

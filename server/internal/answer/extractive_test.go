@@ -6,6 +6,7 @@ import (
 	"testing"
 
 	"querent/internal/answer"
+	"querent/internal/photo"
 )
 
 func TestQuotedAnswers(t *testing.T) {
@@ -114,14 +115,14 @@ func TestQuotedAnswers(t *testing.T) {
 	})
 }
 
-// stubDescriber labels a photo with its own bytes, and recognizes nothing in "blur".
+// stubDescriber describes a photo by its bytes.
 type stubDescriber struct{}
 
-func (stubDescriber) DescribePhoto(_ context.Context, photo []byte, _ string) ([]string, string, error) {
-	if string(photo) == "blur" {
-		return nil, "", nil
-	}
-	return []string{string(photo)}, "", nil
+func (stubDescriber) DescribePhoto(_ context.Context, file []byte, _ string) (photo.Description, error) {
+	return map[string]photo.Description{
+		"monstera":  {Subject: "monstera"},
+		"published": {Subject: "Monstera care", IsPageTitle: true},
+	}[string(file)], nil
 }
 
 func TestPhotoQuestions(t *testing.T) {
@@ -134,6 +135,7 @@ func TestPhotoQuestions(t *testing.T) {
 		{"identification", "monstera", []string{"what is this?"}, "This looks like **monstera**.\n\nA monstera grows best"},
 		{"photo without text", "monstera", []string{""}, "This looks like **monstera**."},
 		{"the subject carries into the next turn", "monstera", []string{"what is this?", "Hmm.", "how often do I water it?"}, "Water a monstera every"},
+		{"photo of an indexed page", "published", []string{""}, "This matches the photo on the page **Monstera care**."},
 		{"unrecognized photo", "blur", []string{"what is this?"}, "I couldn't tell what is in this photo"},
 	}
 	for _, test := range tests {

@@ -6,8 +6,8 @@ import "querent/internal/analysis"
 type notices struct {
 	nothingIndexed, alreadyAnswered, noOtherEvidence, modelOnly, unrecognizedPhoto string
 	greeting, replyToThanks                                                        string
-	// photoLabel is a format with one %s.
-	photoLabel string
+	// photoLabel and photoSource are formats with one %s.
+	photoLabel, photoSource string
 }
 
 var noticesByLanguage = map[string]notices{
@@ -18,6 +18,7 @@ var noticesByLanguage = map[string]notices{
 		modelOnly:         "I couldn't find this in the pages this server has indexed, so what follows has no sources.",
 		unrecognizedPhoto: "I couldn't tell what is in this photo. Describe it in a few words and I'll search for that.",
 		photoLabel:        "This looks like **%s**.",
+		photoSource:       "This matches the photo on the page **%s**.",
 		greeting:          "Hello! Ask me a question, and I'll answer it with sources.",
 		replyToThanks:     "You're welcome.",
 	},
@@ -28,6 +29,7 @@ var noticesByLanguage = map[string]notices{
 		modelOnly:         "No encontré esto en las páginas que ha indexado este servidor, así que lo siguiente no tiene fuentes.",
 		unrecognizedPhoto: "No pude reconocer lo que hay en esta foto. Descríbelo en pocas palabras y lo buscaré.",
 		photoLabel:        "Esto parece **%s**.",
+		photoSource:       "Coincide con la foto de la página **%s**.",
 		greeting:          "¡Hola! Hazme una pregunta y la responderé con fuentes.",
 		replyToThanks:     "De nada.",
 	},
@@ -38,6 +40,7 @@ var noticesByLanguage = map[string]notices{
 		modelOnly:         "Je n'ai rien trouvé dans les pages indexées par ce serveur : ce qui suit n'a pas de source.",
 		unrecognizedPhoto: "Je n'ai pas reconnu le contenu de cette photo. Décrivez-le en quelques mots et je le chercherai.",
 		photoLabel:        "Cela ressemble à : **%s**.",
+		photoSource:       "Cela correspond à la photo de la page **%s**.",
 		greeting:          "Bonjour ! Posez-moi une question, j'y répondrai en citant mes sources.",
 		replyToThanks:     "Avec plaisir.",
 	},
@@ -48,6 +51,7 @@ var noticesByLanguage = map[string]notices{
 		modelOnly:         "このサーバーに登録されたページには見つからなかったため、以下の回答に出典はありません。",
 		unrecognizedPhoto: "写真の内容を判別できませんでした。短い言葉で説明していただければ検索します。",
 		photoLabel:        "これは **%s** のようです。",
+		photoSource:       "ページ **%s** の写真と一致します。",
 		greeting:          "こんにちは。質問していただければ、出典とともにお答えします。",
 		replyToThanks:     "どういたしまして。",
 	},
@@ -58,6 +62,7 @@ var noticesByLanguage = map[string]notices{
 		modelOnly:         "لم أجد هذا في الصفحات التي فهرسها هذا الخادم، لذلك ما يلي بلا مصادر.",
 		unrecognizedPhoto: "لم أتعرّف على ما في هذه الصورة. صِفه بكلمات قليلة وسأبحث عنه.",
 		photoLabel:        "يبدو أن هذا **%s**.",
+		photoSource:       "تطابق هذه الصورة صورةً في صفحة **%s**.",
 		greeting:          "مرحبًا! اطرح سؤالًا وسأجيب عنه مع ذكر المصادر.",
 		replyToThanks:     "على الرحب والسعة.",
 	},

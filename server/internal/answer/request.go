@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"querent/internal/followup"
+	"querent/internal/photo"
 )
 
 // MaxContextMessages is how many of a thread's last messages are read.
@@ -56,13 +57,11 @@ type question struct {
 	earlierAnswers string
 }
 
-type photoDescription struct {
-	label, text string
-}
+type photoDescription photo.Description
 
 func (d photoDescription) getSubject() string {
-	words := strings.Fields(d.text)
-	return cmp.Or(d.label, strings.Join(words[:min(len(words), maxPhotoTextWords)], " "))
+	words := strings.Fields(d.Text)
+	return cmp.Or(d.Subject, strings.Join(words[:min(len(words), maxPhotoTextWords)], " "))
 }
 
 func (s *Service) interpretRequest(ctx context.Context, request Request) (*question, error) {
@@ -74,14 +73,14 @@ func (s *Service) interpretRequest(ctx context.Context, request Request) (*quest
 			q.earlierAnswers += message.Text + "\n"
 		}
 	}
-	if photo := request.Messages[q.index].Photo; photo != nil && q.refersToPhoto() {
-		description, err := s.describePhoto(ctx, photo, request.Language)
+	if file := request.Messages[q.index].Photo; file != nil && q.refersToPhoto() {
+		description, err := s.describePhoto(ctx, file, request.Language)
 		q.photo = &description
 		return q, err
 	}
 
 	photoTurn := -1
-	var photo []byte
+	var file []byte
 	for _, message := range request.Messages[:q.index] {
 		if message.IsUser || len(q.history) == 0 {
 			q.history = append(q.history, followup.Turn{})
@@ -92,22 +91,22 @@ func (s *Service) interpretRequest(ctx context.Context, request Request) (*quest
 			turn.Answer, turn.Subject = message.Text, message.Subject
 		}
 		if message.Photo != nil {
-			photoTurn, photo = len(q.history)-1, message.Photo
+			photoTurn, file = len(q.history)-1, message.Photo
 		}
 	}
 	// A client that returns the subjects spares the server from describing the photo on every turn.
-	if photo != nil && !slices.ContainsFunc(q.history[photoTurn:], func(turn followup.Turn) bool { return turn.Subject != "" }) {
-		description, err := s.describePhoto(ctx, photo, request.Language)
+	if file != nil && !slices.ContainsFunc(q.history[photoTurn:], func(turn followup.Turn) bool { return turn.Subject != "" }) {
+		description, err := s.describePhoto(ctx, file, request.Language)
 		q.history[photoTurn].Subject = description.getSubject()
 		return q, err
 	}
 	return q, nil
 }
 
-func (s *Service) describePhoto(ctx context.Context, photo []byte, language string) (photoDescription, error) {
+func (s *Service) describePhoto(ctx context.Context, file []byte, language string) (photoDescription, error) {
 	if s.options.PhotoDescriber == nil {
 		return photoDescription{}, nil
 	}
-	labels, text, err := s.options.PhotoDescriber.DescribePhoto(ctx, photo, language)
-	return photoDescription{label: cmp.Or(labels...), text: strings.TrimSpace(text)}, err
+	description, err := s.options.PhotoDescriber.DescribePhoto(ctx, file, language)
+	return photoDescription(description), err
 }

@@ -70,7 +70,7 @@ func (s *Service) researchPhoto(ctx context.Context, q *question) (*findings, er
 		return &findings{}, nil
 	}
 	readings := []followup.Reading{{Query: q.text + " " + subject, Subject: subject}}
-	if q.photo.label != "" {
+	if q.photo.Subject != "" {
 		readings = append(readings, followup.Reading{Query: subject, Subject: subject})
 	}
 	part, err := s.findEvidence(ctx, q.text, readings, q.Language)

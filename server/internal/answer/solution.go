@@ -13,8 +13,8 @@ func (s *Service) solveProblem(ctx context.Context, q *question, found *findings
 		return Answer{}, false
 	}
 	result, steps, isSolved := s.options.Solver.SolveProblem(ctx, q.text, q.Language)
-	if !isSolved && q.photo != nil && q.photo.text != "" {
-		result, steps, isSolved = s.options.Solver.SolveProblem(ctx, q.photo.text, q.Language)
+	if !isSolved && q.photo != nil && q.photo.Text != "" {
+		result, steps, isSolved = s.options.Solver.SolveProblem(ctx, q.photo.Text, q.Language)
 	}
 	if !isSolved {
 		return Answer{}, false

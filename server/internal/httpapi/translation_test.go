@@ -89,9 +89,9 @@ func TestPhotoDescriptionKeepsSuperscripts(t *testing.T) {
 	runnertest.RequireProgram(t, ocr.Program)
 	file := phototest.EncodeJPEG(t, ocrtest.Render(ocrtest.Style{}, "x^2 − 5x = 6"))
 
-	_, text, err := apptest.Start(t, apptest.Options{}).App.Lens.DescribePhoto(t.Context(), file, "en")
+	description, err := apptest.Start(t, apptest.Options{}).App.Lens.DescribePhoto(t.Context(), file, "en")
 
-	if err != nil || text != "x^2 - 5x = 6" {
-		t.Errorf("text = %q, error = %v", text, err)
+	if err != nil || description.Text != "x^2 - 5x = 6" {
+		t.Errorf("text = %q, error = %v", description.Text, err)
 	}
 }

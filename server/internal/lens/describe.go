@@ -8,21 +8,23 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"querent/internal/ocr"
+	"querent/internal/photo"
 	"querent/internal/solver"
 )
 
 // DescribePhoto returns the subject of file, when it is probable, and the text in it.
-func (s *Service) DescribePhoto(ctx context.Context, file []byte, language string) (labels []string, text string, err error) {
+func (s *Service) DescribePhoto(ctx context.Context, file []byte, language string) (photo.Description, error) {
 	release, err := s.Capacity.Acquire(ctx)
 	if err != nil {
-		return nil, "", err
+		return photo.Description{}, err
 	}
 	defer release()
 	picture, err := Request{Image: file}.decodePhoto(ocr.MaxUsefulEdge)
 	if err != nil {
-		return nil, "", err
+		return photo.Description{}, err
 	}
 	var observed observation
+	var text string
 	var group errgroup.Group
 	group.Go(func() (err error) {
 		observed, err = s.observePhoto(picture, false)
@@ -33,22 +35,20 @@ func (s *Service) DescribePhoto(ctx context.Context, file []byte, language strin
 		return err
 	})
 	if err := group.Wait(); err != nil {
-		return nil, "", err
+		return photo.Description{}, err
 	}
 	matches, err := s.findMatches(ctx, observed, refinement{})
-	if subject := nameSubject(observed.predictions, matches); subject != "" {
-		labels = []string{subject}
-	}
-	return labels, text, err
+	subject, isPageTitle := nameSubject(observed.predictions, matches)
+	return photo.Description{Subject: subject, IsPageTitle: isPageTitle, Text: strings.TrimSpace(text)}, err
 }
 
 // ExpandQuery returns query followed by what the photo in file shows.
 func (s *Service) ExpandQuery(ctx context.Context, query string, file []byte, language string) (string, error) {
-	labels, text, err := s.DescribePhoto(ctx, file, language)
+	description, err := s.DescribePhoto(ctx, file, language)
 	if err != nil {
 		return "", err
 	}
-	return combineQuery(query, strings.Join(append(labels, listLeadingWords(text)...), " ")), nil
+	return combineQuery(query, strings.TrimSpace(description.Subject+" "+strings.Join(listLeadingWords(description.Text), " "))), nil
 }
 
 // readIncidentalText returns the clearly legible text of picture, or "" without Tesseract.

@@ -11,16 +11,16 @@ import (
 const minSubjectConfidence = 0.3
 
 // nameSubject returns a probable label, else the title of the oldest page with the same image, else "".
-func nameSubject(predictions []vision.Prediction, matches []Match) string {
+func nameSubject(predictions []vision.Prediction, matches []Match) (subject string, isPageTitle bool) {
 	if len(predictions) > 0 && predictions[0].Confidence >= minSubjectConfidence {
-		return predictions[0].Name
+		return predictions[0].Name, false
 	}
 	for _, match := range matches {
 		if match.Type == SourceMatch {
-			return match.Title
+			return match.Title, true
 		}
 	}
-	return ""
+	return "", false
 }
 
 // combineQuery appends subject to words.

@@ -78,7 +78,8 @@ func (s *Service) searchVisually(ctx context.Context, request Request) (Result, 
 	leadingText := strings.Join(listLeadingWords(text), " ")
 	switch {
 	case refined.isTask || refined.filter != "":
-		result.WebQuery = combineQuery(request.AddedWords, strings.TrimSpace(nameSubject(observed.predictions, result.Matches)+" "+leadingText))
+		subject, _ := nameSubject(observed.predictions, result.Matches)
+		result.WebQuery = combineQuery(request.AddedWords, strings.TrimSpace(subject+" "+leadingText))
 	case request.Mode == ModeIdentify && result.IsConfident:
 		result.WebQuery = observed.predictions[0].Name
 	case len(observed.barcodes) == 0:
