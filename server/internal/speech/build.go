@@ -18,9 +18,9 @@ const CompilerProgram = "sphinx_lm_convert"
 
 const (
 	maxIndexedWords = 25_000
-	maxGeneralWords = 15_000
+	maxGeneralWords = 25_000
 	// minGeneralFrequency is the share of running text below which a stock n-gram is dropped.
-	minGeneralFrequency = 5e-7
+	minGeneralFrequency = 1e-7
 
 	indexedWeight  = 0.5
 	generalWeight  = 0.25
