@@ -25,7 +25,8 @@ const (
 var (
 	boilerplateSelector = cascadia.MustCompile(`nav, aside, footer, button, dialog, figcaption, [role=navigation], ` +
 		`[role=dialog], .caption, .wp-caption-text, .byline, .timestamp, .dateline, .sr-only, .screen-reader-text, ` +
-		`.visually-hidden, a.headerlink, sup.reference, .mw-ref, .mw-editsection, .mw-references-wrap, .hatnote, .navbox, .infobox`)
+		`.visually-hidden, a.headerlink, sup.reference, .mw-ref, .mw-editsection, .mw-references-wrap, .hatnote, .navbox, .infobox, ` +
+		`table.sidebar, .chemf br, div:haschild(a[href^="https://creativecommons.org/licenses/"]):containsOwn("This article is issued from")`)
 	mainSelector    = cascadia.MustCompile(`main, [role=main]`)
 	articleSelector = cascadia.MustCompile(`article, meta[property="og:type"][content=article]`)
 )

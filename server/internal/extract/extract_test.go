@@ -47,6 +47,20 @@ func TestReferencePageKeepsLinkedTableCells(t *testing.T) {
 	}
 }
 
+func TestWikiMarkupLeavesOnlyTheArticle(t *testing.T) {
+	for name, markup := range map[string]string{
+		"a series box":                `<table class="sidebar"><tr><td>Part of a series</table>N2O is a gas.`,
+		"a line break in a formula":   `<span class="chemf">N<sup></sup><br><sub>2</sub>O</span> is a gas.`,
+		"an archive's licence notice": `N2O is a gas.<div>This article is issued from a wiki under <a href="https://creativecommons.org/licenses/by-sa/4.0/">CC</a>.</div>`,
+	} {
+		t.Run(name, func(t *testing.T) {
+			if text := parse(t, "<main>"+markup+"</main>").Text; text != "N2O is a gas." {
+				t.Errorf("Text = %q", text)
+			}
+		})
+	}
+}
+
 func TestConcealedTextIsNotMainText(t *testing.T) {
 	document := parse(t, `<main><p>Shown</p><p style="position: absolute; left: -9999px">Concealed</p></main>`)
 	if document.Text != "Shown" || document.Body.ConcealedText != "Concealed" {
