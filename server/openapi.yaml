@@ -657,6 +657,10 @@ components:
         correction:
           type: string
           description: A respelled query to offer. The results are always for the query as typed.
+        missingWords:
+          type: array
+          description: Up to three words of the query that no result contains. Absent beside an overview or a correction.
+          items: { type: string }
         indexSummary: { $ref: "#/components/schemas/IndexSummary" }
         solution: { $ref: "#/components/schemas/Solution" }
 

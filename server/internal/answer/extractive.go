@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strings"
 
+	"querent/internal/followup"
 	"querent/internal/passage"
 )
 
@@ -52,6 +53,10 @@ func composeQuotes(q *question, found *findings, earlierAnswers string) *compose
 	c := &composer{earlierAnswers: earlierAnswers}
 	switch {
 	case !found.hasEvidence():
+	case isAnsweredAbove(q, found, c):
+		part := found.parts[0]
+		c.blocks = append(c.blocks, getNotices(q.Language).quotedAbove)
+		c.addParagraph(part.retrieval, passage.QuoteEvidence(part.evidence[0], 2*maxLeadWords))
 	case q.IsBrief:
 		for _, part := range found.parts {
 			c.addParagraph(part.retrieval, c.selectLead(c.keepUsableEvidence(part), maxBriefWords))
@@ -60,6 +65,7 @@ func composeQuotes(q *question, found *findings, earlierAnswers string) *compose
 		c.addComparison(found.parts, getNotices(q.Language))
 	case found.layout == ideasLayout:
 		c.addIdeas(found.parts[0])
+	case found.layout == continuationLayout && c.addContinuation(found.parts[0]):
 	case len(found.parts) == 1:
 		c.addDirectAnswer(found.parts[0], maxSupportWords)
 	default:
@@ -71,6 +77,14 @@ func composeQuotes(q *question, found *findings, earlierAnswers string) *compose
 		}
 	}
 	return c
+}
+
+// isAnsweredAbove reports whether a new question asks for a detail of a sentence that the thread
+// already holds. The next best sentence would give another date, name or number, and so a wrong one.
+func isAnsweredAbove(q *question, found *findings, c *composer) bool {
+	part := found.parts[0]
+	isRepeated := q.Action != Respond || slices.ContainsFunc(q.history, func(turn followup.Turn) bool { return strings.EqualFold(turn.Question, q.text) })
+	return !isRepeated && len(found.parts) == 1 && part.retrieval.Query.AsksForDetail() && !c.isNew(part.evidence[0].GetText())
 }
 
 // keepUsableEvidence returns the evidence that has not been quoted, if it still answers the query.
@@ -94,7 +108,8 @@ func (c *composer) addDirectAnswer(part finding, supportWords int) bool {
 	}
 	c.addParagraph(part.retrieval, lead)
 	c.addList(part.retrieval, steps)
-	if steps == nil && len(lead) > 0 {
+	// Beside the page that the query names, the others are about its details.
+	if steps == nil && len(lead) > 0 && !lead[0].Match.IsNamedBy(part.retrieval.Query) {
 		c.addList(part.retrieval, c.selectSupport(part, ranked, lead[0].Match, supportWords))
 	}
 	return len(lead)+len(steps) > 0

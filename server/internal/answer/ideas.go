@@ -63,11 +63,11 @@ func (c *composer) addLabeledLists(part finding, ideas []passage.Quote) {
 // listMainPoints returns the first sentence of each block of a page whose title is about the
 // query, and the matching sentences of any other page.
 func listMainPoints(part finding, match *passage.Match) []passage.Quote {
-	weightByWord := map[int32]float64{}
+	weightByWord := map[int]float64{}
 	for index, word := range part.retrieval.Query.Words {
-		weightByWord[int32(index)] = word.Weight
+		weightByWord[index] = word.Weight
 	}
-	if !hasWeightShare(weightByWord, match.TitleOccurrences, nil) {
+	if !hasWeightShare(weightByWord, match.HasTitleWord) {
 		return passage.SelectSentences(filterEvidence(part.evidence, func(evidence passage.Evidence) bool { return evidence.Match == match }), maxIdeaWords)
 	}
 	const maxCandidates = 4 * maxIdeasPerSource

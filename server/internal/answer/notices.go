@@ -5,7 +5,7 @@ import "querent/internal/analysis"
 // notices are the only sentences of a quoted answer that no page wrote.
 type notices struct {
 	nothingIndexed, alreadyAnswered, noOtherEvidence, modelOnly, unrecognizedPhoto string
-	greeting, replyToThanks                                                        string
+	greeting, replyToThanks, quotedAbove                                           string
 	// photoLabel and photoSource are formats with one %s.
 	photoLabel, photoSource string
 }
@@ -21,6 +21,7 @@ var noticesByLanguage = map[string]notices{
 		photoSource:       "This matches the photo on the page **%s**.",
 		greeting:          "Hello! Ask me a question, and I'll answer it with sources.",
 		replyToThanks:     "You're welcome.",
+		quotedAbove:       "The best match is a sentence that I quoted earlier:",
 	},
 	"es": {
 		nothingIndexed:    "No encontré una respuesta en las páginas que ha indexado este servidor.",
@@ -32,6 +33,7 @@ var noticesByLanguage = map[string]notices{
 		photoSource:       "Coincide con la foto de la página **%s**.",
 		greeting:          "¡Hola! Hazme una pregunta y la responderé con fuentes.",
 		replyToThanks:     "De nada.",
+		quotedAbove:       "Lo que mejor responde es una frase que ya cité:",
 	},
 	"fr": {
 		nothingIndexed:    "Je n'ai pas trouvé de réponse dans les pages indexées par ce serveur.",
@@ -43,6 +45,7 @@ var noticesByLanguage = map[string]notices{
 		photoSource:       "Cela correspond à la photo de la page **%s**.",
 		greeting:          "Bonjour ! Posez-moi une question, j'y répondrai en citant mes sources.",
 		replyToThanks:     "Avec plaisir.",
+		quotedAbove:       "La meilleure réponse est une phrase que j'ai déjà citée :",
 	},
 	"ja": {
 		nothingIndexed:    "このサーバーに登録されたページには、答えが見つかりませんでした。",
@@ -54,6 +57,7 @@ var noticesByLanguage = map[string]notices{
 		photoSource:       "ページ **%s** の写真と一致します。",
 		greeting:          "こんにちは。質問していただければ、出典とともにお答えします。",
 		replyToThanks:     "どういたしまして。",
+		quotedAbove:       "最も近いのは、先ほど引用した次の文です。",
 	},
 	"ar": {
 		nothingIndexed:    "لم أجد إجابة عن ذلك في الصفحات التي فهرسها هذا الخادم.",
@@ -65,6 +69,7 @@ var noticesByLanguage = map[string]notices{
 		photoSource:       "تطابق هذه الصورة صورةً في صفحة **%s**.",
 		greeting:          "مرحبًا! اطرح سؤالًا وسأجيب عنه مع ذكر المصادر.",
 		replyToThanks:     "على الرحب والسعة.",
+		quotedAbove:       "أقرب إجابة هي جملة اقتبستها سابقًا:",
 	},
 }
 

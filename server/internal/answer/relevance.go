@@ -15,52 +15,31 @@ const minWeightShare = 0.5
 // half alone could pass for an answer, so evidence must have the typed words in its paragraph,
 // heading or title, and the subject on its page.
 func keepRelevantEvidence(typedText string, query passage.Query, ranked []passage.Evidence) []passage.Evidence {
-	typedWeights, inheritedWeights := map[int32]float64{}, map[int32]float64{}
+	typedWeights, inheritedWeights := map[int]float64{}, map[int]float64{}
 	for index, word := range query.Words {
 		if strings.Contains(typedText, word.Text) {
-			typedWeights[int32(index)] = word.Weight
+			typedWeights[index] = word.Weight
 		} else {
-			inheritedWeights[int32(index)] = word.Weight
+			inheritedWeights[index] = word.Weight
 		}
 	}
 	if len(typedWeights) == 0 || len(inheritedWeights) == 0 {
 		return ranked
 	}
 	return slices.DeleteFunc(ranked, func(evidence passage.Evidence) bool {
-		match := evidence.Match
-		return !hasWeightShare(typedWeights, match.TitleOccurrences, listNearbyOccurrences(evidence)) ||
-			!hasWeightShare(inheritedWeights, match.TitleOccurrences, match.Occurrences)
+		return !hasWeightShare(typedWeights, evidence.HasWordNearby) || !hasWeightShare(inheritedWeights, evidence.Match.HasWord)
 	})
 }
 
-func hasWeightShare(weightByWord map[int32]float64, titleOccurrences, textOccurrences []passage.Occurrence) bool {
+func hasWeightShare(weightByWord map[int]float64, hasWord func(wordIndex int) bool) bool {
 	total, present := 0.0, 0.0
 	for word, weight := range weightByWord {
-		isWord := func(occurrence passage.Occurrence) bool { return occurrence.Word == word }
 		total += weight
-		if slices.ContainsFunc(titleOccurrences, isWord) || slices.ContainsFunc(textOccurrences, isWord) {
+		if hasWord(word) {
 			present += weight
 		}
 	}
 	return present >= minWeightShare*total
-}
-
-// listNearbyOccurrences returns the query words in the evidence's block and heading.
-func listNearbyOccurrences(evidence passage.Evidence) []passage.Occurrence {
-	sentences := evidence.Match.Document.ListSentences()
-	first, end := findBlock(sentences, evidence.SentenceIndex)
-	var heading passage.Sentence
-	if index := sentences[first].Heading; index != passage.NoHeading {
-		heading = sentences[index]
-	}
-	var nearby []passage.Occurrence
-	for _, occurrence := range evidence.Match.Occurrences {
-		token := int(occurrence.Token)
-		if (token >= sentences[first].FirstToken && token < sentences[end-1].EndToken) || (token >= heading.FirstToken && token < heading.EndToken) {
-			nearby = append(nearby, occurrence)
-		}
-	}
-	return nearby
 }
 
 // findBlock returns the half-open range of the sentences in the block of sentences[index].

@@ -17,6 +17,7 @@ const (
 	directLayout layout = iota
 	comparisonLayout
 	ideasLayout
+	continuationLayout
 )
 
 // findings is the evidence for a question, in one part per side or sub-question.
@@ -46,6 +47,12 @@ func (s *Service) research(ctx context.Context, q *question) (*findings, error) 
 	if len(texts) == 1 {
 		if sides := splitComparison(q.text); sides != nil {
 			return s.researchComparison(ctx, q, sides)
+		}
+		if sides := findComparedSubjects(q); sides != nil {
+			return s.researchComparison(ctx, q, sides)
+		}
+		if len(q.history) > 0 && continuationRequest.MatchString(q.text) {
+			texts[0], found.layout = "", continuationLayout
 		}
 		if topic, isIdeaRequest := cutIdeaRequest(q.text); isIdeaRequest {
 			texts[0], found.layout = topic, ideasLayout
@@ -112,10 +119,14 @@ func (s *Service) findEvidence(ctx context.Context, text string, readings []foll
 		evidence := keepRelevantEvidence(text, retrieval.Query, retrieval.RankEvidence())
 		// Some page mentions almost any word, so one word changes the subject only to a page about it.
 		if position > 0 && len(retrieval.Query.Words) == 1 {
-			evidence = filterEvidence(evidence, func(evidence passage.Evidence) bool { return len(evidence.Match.TitleOccurrences) > 0 })
+			evidence = filterEvidence(evidence, func(evidence passage.Evidence) bool { return evidence.Match.HasTitleWord(0) })
 		}
 		if passage.HasEnoughEvidence(retrieval.Query, evidence) {
-			return finding{heading: text, retrieval: retrieval, evidence: evidence, subject: reading.Subject}, nil
+			// "What about the Kyoto Protocol?" changes the subject when the evidence is that subject's own page.
+			if last := readings[len(readings)-1]; reading != last && last.Query == text && isPageName(text, retrieval.Query, evidence[0].Match) {
+				return s.findEvidence(ctx, text, []followup.Reading{last}, language)
+			}
+			return finding{heading: text, retrieval: retrieval, evidence: evidence, subject: completeSubject(reading.Subject, retrieval)}, nil
 		}
 		if nearest.retrieval == nil || len(retrieval.Query.Words) < len(nearest.retrieval.Query.Words) {
 			nearest.retrieval = retrieval

@@ -22,24 +22,28 @@ func (s *Server) Search(ctx context.Context, request SearchRequestObject) (Searc
 	if err != nil {
 		return nil, err
 	}
-	found, err := s.WebSearch.Search(ctx, search.Request{Query: webQuery, Language: request.Body.Language, Offset: request.Body.Offset})
+	solution := s.solveQuery(ctx, request.Body, query)
+	found, err := s.WebSearch.Search(ctx, search.Request{
+		Query: webQuery, Language: request.Body.Language, Offset: request.Body.Offset, IsSolvedProblem: solution.Status != "",
+	})
 	if err != nil {
 		return nil, err
 	}
 	response := Search200JSONResponse{
-		Results:    toResultItems(found.Results),
-		Overview:   toOverview(found.Overview),
-		NextOffset: found.NextOffset,
-		Correction: found.Correction,
+		Results:      toResultItems(found.Results),
+		Overview:     toOverview(found.Overview),
+		NextOffset:   found.NextOffset,
+		Correction:   found.Correction,
+		MissingWords: found.MissingWords,
+		Solution:     solution,
 	}
 	if webQuery != query {
-		// A correction would repeat the words that the photo added.
-		response.Correction = ""
+		// These would repeat the words that the photo added.
+		response.Correction, response.MissingWords = "", nil
 	}
 	if summary := found.IndexSummary; summary != nil {
 		response.IndexSummary = IndexSummary{PageCount: summary.PageCount, Sites: summary.Sites, ExampleQueries: summary.ExampleQueries}
 	}
-	response.Solution = s.solveQuery(ctx, request.Body, query)
 	return response, nil
 }
 

@@ -51,7 +51,7 @@ func ListCompletionKeys(text, language string, isPartial bool) (allWords string,
 }
 
 func listCompletions(page Page) []completion {
-	completions := listPhraseCompletions(cutSubtitle(cutSiteName(page.Title)), page.Language, maxTitleSuffixes)
+	completions := listPhraseCompletions(cutSubtitle(CutSiteName(page.Title)), page.Language, maxTitleSuffixes)
 	phraseCount := 1
 	for line := range strings.Lines(page.Text) {
 		phrase, isHeading := strings.CutPrefix(strings.TrimSpace(line), headingMarker)

@@ -83,7 +83,7 @@ func analyzePage(page Page, wordCounts map[string]int) analyzedPage {
 		spamPercent:  toPercent(page.SpamScore),
 	}}
 	analyzed.terms, analyzed.frequencies = countTerms(occurrences)
-	analyzed.addTitleTerms(titleTokens)
+	analyzed.addTitleTerms(analyzer, titleTokens)
 	return analyzed
 }
 

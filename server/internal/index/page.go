@@ -23,6 +23,8 @@ const (
 type Page struct {
 	URL   string
 	Title string
+	// Aliases are other names of the page's subject, such as "CO2". They are searched and never shown.
+	Aliases []string
 	// Text has one block per line: a paragraph, a "## " heading, a "- " item or a "1. " step.
 	Text string
 	// Language is a BCP 47 tag, or empty when it is unknown.

@@ -123,7 +123,7 @@ func (s *Snapshot) ComputeIDF(pageCount int) float64 {
 // LoadPages returns the pages with the given ids, by id.
 func (s *Snapshot) LoadPages(ctx context.Context, pageIDs []int64) (map[int64]Page, error) {
 	rows, _ := s.tx.Query(ctx, `
-		SELECT id, url, title, body, language, site_name, published_at, spam_score,
+		SELECT id, url, title, aliases, body, language, site_name, published_at, spam_score,
 		       coalesce(icon_id, ''), coalesce(image_id, ''), business
 		FROM pages WHERE id = ANY($1)`, pageIDs)
 	defer rows.Close()
@@ -132,7 +132,7 @@ func (s *Snapshot) LoadPages(ctx context.Context, pageIDs []int64) (map[int64]Pa
 		var pageID int64
 		var page Page
 		var publishedAt pgtype.Timestamptz
-		if err := rows.Scan(&pageID, &page.URL, &page.Title, &page.Text, &page.Language, &page.SiteName, &publishedAt, &page.SpamScore, &page.IconID, &page.ImageID, &page.Business); err != nil {
+		if err := rows.Scan(&pageID, &page.URL, &page.Title, &page.Aliases, &page.Text, &page.Language, &page.SiteName, &publishedAt, &page.SpamScore, &page.IconID, &page.ImageID, &page.Business); err != nil {
 			return nil, fmt.Errorf("scan page: %w", err)
 		}
 		page.PublishedAt = publishedAt.Time

@@ -3,6 +3,7 @@ package index
 import (
 	"math"
 	"regexp"
+	"slices"
 	"strings"
 
 	"querent/internal/analysis"
@@ -23,8 +24,8 @@ func NewTitleTerms(words []analysis.Term) (whole, short analysis.Term) {
 	return whole, whole + 1
 }
 
-// cutSiteName returns "Zipper" for "Zipper - Wikipedia".
-func cutSiteName(title string) string {
+// CutSiteName returns "Zipper" for "Zipper - Wikipedia".
+func CutSiteName(title string) string {
 	return siteNameSeparator.Split(title, 2)[0]
 }
 
@@ -34,24 +35,44 @@ func cutSubtitle(title string) string {
 	return mainTitle
 }
 
+// ListNames returns what the page's subject is called: its title and its aliases.
+func (p Page) ListNames() []string {
+	title, _, _ := strings.Cut(CutSiteName(p.Title), " (")
+	return append([]string{title}, p.Aliases...)
+}
+
 // addTitleTerms lets a query that names the page find it before the pages that only use the name.
-// The highest frequency makes a match count in full on a page of any length.
-func (p *analyzedPage) addTitleTerms(titleTokens []analysis.Token) {
-	wholeTitle := cutSiteName(p.Title)
+func (p *analyzedPage) addTitleTerms(analyzer analysis.Analyzer, titleTokens []analysis.Token) {
+	wholeTitle := CutSiteName(p.Title)
 	shortTitle, _, _ := strings.Cut(cutSubtitle(wholeTitle), " (")
-	var words []analysis.Term
-	shortCount := 0
-	for _, token := range titleTokens {
-		if token.Kind != analysis.StopWord && int(token.End) <= len(wholeTitle) {
-			words = append(words, token.Term)
-		}
-		if int(token.End) <= len(shortTitle) {
-			shortCount = len(words)
+	p.addNameTerms(listContentTerms(titleTokens, len(wholeTitle)), listContentTerms(titleTokens, len(shortTitle)))
+	for _, alias := range p.Aliases {
+		words := listContentTerms(analyzer.Tokenize(alias), len(alias))
+		p.addNameTerms(words, words)
+	}
+}
+
+// addNameTerms uses the highest frequency, which makes a match count in full on a page of any length.
+func (p *analyzedPage) addNameTerms(wholeWords, shortWords []analysis.Term) {
+	if len(shortWords) == 0 || len(shortWords) > MaxTitleTermWords {
+		return
+	}
+	wholeTerm, _ := NewTitleTerms(wholeWords)
+	_, shortTerm := NewTitleTerms(shortWords)
+	for _, term := range []analysis.Term{wholeTerm, shortTerm} {
+		if !slices.Contains(p.terms, term) {
+			p.terms, p.frequencies = append(p.terms, term), append(p.frequencies, math.MaxUint8)
 		}
 	}
-	if shortCount > 0 && shortCount <= MaxTitleTermWords {
-		wholeTerm, _ := NewTitleTerms(words)
-		_, shortTerm := NewTitleTerms(words[:shortCount])
-		p.terms, p.frequencies = append(p.terms, wholeTerm, shortTerm), append(p.frequencies, math.MaxUint8, math.MaxUint8)
+}
+
+// listContentTerms returns the terms, without stop words, of the tokens up to the byte offset end.
+func listContentTerms(tokens []analysis.Token, end int) []analysis.Term {
+	var terms []analysis.Term
+	for _, token := range tokens {
+		if token.Kind != analysis.StopWord && int(token.End) <= end {
+			terms = append(terms, token.Term)
+		}
 	}
+	return terms
 }

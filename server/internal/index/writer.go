@@ -122,7 +122,7 @@ func insertPages(ctx context.Context, tx pgx.Tx, pages []analyzedPage) error {
 	for index := range pages {
 		pages[index].record.pageID = lastID - int64(len(pages)-1-index)
 	}
-	columns := []string{"id", "url", "host", "title", "body", "language", "site_name", "published_at", "spam_score", "icon_id", "image_id", "business", "phone_key", "content_hash"}
+	columns := []string{"id", "url", "host", "title", "aliases", "body", "language", "site_name", "published_at", "spam_score", "icon_id", "image_id", "business", "phone_key", "content_hash"}
 	_, err := tx.CopyFrom(ctx, pgx.Identifier{"pages"}, columns, pgx.CopyFromSlice(len(pages), func(index int) ([]any, error) {
 		page := pages[index]
 		var phoneKey zeronull.Text
@@ -130,7 +130,7 @@ func insertPages(ctx context.Context, tx pgx.Tx, pages []analyzedPage) error {
 			phoneKey = zeronull.Text(analysis.GetPhoneKey(page.Business.Phone))
 		}
 		return []any{
-			page.record.pageID, page.URL, GetHost(page.URL), page.Title, page.Text, page.Language, page.SiteName,
+			page.record.pageID, page.URL, GetHost(page.URL), page.Title, page.Aliases, page.Text, page.Language, page.SiteName,
 			zeronull.Timestamptz(page.PublishedAt), page.SpamScore, zeronull.Text(page.IconID), zeronull.Text(page.ImageID),
 			page.Business, phoneKey, page.hashContent(),
 		}, nil

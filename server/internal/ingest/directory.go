@@ -24,8 +24,9 @@ const zimdumpExceptions = "_exceptions/"
 
 // directory is a tree of files that is published at baseURL.
 type directory struct {
-	files   fs.FS
-	baseURL string
+	files        fs.FS
+	baseURL      string
+	aliasesByURL map[string][]string
 }
 
 func (s *Service) importDirectory(ctx context.Context, directoryPath, rawBaseURL string, reporter Reporter) error {
@@ -40,6 +41,7 @@ func (s *Service) importDirectory(ctx context.Context, directoryPath, rawBaseURL
 	}
 	defer root.Close()
 	source := directory{files: root.FS(), baseURL: strings.TrimSuffix(baseURL.String(), "/") + "/"}
+	source.aliasesByURL = source.collectRedirectAliases()
 	return s.importItems(ctx, s.readDirectory(source), reporter)
 }
 
@@ -66,21 +68,37 @@ func (s *Service) readDirectory(source directory) iter.Seq2[item, error] {
 }
 
 func (s *Service) prepareFile(ctx context.Context, source directory, name string) (Page, error) {
-	if isHTML, err := source.isHTMLFile(name); err != nil || !isHTML {
-		return Page{}, cmp.Or(err, errNotAPage)
-	}
-	content, err := source.readFile(name)
+	content, pageURL, err := source.readPage(name)
 	if err != nil {
 		return Page{}, err
 	}
+	page, err := s.prepareHTML(ctx, content, pageURL, nil, source.loadImage)
+	for _, alias := range source.aliasesByURL[page.URL] {
+		if !isSubtopic(alias, page.Title) {
+			page.Aliases = append(page.Aliases, alias)
+		}
+	}
+	return page, err
+}
+
+// readPage returns errNotAPage for a file that is not HTML.
+func (d directory) readPage(name string) (content []byte, pageURL *url.URL, err error) {
+	if isHTML, err := d.isHTMLFile(name); err != nil || !isHTML {
+		return nil, nil, cmp.Or(err, errNotAPage)
+	}
+	if content, err = d.readFile(name); err != nil {
+		return nil, nil, err
+	}
+	pageURL, err = weburl.Parse(d.baseURL + (&url.URL{Path: restoreEntryName(name)}).EscapedPath())
+	return content, pageURL, err
+}
+
+// restoreEntryName returns the path under which a file is published.
+func restoreEntryName(name string) string {
 	if escaped, isException := strings.CutPrefix(name, zimdumpExceptions); isException {
-		name = strings.ReplaceAll(escaped, "%2f", "/")
+		return strings.ReplaceAll(escaped, "%2f", "/")
 	}
-	pageURL, err := weburl.Parse(source.baseURL + (&url.URL{Path: name}).EscapedPath())
-	if err != nil {
-		return Page{}, err
-	}
-	return s.prepareHTML(ctx, content, pageURL, nil, source.loadImage)
+	return name
 }
 
 // isHTMLFile decides by the extension, or else by the content, since wiki dumps have no extensions.

@@ -32,7 +32,7 @@ func NewTextPage(url, title, text, languageTag string) Page {
 	if languageTag == "" {
 		languageTag = analysis.DetectLanguage(text)
 	}
-	return Page{Page: index.Page{URL: url, Title: title, Text: text, Language: languageTag, SpamScore: spam.ScoreText(title, text)}}
+	return Page{Page: index.Page{URL: url, Title: title, Aliases: listStatedAliases(title, text), Text: text, Language: languageTag, SpamScore: spam.ScoreText(title, text)}}
 }
 
 // NewHTMLPage prepares an extracted page, and stores its lead image and site icon if loadImage
@@ -41,6 +41,7 @@ func (s *Service) NewHTMLPage(ctx context.Context, document *extract.Document, l
 	page := Page{isHTML: true, Product: document.Product, Page: index.Page{
 		URL:       document.URL.String(),
 		Title:     cmp.Or(document.Title, document.URL.Host+strings.TrimSuffix(document.URL.EscapedPath(), "/")),
+		Aliases:   listStatedAliases(document.Title, document.Text),
 		Text:      strings.ToValidUTF8(document.Text[:min(len(document.Text), index.MaxTextBytes)], ""),
 		Language:  chooseLanguage(document),
 		SiteName:  document.SiteName,

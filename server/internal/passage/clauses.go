@@ -1,7 +1,6 @@
 package passage
 
 import (
-	"math/bits"
 	"regexp"
 	"slices"
 	"strings"
@@ -29,7 +28,7 @@ func dropTrailingClauses(quote Quote, maxWords int) string {
 	sentence := document.ListSentences()[quote.SentenceIndex]
 	text := document.Text[sentence.Start:sentence.End]
 	countQueryWords := func(end int) float64 {
-		return float64(bits.OnesCount64(uint64(quote.Match.collectWordsBetween(sentence.Start, sentence.Start+end))))
+		return float64(quote.Match.collectWordsBetween(sentence.Start, sentence.Start+end).count())
 	}
 	for _, clause := range slices.Backward(additiveClause.FindAllStringIndex(text, -1)) {
 		kept, dropped := text[:clause[0]], text[clause[0]:]

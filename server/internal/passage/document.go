@@ -20,19 +20,22 @@ type Document struct {
 	Analyzer            analysis.Analyzer
 
 	titlePositions, positions positionIndex
+	// names holds the content terms of each name of the page's subject.
+	names [][]analysis.Term
 	// Only the best pages of a query need these, so they are computed on first use.
 	listSentences      func() []Sentence
 	getPrefixPositions func() positionIndex
 }
 
-// NewDocument analyzes a page whose text has the format of index.Page.Text.
-func NewDocument(title, text, language string) *Document {
+// NewDocument analyzes a page whose text has the format of index.Page.Text, and whose subject is called names.
+func NewDocument(title, text, language string, names ...string) *Document {
 	if strings.Contains(text, "[") {
 		text = footnoteMarker.ReplaceAllString(text, "")
 	}
 	analyzer := analysis.GetAnalyzer(language)
 	document := &Document{Title: title, Text: text, TitleTokens: analyzer.Tokenize(title), Tokens: analyzer.Tokenize(text), Analyzer: analyzer}
 	document.titlePositions, document.positions = indexTerms(document.TitleTokens), indexTerms(document.Tokens)
+	document.names = analyzeNames(analyzer, names)
 	document.listSentences = sync.OnceValue(func() []Sentence { return splitSentences(text, document.Tokens) })
 	document.getPrefixPositions = sync.OnceValue(func() positionIndex { return indexPrefixes(text, document.Tokens) })
 	return document

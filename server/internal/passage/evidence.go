@@ -21,8 +21,12 @@ const (
 const (
 	adjacencyBonus  = 0.15
 	answerTypeBonus = 0.12
-	relevanceBonus  = 0.3
+	relevanceBonus  = 0.4
 	openingBonus    = 0.5
+	namedPageBonus  = 0.15
+	// earlySentenceBonus is for the page about the query's whole subject, which states the main
+	// facts first. It halves at the sentence with index earlySentenceCount.
+	earlySentenceBonus, earlySentenceCount = 0.1, 3
 	// lengthPenalty is per token: of two equal matches, the shorter leaves room for more evidence.
 	lengthPenalty    = 0.002
 	fragmentPenalty  = 0.2
@@ -55,6 +59,11 @@ type Evidence struct {
 // GetText returns the sentence.
 func (e Evidence) GetText() string {
 	return e.Match.Document.GetSentenceText(e.SentenceIndex)
+}
+
+// HasWordNearby reports whether the sentence's paragraph, heading or title has the query word at wordIndex, or one like it.
+func (e Evidence) HasWordNearby(wordIndex int) bool {
+	return e.contextWords.contains(wordIndex)
 }
 
 // IsProse is false for a step, and for a fragment such as a caption, a price or a line of code.
@@ -151,7 +160,7 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 	for index, sentence := range sentences {
 		blockWords[sentence.Block] |= collectWords(groups[index])
 	}
-	titleWords := collectWords(match.TitleOccurrences)
+	titleWords := match.collectTitleWords()
 
 	for index, sentence := range sentences {
 		context := sentenceContext{own: collectWords(groups[index]), title: titleWords, paragraph: blockWords[sentence.Block]}
@@ -182,8 +191,12 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 		evidence.Score = context.computeCoverage(r.weights) +
 			adjacencyBonus*float64(evidence.adjacentPairCount)/float64(max(1, len(r.weights)-1)) +
 			relevanceBonus*match.Relevance +
+			namedPageBonus*match.NameShare*match.NameShare +
 			openingBonus*opening -
 			lengthPenalty*float64(sentence.EndToken-sentence.FirstToken)
+		if match.NameShare == 1 {
+			evidence.Score += earlySentenceBonus / (1 + float64(index)/earlySentenceCount)
+		}
 		if sentence.IsFragment {
 			evidence.Score -= fragmentPenalty
 		}
@@ -196,13 +209,16 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 }
 
 // scoreOpening is 1 for the first sentence of a page or section whose title has just the query's
-// words, and less when words are missing or added. It is 0 for any sentence that opens neither.
+// words, and less when words are missing or added. It is 0 for any sentence that opens neither,
+// and for the opening of a page that the query names and asks more about.
 func (r evidenceRanker) scoreOpening(match *Match, sentenceIndex int, context sentenceContext, groups [][]Occurrence) float64 {
 	const strictness = 3
 	document := match.Document
 	heading := document.ListSentences()[sentenceIndex].Heading
 	switch {
-	case sentenceIndex == 0:
+	case sentenceIndex == 0 && match.nameWords.count() == len(r.weights):
+		return 1
+	case sentenceIndex == 0 && match.nameWords == 0:
 		precision := min(1, float64(len(match.TitleOccurrences))/float64(max(1, countContentTokens(document.TitleTokens))))
 		return math.Pow(context.title.sumWeights(r.globalWeights), strictness) * (minDirectOpening + (1-minDirectOpening)*precision*precision)
 	case sentenceIndex == heading+1 && context.heading != 0:

@@ -18,6 +18,8 @@ type Word struct {
 	// Weight is the word's IDF, and PageCount the number of pages that contain it.
 	Weight    float64
 	PageCount int
+
+	attribute *attribute
 }
 
 // Query is an analyzed query.
@@ -26,8 +28,24 @@ type Query struct {
 	Words []Word
 }
 
+// NewQuery returns the Query of text, whose content words are words.
+func NewQuery(text string, words []Word) Query {
+	for index := range words {
+		words[index].attribute = findAttribute(text, words[index].Text)
+	}
+	return Query{Text: text, Words: words}
+}
+
 // wordSet has a bit for each index of Query.Words.
 type wordSet uint64
+
+func (s wordSet) count() int {
+	return bits.OnesCount64(uint64(s))
+}
+
+func (s wordSet) contains(wordIndex int) bool {
+	return s&(1<<wordIndex) != 0
+}
 
 func (s wordSet) sumWeights(weights []float64) float64 {
 	sum := 0.0
@@ -58,16 +76,38 @@ type Match struct {
 	TitleOccurrences []Occurrence
 	// Relevance is the page's score as a fraction of the best page's.
 	Relevance float64
+	// NameShare is how much of the query's subject is a name of the page: 0, or from MinNameShare to 1.
+	NameShare float64
+
+	nameWords wordSet
 }
 
 // NewMatch finds the words of query in document.
 func NewMatch(query Query, document *Document) *Match {
+	nameWords, nameShare := document.findName(query)
 	return &Match{
 		Document:         document,
 		Occurrences:      document.positions.findOccurrences(query),
 		TitleOccurrences: document.titlePositions.findOccurrences(query),
 		Relevance:        1,
+		NameShare:        nameShare,
+		nameWords:        nameWords,
 	}
+}
+
+// HasWord reports whether the page has the query word at wordIndex.
+func (m *Match) HasWord(wordIndex int) bool {
+	return (m.collectTitleWords() | collectWords(m.Occurrences)).contains(wordIndex)
+}
+
+// HasTitleWord reports whether the page's title or name has the query word at wordIndex.
+func (m *Match) HasTitleWord(wordIndex int) bool {
+	return m.collectTitleWords().contains(wordIndex)
+}
+
+// collectTitleWords returns the query words in the page's title, or in the name by which the query names it.
+func (m *Match) collectTitleWords() wordSet {
+	return collectWords(m.TitleOccurrences) | m.nameWords
 }
 
 func collectWords(occurrences []Occurrence) wordSet {

@@ -18,12 +18,12 @@ func newTestQuery(text string) Query {
 			query.Words = append(query.Words, Word{Text: text[token.Start:token.End], Terms: []analysis.Term{token.Term}, Weight: 1, PageCount: 1})
 		}
 	}
-	return query
+	return NewQuery(text, query.Words)
 }
 
 func quoteTexts(queryText, title, text string, maxWords int) []string {
 	query := newTestQuery(queryText)
-	ranked := RankEvidence(query, []*Match{NewMatch(query, NewDocument(title, text, "en"))})
+	ranked := RankEvidence(query, []*Match{NewMatch(query, NewDocument(title, text, "en", title))})
 	var texts []string
 	for _, quote := range SelectQuotes(query, ranked, maxWords) {
 		texts = append(texts, strings.Repeat("#", quote.StepNumber)+quote.Text)

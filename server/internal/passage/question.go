@@ -2,6 +2,7 @@ package passage
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -36,7 +37,8 @@ var (
 	reasonWords   = newWordSet("because due since cause causes caused reason so result therefore")
 	questionWords = newWordSet("what which who whom whose when where why is are was were does do did")
 	// fillerWords shape a question but say nothing about its subject.
-	fillerWords = newWordSet("many much often type kind name called another else please tell also")
+	fillerWords = newWordSet("many much often type kind name called another else please tell also " +
+		"llama llaman llamaba tipo appelle appelait viele viel heißt hieß lautet lautete nennt называется звали зовут")
 )
 
 // IsFillerWord reports whether the lower-case word only shapes a question, like "many" in "how many".
@@ -52,6 +54,12 @@ func classifyQuestion(text string) answerType {
 		}
 	}
 	return anyAnswer
+}
+
+// AsksForDetail reports whether the query asks for a name, a date, a number or an attribute, which one sentence can give.
+func (q Query) AsksForDetail() bool {
+	answerType := classifyQuestion(q.Text)
+	return (answerType != anyAnswer && answerType != reasonAnswer) || slices.ContainsFunc(q.Words, func(word Word) bool { return word.attribute != nil })
 }
 
 // asksForFact is false for "fix zipper" and "how do I fix a zipper", which steps can answer.

@@ -10,6 +10,8 @@ import (
 const (
 	// minRelativeScore is the fraction of the best sentence's score that a further sentence needs.
 	minRelativeScore = 0.35
+	// minOtherPageScore replaces it for a sentence of another page, which may be about something else.
+	minOtherPageScore = 0.8
 	// minPeerRelevance is the Match.Relevance from which a page answers as well as the best one.
 	minPeerRelevance = 0.85
 
@@ -85,6 +87,9 @@ func SelectSentences(ranked []Evidence, maxWords int) []Quote {
 	for _, evidence := range focusOnDirectAnswers(ranked) {
 		if evidence.Score < minRelativeScore*ranked[0].Score || remainingWords < minSentenceTokens {
 			break
+		}
+		if evidence.Match != ranked[0].Match && evidence.Score < minOtherPageScore*ranked[0].Score {
+			continue
 		}
 		// A step or a fragment reads wrongly among sentences, though it can be the answer itself.
 		if (len(quotes) > 0 && !evidence.IsProse()) || slices.ContainsFunc(quotes, func(quote Quote) bool { return repeatsQuote(evidence, quote) }) {

@@ -34,6 +34,10 @@ func indexPrefixes(text string, tokens []analysis.Token) positionIndex {
 // listRelatedOccurrences returns the match's occurrences together with the tokens that are related to a query word.
 func (m *Match) listRelatedOccurrences(query Query) []Occurrence {
 	occurrences := slices.Clone(m.Occurrences)
+	// On a page about something else, a word such as "result" is no sign of an answer.
+	if m.collectTitleWords() != 0 {
+		occurrences = append(occurrences, m.Document.listAttributeOccurrences(query)...)
+	}
 	for wordIndex, word := range query.Words {
 		for _, found := range m.Document.getPrefixPositions().findPositions(newPrefixTerm(word.Text)) {
 			token := m.Document.Tokens[found.getTokenIndex()]

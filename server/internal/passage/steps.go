@@ -12,7 +12,7 @@ const (
 // answers query, or nil when the page has no list on the query's subject.
 func ListSteps(query Query, match *Match) []Quote {
 	sentences, groups := match.Document.ListSentences(), match.Document.groupBySentence(match.listRelatedOccurrences(query))
-	weights, titleWords := normalizeWeights(query.listWeights()), collectWords(match.TitleOccurrences)
+	weights, titleWords := normalizeWeights(query.listWeights()), match.collectTitleWords()
 	var best []Quote
 	bestScore := 0.0
 	for index := 0; index < len(sentences); index++ {

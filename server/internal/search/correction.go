@@ -79,7 +79,7 @@ func isLikelyTypo(word passage.Word, correction queryToken, dictionaries []*spel
 }
 
 // hasGoodResults is true when the best page answers the query, has most of its words or, for a
-// single word, has it in its title.
+// single word, has it in its title or an alias.
 func hasGoodResults(retrieval *Retrieval, hasOverview bool) bool {
 	words := retrieval.Query.Words
 	if len(retrieval.Hits) == 0 || len(words) == 0 {
@@ -87,13 +87,16 @@ func hasGoodResults(retrieval *Retrieval, hasOverview bool) bool {
 	}
 	match := retrieval.Hits[0].Match
 	if len(words) == 1 {
-		return strings.Contains(analysis.Fold(match.Document.Title), analysis.Fold(words[0].Text))
+		names := append([]string{match.Document.Title}, retrieval.Hits[0].page.Aliases...)
+		return strings.Contains(analysis.Fold(strings.Join(names, "\n")), analysis.Fold(words[0].Text))
 	}
-	foundWords := map[int32]bool{}
-	for _, occurrence := range slices.Concat(match.TitleOccurrences, match.Occurrences) {
-		foundWords[occurrence.Word] = true
+	foundCount := 0
+	for wordIndex := range words {
+		if match.HasWord(wordIndex) {
+			foundCount++
+		}
 	}
-	return hasOverview || float64(len(foundWords)) > goodCoverage*float64(len(words))
+	return hasOverview || float64(foundCount) > goodCoverage*float64(len(words))
 }
 
 // listOtherTerms returns the terms of the query's indexed words, except those of word.

@@ -38,7 +38,7 @@ func newPageCache() *cache.Cache[int64, *loadedPage] {
 }
 
 func newLoadedPage(page index.Page) *loadedPage {
-	document := passage.NewDocument(page.Title, page.Text, page.Language)
+	document := passage.NewDocument(page.Title, page.Text, page.Language, page.ListNames()...)
 	getFrequentTerms := sync.OnceValue(func() []index.WeightedTerm { return listFrequentTerms(document) })
 	return &loadedPage{Page: page, document: document, getFrequentTerms: getFrequentTerms, phoneKeys: listPhoneKeys(page), isListing: isListing(page.Text)}
 }

@@ -62,7 +62,7 @@ func withholdUnverifiedNumbers(ctx context.Context, snapshot *index.Snapshot, qu
 		hit.isVerified = verified.byURL[hit.page.URL]
 		isWithheld := verified.newKeyFilter(hit.page.Business != nil && !hit.isVerified)
 		if slices.ContainsFunc(hit.page.phoneKeys, isWithheld) {
-			redacted := passage.NewDocument(redactNumbers(hit.page.Title, isWithheld), redactNumbers(hit.page.Text, isWithheld), hit.page.Language)
+			redacted := passage.NewDocument(redactNumbers(hit.page.Title, isWithheld), redactNumbers(hit.page.Text, isWithheld), hit.page.Language, hit.page.ListNames()...)
 			relevance := hit.Match.Relevance
 			hit.Match = passage.NewMatch(query, redacted)
 			hit.Match.Relevance = relevance

@@ -41,18 +41,22 @@ type queryPlan struct {
 func planQuery(ctx context.Context, snapshot *index.Snapshot, request Request) (*queryPlan, error) {
 	plan := &queryPlan{parsed: parseQuery(request.Query), lookup: index.Query{Language: request.Language, SpamLimit: SpamLimit, Limit: maxCandidates}}
 	analyzers := listQueryAnalyzers(snapshot, request.Language)
-	tokens := tokenizeQuery(plan.parsed.text, analyzers)
+	text, err := rephraseDefinitionRequest(ctx, snapshot, plan.parsed.text, analyzers)
+	if err != nil {
+		return nil, err
+	}
+	tokens := tokenizeQuery(text, analyzers)
 	words, err := weighWords(ctx, snapshot, selectContentTokens(tokens))
 	if err != nil {
 		return nil, err
 	}
-	plan.query = passage.Query{Text: plan.parsed.text, Words: words}
+	plan.query = passage.NewQuery(text, words)
 	for _, word := range words {
 		for _, term := range word.Terms {
 			plan.lookup.Terms = append(plan.lookup.Terms, index.WeightedTerm{Term: term, Weight: word.Weight})
 		}
 	}
-	plan.lookup.Terms = append(plan.lookup.Terms, listTitleTerms(tokens, words)...)
+	plan.lookup.Terms = append(plan.lookup.Terms, listTitleTerms(tokens, plan.query)...)
 	plan.addOperators(analyzers)
 	return plan, nil
 }

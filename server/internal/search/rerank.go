@@ -20,6 +20,8 @@ const (
 	// maxProximityDistance is in tokens.
 	maxProximityDistance = 5
 	listingFactor        = 0.6
+	// namedPageFactor is for the page about the query's whole subject, whose text may never use the query's name for it.
+	namedPageFactor = 1.4
 
 	// maxRecencyBoost is for a page published now. It halves every recencyHalfLife.
 	maxRecencyBoost = 0.6
@@ -39,6 +41,9 @@ func rerankHits(snapshot *index.Snapshot, query passage.Query, hits []*Hit, now 
 	}
 	for _, hit := range hits {
 		hit.score += hit.candidate.LanguageFactor * (proximityWeight*scoreProximity(query, hit) + passageWeight*scoreBestPassage(query, hit.Match))
+		if hit.Match.NameShare == 1 {
+			hit.score *= namedPageFactor
+		}
 		if hit.page.isListing {
 			hit.score *= listingFactor
 		}

@@ -121,6 +121,14 @@ func TestPageThatTheQueryNamesRanksFirst(t *testing.T) {
 	}
 }
 
+func TestAliasRanksItsPageAboveAPageThatUsesTheWords(t *testing.T) {
+	service := newTestService(t,
+		index.Page{URL: "https://a.example/film", Title: "Global Warming: A Film", Text: "A documentary about global warming."},
+		index.Page{URL: "https://b.example/change", Title: "Climate change", Aliases: []string{"Global warming"}, Text: "The planet is heating up."},
+	)
+	expectRanking(t, service, Request{Query: "global warming"}, "change", "film")
+}
+
 func TestTableOfContentsRanksBelowProse(t *testing.T) {
 	service := newTestService(t,
 		index.Page{URL: "https://a.example/contents", Text: strings.Repeat("- Zipper slider\n", 300)},

@@ -33,6 +33,8 @@ type Request struct {
 	Query    string
 	Language string
 	Offset   int
+	// IsSolvedProblem is true when the caller shows the query's solution, which replaces the overview.
+	IsSolvedProblem bool
 }
 
 // Response is one page of results.
@@ -44,6 +46,8 @@ type Response struct {
 	Overview *Overview
 	// Correction is a respelled query to offer, or empty.
 	Correction string
+	// MissingWords are those of the query that no result contains, when there is no overview and no correction.
+	MissingWords []string
 	// IndexSummary is set when nothing matches.
 	IndexSummary *IndexSummary
 }
@@ -56,12 +60,18 @@ func (s *Service) Search(ctx context.Context, request Request) (*Response, error
 		if retrieval, err = s.retrieve(ctx, snapshot, request); err != nil || request.Offset > 0 {
 			return err
 		}
+		if request.IsSolvedProblem {
+			retrieval.keepPagesAboutProblem()
+			return nil
+		}
 		response.Overview = s.composeOverview(retrieval)
 		if response.Correction, err = correctSpelling(ctx, snapshot, retrieval, response.Overview != nil); err != nil {
 			return err
 		}
 		if len(retrieval.Hits) == 0 {
 			response.IndexSummary, err = summarizeIndex(ctx, snapshot)
+		} else if response.Overview == nil && response.Correction == "" {
+			response.MissingWords = listMissingWords(retrieval)
 		}
 		return err
 	})

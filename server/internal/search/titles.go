@@ -8,31 +8,28 @@ import (
 	"querent/internal/passage"
 )
 
-const (
-	// The weights of a title that is the whole query, relative to the query's.
-	wholeTitleWeight, shortTitleWeight = 0.5, 0.5
-	// minTitleShare is the share of the query's weight that a title must have to count.
-	minTitleShare = 0.5
-)
+// The weights of a title that is the whole query, relative to the query's.
+const wholeTitleWeight, shortTitleWeight = 0.5, 0.5
 
 // listTitleTerms returns the terms of each run of the query's words that could be a page's title,
 // as "Kyoto Protocol" is in "when was the Kyoto Protocol signed".
-func listTitleTerms(tokens []queryToken, words []passage.Word) []index.WeightedTerm {
-	weightByText, totalWeight := map[string]float64{}, 0.0
-	for _, word := range words {
-		weightByText[word.Text], totalWeight = word.Weight, totalWeight+word.Weight
+func listTitleTerms(tokens []queryToken, query passage.Query) []index.WeightedTerm {
+	totalWeight := 0.0
+	for _, word := range query.Words {
+		totalWeight += word.Weight
 	}
-	tokens = slices.DeleteFunc(slices.Clone(tokens), func(token queryToken) bool { return token.kind == analysis.StopWord })
+	tokens = removeStopWords(tokens)
 	var titleTerms []index.WeightedTerm
 	for first := range min(len(tokens), maxAnalyzedWords) {
-		var run []analysis.Term
-		share := 0.0
-		for _, token := range tokens[first:min(len(tokens), first+index.MaxTitleTermWords)] {
-			run, share = append(run, token.mainTerm), min(1, share+weightByText[token.text]/totalWeight)
-			if share < minTitleShare {
+		for end := first + 1; end <= min(len(tokens), first+index.MaxTitleTermWords); end++ {
+			run := tokens[first:end]
+			share := query.ComputeSubjectShare(func(wordIndex int) bool {
+				return slices.ContainsFunc(run, func(token queryToken) bool { return token.text == query.Words[wordIndex].Text })
+			})
+			if share < passage.MinNameShare {
 				continue
 			}
-			wholeTerm, shortTerm := index.NewTitleTerms(run)
+			wholeTerm, shortTerm := newTitleTerms(run)
 			titleTerms = append(titleTerms, index.WeightedTerm{Term: wholeTerm, Weight: wholeTitleWeight * totalWeight * share * share})
 			// A subtitle narrows the subject, so such a page gains only when the query has no other word.
 			if len(run) == len(tokens) {
@@ -41,4 +38,21 @@ func listTitleTerms(tokens []queryToken, words []passage.Word) []index.WeightedT
 		}
 	}
 	return titleTerms
+}
+
+func newTitleTerms(tokens []queryToken) (whole, short analysis.Term) {
+	terms := make([]analysis.Term, len(tokens))
+	for position, token := range tokens {
+		terms[position] = token.mainTerm
+	}
+	return index.NewTitleTerms(terms)
+}
+
+func newWholeTitleTerm(tokens []queryToken) analysis.Term {
+	whole, _ := newTitleTerms(removeStopWords(tokens))
+	return whole
+}
+
+func removeStopWords(tokens []queryToken) []queryToken {
+	return slices.DeleteFunc(slices.Clone(tokens), func(token queryToken) bool { return token.kind == analysis.StopWord })
 }
