@@ -1,5 +1,6 @@
 import type { SearchResponse } from "@/api/web-search-api";
 
+import { EGG_PAGE } from "../fakes/pages";
 import type { InitialRoute, LaunchOptions } from "../launch-options";
 import { LONG_NAME, LONG_TEXT } from "./long-content";
 import { defineScenario } from "./scenario";
@@ -83,6 +84,11 @@ defineScenario("typing-long", {
 defineScenario("typing-too-long", {
   route: { name: "Search" },
   prepare: (page) => page.getByRole("textbox").fill(`${LONG_TEXT}. `.repeat(11)),
+});
+
+defineScenario("results-missing-word", {
+  ...createAnsweredSearch("ostrich egg", { results: [EGG_PAGE], missingWords: ["ostrich"] }),
+  prepare: (page) => page.getByRole("link").first().waitFor(),
 });
 
 defineScenario("results", {

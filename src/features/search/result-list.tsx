@@ -14,6 +14,7 @@ import { useRefreshColors } from "@/hooks/use-refresh-colors";
 import { showErrorToast } from "@/lib/error-message";
 
 import { CorrectionLink } from "./correction-link";
+import { MissingWordsNotice } from "./missing-words-notice";
 import { NoResults } from "./no-results";
 
 type Search = UseInfiniteQueryResult<SearchResponse>;
@@ -46,7 +47,7 @@ interface ResultListProps {
 
 export function ResultList({ query, response, search }: ResultListProps): ReactElement {
   const refreshColors = useRefreshColors();
-  const { overview, results, correction, indexSummary, solution } = response;
+  const { overview, results, correction, missingWords, indexSummary, solution } = response;
 
   function loadNextPage(): void {
     if (search.hasNextPage && !search.isFetching && !search.isFetchNextPageError) {
@@ -81,6 +82,7 @@ export function ResultList({ query, response, search }: ResultListProps): ReactE
         <View className="gap-3 pb-3">
           {solution && <SolutionCard query={query} solution={solution} />}
           {correction !== undefined && <CorrectionLink correction={correction} />}
+          {missingWords && <MissingWordsNotice words={missingWords} />}
           {overview && <OverviewCard overview={overview} />}
           <View />
         </View>

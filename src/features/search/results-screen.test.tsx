@@ -114,6 +114,13 @@ test("the spelling correction starts a new search", async () => {
   expect(await screen.findByText("Overview")).toBeOnTheScreen();
 });
 
+test("a word that no result contains is named above the links", async () => {
+  const search = async () => ({ results: [pages.EGG_PAGE], missingWords: ["ostrich"] });
+  await renderResults("ostrich egg", { api: { search } });
+
+  expect(await screen.findByText("Not found: ostrich")).toBeOnTheScreen();
+});
+
 describe("paging", () => {
   const firstPage = { results: [pages.SLIDER_PAGE], nextOffset: 1 };
 
