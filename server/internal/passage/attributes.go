@@ -31,11 +31,12 @@ cause causes caused: due because result driven responsible
 used purpose: application
 big large size: area span diameter
 tall height: high elevation
-long length:
+long length: minutes hours days weeks
+take takes: minutes hours days weeks
 deep depth:
 wide width:
 thick thickness:
-far distance:
+far distance: kilometers miles
 fast speed:
 hot cold temperature: degrees
 weigh weighs weight heavy: mass kg
