@@ -1,6 +1,5 @@
 import type { SearchResponse } from "@/api/web-search-api";
 
-import { EGG_PAGE } from "../fakes/pages";
 import type { InitialRoute, LaunchOptions } from "../launch-options";
 import { LONG_NAME, LONG_TEXT } from "./long-content";
 import { defineScenario } from "./scenario";
@@ -28,6 +27,12 @@ const longResult = {
   imageUrl: "/missing.jpg",
   spamScore: 0,
   isVerifiedBusiness: false,
+};
+const eggResult = {
+  ...longResult,
+  title: "How long to boil an egg",
+  snippet: "Boil an egg for 6 minutes for a runny yolk.",
+  source: "Simmer",
 };
 const longBusiness = {
   ...longResult,
@@ -87,7 +92,7 @@ defineScenario("typing-too-long", {
 });
 
 defineScenario("results-missing-word", {
-  ...createAnsweredSearch("ostrich egg", { results: [EGG_PAGE], missingWords: ["ostrich"] }),
+  ...createAnsweredSearch("ostrich egg", { results: [eggResult], missingWords: ["ostrich"] }),
   prepare: (page) => page.getByRole("link").first().waitFor(),
 });
 
