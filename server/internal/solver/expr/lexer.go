@@ -29,7 +29,13 @@ type token struct {
 }
 
 var (
-	numberPattern = regexp.MustCompile(`^(\d+([.,]\d+)?|\.\d+)(E[-+]?\d{1,3}|e\d{1,3}|e-\d{1,3}$)?`)
+	numberPattern = regexp.MustCompile(`^(\d+([.,]\d+)?|\.\d+)([eE][-+]?\d{1,3})?`)
+	// bareExponentPattern matches the 2x of e^2x, all of which people mean as the exponent.
+	bareExponentPattern    = regexp.MustCompile(`([e\d])\^(-?\d+[a-z])\b`)
+	commonLogarithmPattern = regexp.MustCompile(`(?i)log10 ?\(`)
+	// unreadableCallPattern matches a logarithm with a base, a power such as sin2(x) that lost its
+	// superscript, and the value of an undefined function. Each would read as a product or a decimal.
+	unreadableCallPattern = regexp.MustCompile(`(?i)(log|ln|sin|cos|tan)\d+ ?\(|log\d+ \w|log ?\(\d+,\d+\)|\b[fgh]\(-?\d+\)`)
 	// functionNames is ordered so that no name is preceded by its own prefix.
 	functionNames = []string{"nthroot", "root", "sqrt", "cbrt", "abs", "sin", "cos", "tan", "exp", "ln", "log"}
 	// shortWords are words and unit symbols that would otherwise read as a product of variables.
@@ -43,6 +49,10 @@ var (
 
 // tokenizeText splits normalized text into tokens, followed by one endToken.
 func tokenizeText(text string) ([]token, error) {
+	text = commonLogarithmPattern.ReplaceAllString(bareExponentPattern.ReplaceAllString(text, "$1^($2)"), "log(")
+	if unreadableCallPattern.MatchString(text) {
+		return nil, fmt.Errorf("%w: unsupported function call", ErrSyntax)
+	}
 	var tokens []token
 	// In nthRoot(8,3) the comma separates arguments and is not a decimal comma.
 	hasArgumentList := strings.Contains(strings.ToLower(text), "root(")

@@ -17,8 +17,10 @@ var (
 		"٫", ".", "٬", "", "٪", "%", "؟", "?", "،", ", ",
 		"½", " 1/2", "⅓", " 1/3", "⅔", " 2/3", "¼", " 1/4", "¾", " 3/4", "⅕", " 1/5", "⅛", " 1/8",
 	)
-	superscriptPattern  = regexp.MustCompile(`⁻?[⁰¹²³⁴⁵⁶⁷⁸⁹]+`)
-	superscriptReplacer = strings.NewReplacer("⁻", "-", "⁰", "0", "¹", "1", "²", "2", "³", "3", "⁴", "4", "⁵", "5", "⁶", "6", "⁷", "7", "⁸", "8", "⁹", "9")
+	superscriptPattern = regexp.MustCompile(`⁻?[⁰¹²³⁴⁵⁶⁷⁸⁹]+`)
+	// factorAfterPowerPattern matches e²x, which must not become e^2x.
+	factorAfterPowerPattern = regexp.MustCompile(`([e\d]⁻?[⁰¹²³⁴⁵⁶⁷⁸⁹]+)([a-z])`)
+	superscriptReplacer     = strings.NewReplacer("⁻", "-", "⁰", "0", "¹", "1", "²", "2", "³", "3", "⁴", "4", "⁵", "5", "⁶", "6", "⁷", "7", "⁸", "8", "⁹", "9")
 
 	commaGroupPattern = regexp.MustCompile(`\b[1-9]\d{0,2}(,\d{3})+\b`)
 	spaceGroupPattern = regexp.MustCompile(`\b[1-9]\d{0,2}( \d{3})+\b`)
@@ -28,6 +30,7 @@ var (
 // Normalize replaces typographic variants of digits and operators, and rewrites superscripts with ^.
 func Normalize(text string) string {
 	text = symbolReplacer.Replace(width.Fold.String(text))
+	text = factorAfterPowerPattern.ReplaceAllString(text, "$1 $2")
 	text = superscriptPattern.ReplaceAllStringFunc(text, func(exponent string) string {
 		return "^" + superscriptReplacer.Replace(exponent)
 	})
