@@ -22,9 +22,9 @@ const (
 	// minGeneralFrequency is the share of running text below which a stock n-gram is dropped.
 	minGeneralFrequency = 1e-7
 
-	indexedWeight  = 0.5
-	generalWeight  = 0.25
-	questionWeight = 0.25
+	indexedWeight  = 0.35
+	generalWeight  = 0.5
+	questionWeight = 0.15
 
 	buildTimeout = 5 * time.Minute
 )
