@@ -83,6 +83,8 @@ export function defineScenario(name: string, { prepare, ...launchOptions }: Scen
 
     // A variant applies after `prepare`, which therefore finds elements by their English labels.
     await page.emulateMedia({ colorScheme: "light" });
+    // The browser drops its change event when a render reads the scheme before the next frame.
+    await waitForIdleFrame(page);
     for (const variantName of VARIANT_NAMES) {
       await page.evaluate((variant) => applyDisplayVariant(variant), parseVariant(variantName));
       await captureViewports(variantName);
