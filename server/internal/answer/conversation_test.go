@@ -44,3 +44,12 @@ func TestSubjectIsTheWholeNameOfItsPage(t *testing.T) {
 		t.Errorf("subject = %q", subject)
 	}
 }
+
+func TestGreetingsAndNoticesAreNoSubject(t *testing.T) {
+	service := answer.NewService(newSearchService(t), answer.Options{})
+	for _, opening := range []string{"hello", "what is it?"} {
+		if subject := continueThread(t, service, opening, "go on").Subject; subject != "" {
+			t.Errorf("subject after %q = %q, expected none", opening, subject)
+		}
+	}
+}

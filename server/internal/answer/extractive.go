@@ -65,7 +65,8 @@ func composeQuotes(q *question, found *findings, earlierAnswers string) *compose
 		c.addComparison(found.parts, getNotices(q.Language))
 	case found.layout == ideasLayout:
 		c.addIdeas(found.parts[0])
-	case found.layout == continuationLayout && c.addContinuation(found.parts[0]):
+	case found.layout == continuationLayout:
+		c.addContinuation(found.parts[0])
 	case len(found.parts) == 1:
 		c.addDirectAnswer(found.parts[0], maxSupportWords)
 	default:

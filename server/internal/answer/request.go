@@ -82,6 +82,10 @@ func (s *Service) interpretRequest(ctx context.Context, request Request) (*quest
 	photoTurn := -1
 	var file []byte
 	for _, message := range request.Messages[:q.index] {
+		// A greeting or a notice would otherwise become the subject of a thread that has none yet.
+		if message.Photo == nil && isSubjectless(message.Text, request.Language) {
+			message.Text = ""
+		}
 		if message.IsUser || len(q.history) == 0 {
 			q.history = append(q.history, followup.Turn{})
 		}

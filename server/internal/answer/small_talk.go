@@ -15,7 +15,7 @@ var (
 
 // replyToSmallTalk answers a message that is only a greeting or thanks. The thread keeps its subject.
 func replyToSmallTalk(q *question) (Answer, bool) {
-	text := strings.TrimFunc(strings.ToLower(q.text), func(r rune) bool { return !unicode.IsLetter(r) })
+	text := trimSmallTalk(q.text)
 	reply := Answer{Kind: None}
 	switch {
 	case q.photo != nil:
@@ -29,4 +29,14 @@ func replyToSmallTalk(q *question) (Answer, bool) {
 	}
 	reply.Subject = followup.Resolve(q.history, "", q.Language)[0].Subject
 	return reply, true
+}
+
+func trimSmallTalk(text string) string {
+	return strings.TrimFunc(strings.ToLower(text), func(r rune) bool { return !unicode.IsLetter(r) })
+}
+
+// isSubjectless reports whether a message is a greeting, the reply to one, or the notice that nothing was found.
+func isSubjectless(text, language string) bool {
+	notices := getNotices(language)
+	return greetingPattern.MatchString(trimSmallTalk(text)) || text == notices.greeting || text == notices.nothingIndexed
 }

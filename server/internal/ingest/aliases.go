@@ -21,7 +21,7 @@ var (
 	// abbreviationPattern matches " (IPCC)" and " (GHGs)".
 	abbreviationPattern = regexp.MustCompile(`^\pL{0,2} \((?:abbreviated (?:as )?)?(\p{Lu}[\p{Lu}\d]{1,9}s?)[),;]`)
 	// otherNamePattern matches ", also known as sea snot or sea saliva,".
-	otherNamePattern = regexp.MustCompile(`^\pL{0,2}(?: \([^()]*\))?(?:, | \()(?:also|commonly|more commonly|sometimes) (?:known as|called|referred to as) ([^(),;.]+)[(),;]`)
+	otherNamePattern = regexp.MustCompile(`^\pL{0,2}(?: \([^()]*\))?(?:, | \()(?:also|commonly|more commonly|sometimes) (?:known as|called|referred to as) ([^(),;.\n]{1,80})[(),;]`)
 )
 
 // listStatedAliases returns the other names that text gives its subject where it opens with title.

@@ -10,7 +10,7 @@ import (
 
 var (
 	// explanationRequest matches a request whose own words no answer needs to contain.
-	explanationRequest = regexp.MustCompile(`(?i)^(?:please |(?:can|could) you )*(?:explain|describe|tell me about|i(?: want|'d like| would like) to (?:know|learn) about) (.+)` +
+	explanationRequest = regexp.MustCompile(`(?i)^(?:please |(?:can|could) you )*(?:explain|describe|tell me about|i(?: want|'d like| would like) to (?:know|learn) about) (.*\pL.*)` +
 		`|^what do(?:es)? (.+?) (?:mean|stand for)(\?.*)?$|^(.+) explained(?: simply)?\?*$`)
 	// definitionRequest also matches "high definition" and "the meaning of life".
 	definitionRequest = regexp.MustCompile(`(?i)^(?:define|(?:what(?: is|'s|’s) )?(?:the )?(?:definition of|meaning of|meant by)) (.+)|^(.+) (?:meaning|definition)\?*$`)
