@@ -107,7 +107,19 @@ func (s *Snapshot) Search(ctx context.Context, query Query) ([]Candidate, error)
 	for segmentIndex := range s.segments {
 		scorer.scoreSegment(segmentIndex)
 	}
-	return scorer.top.listSorted(), nil
+	var candidates []Candidate
+	for _, page := range scorer.top.listSorted() {
+		record := &s.segments[page.segmentIndex].records[page.ordinal]
+		candidates = append(candidates, Candidate{
+			PageID:         record.pageID,
+			Score:          float64(page.score),
+			LanguageFactor: float64(page.languageFactor),
+			HostHash:       record.hostHash,
+			Fingerprint:    record.fingerprint,
+			LengthNorm:     float64(scorer.normalizer.normalize(record.length)),
+		})
+	}
+	return candidates, nil
 }
 
 // scorer implements MaxScore (Turtle and Flood, 1995). The lightest terms, whose weights together
@@ -171,17 +183,9 @@ func (s *scorer) offer(segmentIndex int, ordinal uint32, score float32) {
 			return
 		}
 	}
-	record := &s.snapshot.segments[segmentIndex].records[ordinal]
-	languageFactor := 1.0
-	if record.languageHash != 0 && s.languageHash != 0 && record.languageHash != s.languageHash {
+	languageFactor := float32(1)
+	if language := s.snapshot.segments[segmentIndex].traits[ordinal].languageHash; language != 0 && s.languageHash != 0 && language != s.languageHash {
 		languageFactor = otherLanguageFactor
 	}
-	s.top.add(Candidate{
-		PageID:         record.pageID,
-		Score:          float64(score) * languageFactor,
-		LanguageFactor: languageFactor,
-		HostHash:       record.hostHash,
-		Fingerprint:    record.fingerprint,
-		LengthNorm:     float64(s.normalizer.normalize(record.length)),
-	})
+	s.top.add(scoredPage{score: score * languageFactor, languageFactor: languageFactor, segmentIndex: uint32(segmentIndex), ordinal: ordinal})
 }

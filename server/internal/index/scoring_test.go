@@ -16,10 +16,12 @@ import (
 // newRandomSnapshot returns one segment of several windows, with terms of very different frequencies.
 func newRandomSnapshot(random *rand.Rand, termCount int) *Snapshot {
 	const pageCount = 3 * windowSize
-	built := &segment{}
+	var records []pageRecord
 	for ordinal := range pageCount {
-		built.records = append(built.records, pageRecord{pageID: int64(ordinal), length: uint16(10 + random.IntN(100))})
+		records = append(records, pageRecord{pageID: int64(ordinal), length: uint16(10 + random.IntN(100))})
 	}
+	built := &segment{}
+	built.setRecords(records)
 	snapshot := &Snapshot{
 		state:    &state{segments: []*segment{built}, hidden: []*bitset.BitSet{bitset.New(0)}, averageLength: 60},
 		postings: map[analysis.Term][]postingList{},

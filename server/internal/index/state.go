@@ -15,13 +15,28 @@ import (
 
 // segment is the in-memory part of a stored segment. States share it.
 type segment struct {
-	id            int32
-	records       []pageRecord
+	id      int32
+	records []pageRecord
+	// traits repeats what scoring reads of each record, in an array that fits the CPU cache.
+	traits        []pageTraits
 	totalLength   int
 	analyzers     []string
 	frequentTerms map[analysis.Term]uint32
 	termFilter    termFilter
 	dictionary    atomic.Pointer[spelling.Dictionary]
+}
+
+type pageTraits struct {
+	languageHash uint16
+	spamPercent  uint8
+}
+
+func (s *segment) setRecords(records []pageRecord) {
+	s.records, s.traits = records, make([]pageTraits, len(records))
+	for ordinal, record := range records {
+		s.traits[ordinal] = pageTraits{languageHash: record.languageHash, spamPercent: record.spamPercent}
+		s.totalLength += int(record.length)
+	}
 }
 
 // state is one version of the index.
@@ -81,10 +96,8 @@ func loadSegment(ctx context.Context, tx pgx.Tx, segmentID int32) (*segment, err
 	if err := loaded.termFilter.UnmarshalBinary(filter); err != nil {
 		return nil, err
 	}
-	loaded.records, loaded.frequentTerms = decodeRecords(records), decodeTermCounts(frequentTerms)
-	for _, record := range loaded.records {
-		loaded.totalLength += int(record.length)
-	}
+	loaded.setRecords(decodeRecords(records))
+	loaded.frequentTerms = decodeTermCounts(frequentTerms)
 	return loaded, nil
 }
 
@@ -146,5 +159,5 @@ func (s *state) locatePage(pageID int64) (segmentIndex, ordinal int, ok bool) {
 }
 
 func (s *state) isVisible(segmentIndex, ordinal int, spamLimitPercent uint8) bool {
-	return !s.hidden[segmentIndex].Test(uint(ordinal)) && s.segments[segmentIndex].records[ordinal].spamPercent < spamLimitPercent
+	return !s.hidden[segmentIndex].Test(uint(ordinal)) && s.segments[segmentIndex].traits[ordinal].spamPercent < spamLimitPercent
 }

@@ -6,52 +6,55 @@ import (
 	"slices"
 )
 
-// topCandidates keeps the limit best candidates, in a heap whose root is the worst.
+// scoredPage is small, because a query moves thousands through the heap.
+type scoredPage struct {
+	score, languageFactor float32
+	segmentIndex, ordinal uint32
+}
+
+// topCandidates keeps the limit best pages, in a heap whose root is the worst.
 type topCandidates struct {
-	limit      int
-	candidates []Candidate
-	// threshold is a score that limit candidates have reached.
+	limit int
+	pages []scoredPage
+	// threshold is a score that limit pages have reached.
 	threshold float32
 }
 
-func compareCandidates(a, b *Candidate) int {
-	if a.Score != b.Score {
-		return cmp.Compare(b.Score, a.Score)
+// comparePages puts the better page first, and of two equal ones the earlier.
+func comparePages(a, b scoredPage) int {
+	if a.score != b.score {
+		return cmp.Compare(b.score, a.score)
 	}
-	return cmp.Compare(a.PageID, b.PageID)
+	return cmp.Or(cmp.Compare(a.segmentIndex, b.segmentIndex), cmp.Compare(a.ordinal, b.ordinal))
 }
 
-func (t *topCandidates) add(candidate Candidate) {
-	if len(t.candidates) < t.limit {
-		heap.Push(t, candidate)
-	} else if compareCandidates(&candidate, &t.candidates[0]) < 0 {
-		t.candidates[0] = candidate
+func (t *topCandidates) add(page scoredPage) {
+	if len(t.pages) < t.limit {
+		heap.Push(t, page)
+	} else if comparePages(page, t.pages[0]) < 0 {
+		t.pages[0] = page
 		heap.Fix(t, 0)
 	}
-	if len(t.candidates) == t.limit {
-		t.threshold = float32(t.candidates[0].Score)
+	if len(t.pages) == t.limit {
+		t.threshold = t.pages[0].score
 	}
 }
 
-// listSorted returns the candidates, best first.
-func (t *topCandidates) listSorted() []Candidate {
-	slices.SortFunc(t.candidates, func(a, b Candidate) int { return compareCandidates(&a, &b) })
-	return t.candidates
+// listSorted returns the pages, best first.
+func (t *topCandidates) listSorted() []scoredPage {
+	slices.SortFunc(t.pages, comparePages)
+	return t.pages
 }
 
 // The methods of heap.Interface.
 
-func (t *topCandidates) Len() int { return len(t.candidates) }
-func (t *topCandidates) Less(i, j int) bool {
-	return compareCandidates(&t.candidates[i], &t.candidates[j]) > 0
-}
-func (t *topCandidates) Swap(i, j int) {
-	t.candidates[i], t.candidates[j] = t.candidates[j], t.candidates[i]
-}
-func (t *topCandidates) Push(value any) { t.candidates = append(t.candidates, value.(Candidate)) }
+func (t *topCandidates) Len() int           { return len(t.pages) }
+func (t *topCandidates) Less(i, j int) bool { return comparePages(t.pages[i], t.pages[j]) > 0 }
+func (t *topCandidates) Swap(i, j int)      { t.pages[i], t.pages[j] = t.pages[j], t.pages[i] }
+func (t *topCandidates) Push(value any)     { t.pages = append(t.pages, value.(scoredPage)) }
 
 func (t *topCandidates) Pop() any {
-	last := t.candidates[len(t.candidates)-1]
-	t.candidates = t.candidates[:len(t.candidates)-1]
+	last := t.pages[len(t.pages)-1]
+	t.pages = t.pages[:len(t.pages)-1]
 	return last
 }

@@ -6,10 +6,10 @@ import (
 	"strings"
 )
 
-// additiveClause matches the start of a clause that adds to a sentence. A clause that qualifies
-// it, such as one with "but" or "unless", is never dropped.
+// additiveOpeners start a clause that adds to a sentence. A clause that qualifies it, such as one
+// with "but" or "unless", is never dropped.
 var (
-	additiveClause   = regexp.MustCompile(`; | \(|, (and|with|which|while|whose|where|including|making|leading|resulting) `)
+	additiveOpeners  = []string{"; ", " (", ", and ", ", with ", ", which ", ", while ", ", whose ", ", where ", ", including ", ", making ", ", leading ", ", resulting "}
 	qualifyingClause = regexp.MustCompile(`\b(but|unless|except|although|however|if|not|never)\b`)
 )
 
@@ -30,8 +30,8 @@ func dropTrailingClauses(quote Quote, maxWords int) string {
 	countQueryWords := func(end int) float64 {
 		return float64(quote.Match.collectWordsBetween(sentence.Start, sentence.Start+end).count())
 	}
-	for _, clause := range slices.Backward(additiveClause.FindAllStringIndex(text, -1)) {
-		kept, dropped := text[:clause[0]], text[clause[0]:]
+	for _, offset := range slices.Backward(findAdditiveClauses(text)) {
+		kept, dropped := text[:offset], text[offset:]
 		wordCount := CountWords(kept)
 		if wordCount < minKeptWords || qualifyingClause.MatchString(dropped) || countQueryWords(len(kept)) < minKeptWordShare*countQueryWords(len(text)) {
 			break
@@ -44,4 +44,16 @@ func dropTrailingClauses(quote Quote, maxWords int) string {
 		}
 	}
 	return quote.Text
+}
+
+// findAdditiveClauses returns the byte offsets of the additiveOpeners in text, in order.
+func findAdditiveClauses(text string) []int {
+	var offsets []int
+	for offset := range len(text) - 1 {
+		isCandidate := text[offset] == ',' || text[offset] == ';' || text[offset+1] == '('
+		if isCandidate && slices.ContainsFunc(additiveOpeners, func(opener string) bool { return strings.HasPrefix(text[offset:], opener) }) {
+			offsets = append(offsets, offset)
+		}
+	}
+	return offsets
 }

@@ -28,6 +28,8 @@ var (
 	// parse as arithmetic and are not meant as such: 9/11, 2023-2024, (555) 123-4567, 1920x1080, 3d.
 	identifierPattern = regexp.MustCompile(`^(?i:the |el |l[ae] )?(?:\d{1,2}/[1-9]\d?|\d{1,4}/\d{1,2}/\d{1,4}|\d+/(?:19|20)\d\d|(?:19|20)\d\d(?:/| ?[-–] ?)\d+|` +
 		`\d+ ?: ?\d+|\d+(?:x\d+)+|\d+ ?%|\+[\d\s().-]+|\(\d+\)[\d\s.-]+|[\d.]+(?:[- ][\d.]+)+|\pL+[-/]?\d+\pL?|\d+[-/ ]?\pL+)$`)
+	// factQuestionPattern matches the opening of a question about people, places or the past, whose numbers are names and dates.
+	factQuestionPattern = regexp.MustCompile(`(?i)^(?:who|whose|where|why|(?:what|when|which) (?:was|were|did)|(?:in|on) what (?:year|date))\b`)
 	// notationPattern is what makes an expression with variables worth simplifying unasked.
 	notationPattern = regexp.MustCompile(`[\^√]|\d\pL? ?[+*]|[+*] ?\d|\d\pL - |\) ?\(|\d\(`)
 )
@@ -35,7 +37,7 @@ var (
 // SolveQuery solves a search query or chat message if it is a problem. isProblem is false for
 // ordinary text, which is rejected without parsing, and for problems out of reach.
 func SolveQuery(text, language string) (solution Solution, isProblem bool) {
-	if !mayBeProblem(text) || identifierPattern.MatchString(strings.TrimSpace(text)) {
+	if factQuestionPattern.MatchString(text) || !mayBeProblem(text) || identifierPattern.MatchString(strings.TrimSpace(text)) {
 		return Solution{}, false
 	}
 	locale := step.GetLocale(language)
