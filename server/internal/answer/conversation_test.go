@@ -53,3 +53,11 @@ func TestGreetingsAndNoticesAreNoSubject(t *testing.T) {
 		}
 	}
 }
+
+func TestQuotedSentenceWithoutTheAskedDetailIsPassedOver(t *testing.T) {
+	service := answer.NewService(newSearchService(t), answer.Options{})
+	request := newRequest("what is this", "A fern prefers shade. [1]", "how often do I water it")
+	request.Messages[1].Subject = "Fern care: light and water"
+
+	requireText(t, mustAnswer(t, service, request).Text, "twice a week")
+}

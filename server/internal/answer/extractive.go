@@ -85,7 +85,7 @@ func composeQuotes(q *question, found *findings, earlierAnswers string) *compose
 func isAnsweredAbove(q *question, found *findings, c *composer) bool {
 	part := found.parts[0]
 	isRepeated := q.Action != Respond || slices.ContainsFunc(q.history, func(turn followup.Turn) bool { return strings.EqualFold(turn.Question, q.text) })
-	return !isRepeated && len(found.parts) == 1 && part.retrieval.Query.AsksForDetail() && !c.isNew(part.evidence[0].GetText())
+	return !isRepeated && len(found.parts) == 1 && part.evidence[0].StatesDetail(part.retrieval.Query) && !c.isNew(part.evidence[0].GetText())
 }
 
 // keepUsableEvidence returns the evidence that has not been quoted, if it still answers the query.

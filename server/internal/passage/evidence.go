@@ -52,6 +52,7 @@ type Evidence struct {
 
 	words, contextWords wordSet
 	adjacentPairCount   int
+	hasAnswerType       bool
 	// isDirectAnswer is true for the opening of a page or section whose title is the query.
 	isDirectAnswer bool
 }
@@ -201,6 +202,7 @@ func (r evidenceRanker) addEvidence(ranked []Evidence, match *Match, groups [][]
 			evidence.Score -= fragmentPenalty
 		}
 		if r.answerType != anyAnswer && containsAnswerType(r.answerType, match.Document, index, groups[index]) {
+			evidence.hasAnswerType = true
 			evidence.Score += answerTypeBonus
 		}
 		ranked = insertEvidence(ranked, evidence)

@@ -2,7 +2,6 @@ package passage
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -56,10 +55,14 @@ func classifyQuestion(text string) answerType {
 	return anyAnswer
 }
 
-// AsksForDetail reports whether the query asks for a name, a date, a number or an attribute, which one sentence can give.
-func (q Query) AsksForDetail() bool {
-	answerType := classifyQuestion(q.Text)
-	return (answerType != anyAnswer && answerType != reasonAnswer) || slices.ContainsFunc(q.Words, func(word Word) bool { return word.attribute != nil })
+// StatesDetail reports whether the sentence itself has the name, date, number or attribute that query asks for.
+func (e Evidence) StatesDetail(query Query) bool {
+	for index, word := range query.Words {
+		if word.attribute != nil && e.words.contains(index) {
+			return true
+		}
+	}
+	return e.hasAnswerType && classifyQuestion(query.Text) != reasonAnswer
 }
 
 // asksForFact is false for "fix zipper" and "how do I fix a zipper", which steps can answer.
